@@ -548,7 +548,7 @@ components:
           items: { $ref: '#/components/schemas/WeatherHour' }
     Route:
       type: object
-      required: [polyline, distanceM, durationS, shadePct, comfortScore, maxGradePct, longestRestGapM, sunlitAsphaltM, restStops, amenities, elevationProfile, segments]
+      required: [polyline, distanceM, durationS, shadePct, comfortScore, maxGradePct, longestRestGapM, sunlitAsphaltM, restStops, amenities, elevationProfile, junctionIndexes, segments]
       properties:
         polyline: { type: string, description: Encoded polyline with precision 6. }
         distanceM: { type: integer }
@@ -561,6 +561,7 @@ components:
         restStops: { type: array, description: 'Benches, shelters and picnic tables.', items: { $ref: '#/components/schemas/RouteAmenity' } }
         amenities: { type: array, description: Water and toilets., items: { $ref: '#/components/schemas/RouteAmenity' } }
         elevationProfile: { type: array, description: Empty without elevation data., items: { $ref: '#/components/schemas/ElevationSample' } }
+        junctionIndexes: { type: array, description: 'Ascending indexes of the polyline points where three or more ways meet.', items: { type: integer } }
         segments: { type: array, items: { $ref: '#/components/schemas/Segment' } }
     Segment:
       type: object
