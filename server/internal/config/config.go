@@ -1,0 +1,101 @@
+// Package config reads the server's settings from the environment.
+package config
+
+import (
+	"errors"
+	"fmt"
+	"net/mail"
+	"net/netip"
+	"net/url"
+	"strings"
+
+	"github.com/caarlos0/env/v11"
+)
+
+// Database holds the one setting that every command needs.
+type Database struct {
+	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
+}
+
+// Config holds the settings of `dapple serve`. docs/deployment.md describes each one.
+type Config struct {
+	Database
+
+	ListenAddress string `env:"LISTEN_ADDRESS" envDefault:":8080"`
+	PublicURL     string `env:"PUBLIC_URL" envDefault:"http://localhost:8080"`
+	WeatherURL    string `env:"WEATHER_URL"`
+	SMTPURL       string `env:"SMTP_URL"`
+	MailFrom      string `env:"MAIL_FROM"`
+
+	PlanningRateLimitPerMinute int      `env:"PLANNING_RATE_LIMIT_PER_MINUTE" envDefault:"120"`
+	SignInRateLimitPerHour     int      `env:"SIGN_IN_RATE_LIMIT_PER_HOUR" envDefault:"120"`
+	MaxConnections             int      `env:"MAX_CONNECTIONS" envDefault:"20000"`
+	TrustedProxies             []string `env:"TRUSTED_PROXIES"`
+	MetricsAddress             string   `env:"METRICS_ADDRESS"`
+	Regions                    []string `env:"REGIONS"`
+
+	AppleAppIDs             []string `env:"APPLE_APP_IDS"`
+	AndroidPackageName      string   `env:"ANDROID_PACKAGE_NAME" envDefault:"app.dapple"`
+	AndroidCertFingerprints []string `env:"ANDROID_CERT_FINGERPRINTS"`
+}
+
+// LoadDatabaseURL returns DATABASE_URL from the process environment.
+func LoadDatabaseURL() (string, error) {
+	database, err := env.ParseAs[Database]()
+	return database.DatabaseURL, err
+}
+
+// Load parses and validates environment, a map from variable name to value.
+func Load(environment map[string]string) (Config, error) {
+	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	if err != nil {
+		return Config{}, err
+	}
+	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
+	config.WeatherURL = strings.TrimRight(config.WeatherURL, "/")
+	for _, list := range [][]string{config.TrustedProxies, config.Regions, config.AppleAppIDs, config.AndroidCertFingerprints} {
+		for index, item := range list {
+			list[index] = strings.TrimSpace(item)
+		}
+	}
+	return config, config.validate()
+}
+
+func (c Config) validate() error {
+	errs := []error{
+		checkHTTPURL("PUBLIC_URL", c.PublicURL),
+		checkPositive("PLANNING_RATE_LIMIT_PER_MINUTE", c.PlanningRateLimitPerMinute),
+		checkPositive("SIGN_IN_RATE_LIMIT_PER_HOUR", c.SignInRateLimitPerHour),
+		checkPositive("MAX_CONNECTIONS", c.MaxConnections),
+	}
+	if c.WeatherURL != "" {
+		errs = append(errs, checkHTTPURL("WEATHER_URL", c.WeatherURL))
+	}
+	if c.SMTPURL != "" {
+		if _, err := mail.ParseAddress(c.MailFrom); err != nil {
+			errs = append(errs, fmt.Errorf("MAIL_FROM must be an email address when SMTP_URL is set, got %q", c.MailFrom))
+		}
+	}
+	for _, proxy := range c.TrustedProxies {
+		_, prefixErr := netip.ParsePrefix(proxy)
+		if _, addressErr := netip.ParseAddr(proxy); addressErr != nil && prefixErr != nil {
+			errs = append(errs, fmt.Errorf("TRUSTED_PROXIES must list IP addresses or CIDR prefixes, got %q", proxy))
+		}
+	}
+	return errors.Join(errs...)
+}
+
+func checkHTTPURL(name, value string) error {
+	parsed, err := url.Parse(value)
+	if err != nil || (parsed.Scheme != "http" && parsed.Scheme != "https") || parsed.Host == "" {
+		return fmt.Errorf("%s must be an http or https URL, got %q", name, value)
+	}
+	return nil
+}
+
+func checkPositive(name string, value int) error {
+	if value < 1 {
+		return fmt.Errorf("%s must be at least 1, got %d", name, value)
+	}
+	return nil
+}
