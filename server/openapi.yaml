@@ -810,7 +810,8 @@ components:
       type: object
       required: [reason]
       properties:
-        reason: { type: string, enum: [arrived, ended, abandoned] }
+        reason: { $ref: '#/components/schemas/WalkEndReason' }
+    WalkEndReason: { type: string, enum: [arrived, ended, abandoned] }
     ShareEndReason: { type: string, enum: [arrived, ended, abandoned, expired, revoked] }
     LocationPing:
       type: object
