@@ -1,0 +1,128 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, spacing, TOUCH_TARGET } from '../../theme';
+import { useBottomPadding } from './Screen';
+import { IsInSheetContext, SHEET_ACCESSIBILITY_PROPS, SHEET_HANDLE_HEIGHT, SheetBackground, useSheetStyles } from './sheetParts';
+import { Touchable } from './Touchable';
+
+/** The collapsed sheet leaves the rest of the screen to the map, even under large text. */
+const MAX_COLLAPSED_SHARE = 0.66;
+/** The expanded sheet stops below the buttons that float on the map. */
+const FLOATING_BUTTON_ROW_HEIGHT = TOUCH_TARGET + spacing.xl;
+const HANDLE_HIT_SLOP = (TOUCH_TARGET - SHEET_HANDLE_HEIGHT) / 2;
+
+interface MapSheetProps {
+  /** Visible when collapsed; its height sets the collapsed height. */
+  summary: ReactNode;
+  /** Details that dragging or tapping the handle reveals. */
+  children?: ReactNode;
+  /** Actions that stay visible at every height. */
+  footer?: ReactNode;
+  isExpanded?: boolean;
+  onExpandedChange?: (isExpanded: boolean) => void;
+  /** The part of the screen's height that the expanded sheet leaves to the map, 0–1. */
+  expandedMapShare?: number;
+  /** Reports the height that the sheet covers at rest, so that the map can frame content above it. */
+  onHeightChange?: (height: number) => void;
+}
+
+function useMeasuredHeight() {
+  const [height, setHeight] = useState(0);
+  const handleLayout = useCallback((event: LayoutChangeEvent) => setHeight(Math.round(event.nativeEvent.layout.height)), []);
+  return [height, handleLayout] as const;
+}
+
+/** A persistent sheet over a full-screen map. Render it last in the screen's root view. */
+export function MapSheet({ summary, children, footer, isExpanded = false, onExpandedChange, expandedMapShare = 0, onHeightChange }: MapSheetProps) {
+  const { t } = useTranslation('ui');
+  const styles = useStyles();
+  const sheetStyles = useSheetStyles();
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [settledIndex, setSettledIndex] = useState(isExpanded ? 1 : 0);
+  const [screenHeight, handleScreenLayout] = useMeasuredHeight();
+  const [summaryHeight, handleSummaryLayout] = useMeasuredHeight();
+  const [footerHeight, handleFooterLayout] = useMeasuredHeight();
+
+  const contentHeight = SHEET_HANDLE_HEIGHT + summaryHeight + footerHeight;
+  const maxCollapsedHeight = Math.max(SHEET_HANDLE_HEIGHT, Math.round(screenHeight * MAX_COLLAPSED_SHARE));
+  const collapsedHeight = Math.min(contentHeight, maxCollapsedHeight);
+  const mapHeight = Math.max(top + FLOATING_BUTTON_ROW_HEIGHT, Math.round(screenHeight * expandedMapShare));
+  const expandedHeight = Math.max(collapsedHeight + 1, screenHeight - mapHeight);
+  const hasDetails = Boolean(children);
+  const isExpandable = hasDetails || (screenHeight > 0 && contentHeight > collapsedHeight);
+  const snapPoints = useMemo(
+    () => (isExpandable ? [collapsedHeight, expandedHeight] : [collapsedHeight]),
+    [collapsedHeight, expandedHeight, isExpandable],
+  );
+  const isOpen = isExpandable && settledIndex === 1;
+
+  const isMeasured = screenHeight > 0 && summaryHeight > 0;
+  const coveredHeight = isOpen ? expandedHeight : collapsedHeight;
+  useEffect(() => {
+    if (isMeasured) {
+      onHeightChange?.(coveredHeight);
+    }
+  }, [coveredHeight, isMeasured, onHeightChange]);
+
+  const renderHandle = useCallback(() => {
+    const grabber = <View style={sheetStyles.grabber} />;
+    return isExpandable ? (
+      <Touchable
+        aria-label={t(isOpen ? 'hideDetails' : 'showDetails')}
+        aria-expanded={isOpen}
+        hitSlop={HANDLE_HIT_SLOP}
+        onPress={() => sheetRef.current?.snapToIndex(isOpen ? 0 : 1)}
+        style={sheetStyles.handle}
+      >
+        {grabber}
+      </Touchable>
+    ) : (
+      <View style={sheetStyles.handle}>{grabber}</View>
+    );
+  }, [isExpandable, isOpen, sheetStyles, t]);
+
+  return (
+    <View onLayout={handleScreenLayout} style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <BottomSheet
+        {...SHEET_ACCESSIBILITY_PROPS}
+        ref={sheetRef}
+        index={isExpanded && isExpandable ? 1 : 0}
+        snapPoints={snapPoints}
+        enableDynamicSizing={false}
+        animateOnMount={false}
+        backgroundComponent={SheetBackground}
+        handleComponent={renderHandle}
+        onChange={index => {
+          setSettledIndex(index);
+          onExpandedChange?.(index === 1);
+        }}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <IsInSheetContext value>
+            <View onLayout={handleSummaryLayout} style={styles.section}>
+              {summary}
+            </View>
+            {hasDetails && <View style={[styles.section, styles.details]}>{children}</View>}
+            <View style={{ height: footerHeight }} />
+          </IsInSheetContext>
+        </BottomSheetScrollView>
+      </BottomSheet>
+      <View onLayout={handleFooterLayout} style={[styles.footer, !!footer && styles.filledFooter, { paddingBottom }]}>
+        {footer}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  overlay: { pointerEvents: 'box-none', justifyContent: 'flex-end', overflow: 'hidden' },
+  section: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  details: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, backgroundColor: colors.card },
+  filledFooter: { paddingTop: spacing.md },
+}));

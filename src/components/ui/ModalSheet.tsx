@@ -1,0 +1,124 @@
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../theme';
+import { IconButton } from './IconButton';
+import { IsInSheetContext, SHEET_ACCESSIBILITY_PROPS, SheetBackground, useSheetStyles } from './sheetParts';
+import { Text } from './Text';
+
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
+interface ModalSheetProps {
+  isVisible: boolean;
+  /** Called when the user closes the sheet, never when `isVisible` turns false. Must clear `isVisible`. */
+  onClose: () => void;
+  /** Adds a heading with a close button. */
+  title?: string;
+  /** Fills the screen instead of fitting the content, for content whose height keeps changing. */
+  isFullHeight?: boolean;
+  children: ReactNode;
+  testID?: string;
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const { t } = useTranslation('ui');
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel={t('closeSheet')} accessibilityHint="" />;
+}
+
+function Handle() {
+  const sheetStyles = useSheetStyles();
+  return (
+    <View style={sheetStyles.handle}>
+      <View style={sheetStyles.grabber} />
+    </View>
+  );
+}
+
+/**
+ * A sheet above the whole app. Sheets stack, so an alert can open over another sheet.
+ * The content renders in a portal and cannot use the screen's navigation context.
+ */
+export function ModalSheet({ isVisible, ...props }: ModalSheetProps) {
+  const [isMounted, setIsMounted] = useState(isVisible);
+  if (isVisible && !isMounted) {
+    setIsMounted(true);
+  }
+  return isMounted ? <PresentedSheet {...props} isVisible={isVisible} onDismissed={() => setIsMounted(false)} /> : null;
+}
+
+function PresentedSheet({ isVisible, onClose, onDismissed, title, isFullHeight = false, children, testID }: ModalSheetProps & { onDismissed: () => void }) {
+  const { t } = useTranslation('ui');
+  const { top, bottom } = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheetModal>(null);
+  // The library keeps the first `onDismiss` that it receives, so the handler reads current props from a ref.
+  const latestProps = useRef({ isVisible, onClose });
+  useEffect(() => {
+    latestProps.current = { isVisible, onClose };
+  });
+
+  useEffect(() => {
+    if (!isVisible) {
+      sheetRef.current?.dismiss();
+      return undefined;
+    }
+    sheetRef.current?.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      latestProps.current.onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isVisible]);
+
+  function handleDismiss() {
+    if (latestProps.current.isVisible) {
+      latestProps.current.onClose();
+    }
+    onDismissed();
+  }
+
+  return (
+    <BottomSheetModal
+      {...SHEET_ACCESSIBILITY_PROPS}
+      ref={sheetRef}
+      stackBehavior="push"
+      topInset={top + spacing.sm}
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={Handle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          testID={testID}
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: Math.max(bottom, spacing.lg) }]}
+        >
+          {title !== undefined && (
+            <View style={styles.titleRow}>
+              <Text role="heading" variant="heading" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton icon={X} label={t('close')} color="textSecondary" onPress={onClose} />
+            </View>
+          )}
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm, marginBottom: -spacing.xs },
+  title: { flex: 1 },
+});

@@ -1,0 +1,12 @@
+export const uiStrings = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  closeSheet: 'Close this sheet',
+  undo: 'Undo',
+  showDetails: 'Show details',
+  hideDetails: 'Hide details',
+  decrease: 'Decrease: {{label}}',
+  increase: 'Increase: {{label}}',
+  disclaimer: 'Wellness guidance, not medical advice.',
+} as const;

@@ -1,0 +1,3 @@
+export * from './tokens';
+export { getNavigationTheme } from './navigationTheme';
+export { createStyles, useIsLargeText, useTheme } from './useTheme';
