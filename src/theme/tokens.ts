@@ -1,8 +1,22 @@
 import type { TextStyle } from 'react-native';
 
-export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const spacing = {
+  xxs: 2,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+} as const;
 
-export const radius = { banner: 12, button: 14, card: 16, sheet: 24, pill: 999 } as const;
+export const radius = {
+  banner: 12,
+  button: 14,
+  card: 16,
+  sheet: 24,
+  pill: 999,
+} as const;
 
 /** Minimum width and height of a touch target, in dp. */
 export const TOUCH_TARGET = 48;
@@ -16,10 +30,30 @@ export const fonts = {
 } as const;
 
 export const typography = {
-  display: { fontFamily: fonts.bold, fontSize: 40, lineHeight: 46, letterSpacing: -1 },
-  largeTitle: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
-  title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
-  heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
+  display: {
+    fontFamily: fonts.bold,
+    fontSize: 40,
+    lineHeight: 46,
+    letterSpacing: -1,
+  },
+  largeTitle: {
+    fontFamily: fonts.bold,
+    fontSize: 28,
+    lineHeight: 34,
+    letterSpacing: -0.6,
+  },
+  title: {
+    fontFamily: fonts.bold,
+    fontSize: 24,
+    lineHeight: 30,
+    letterSpacing: -0.4,
+  },
+  heading: {
+    fontFamily: fonts.bold,
+    fontSize: 20,
+    lineHeight: 26,
+    letterSpacing: -0.3,
+  },
   bodyStrong: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
   label: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
@@ -146,7 +180,10 @@ export const tones = {
   success: { background: 'successTint', foreground: 'success' },
   warning: { background: 'warningTint', foreground: 'warning' },
   danger: { background: 'dangerTint', foreground: 'danger' },
-} as const satisfies Record<string, { background: ColorName; foreground: ColorName }>;
+} as const satisfies Record<
+  string,
+  { background: ColorName; foreground: ColorName }
+>;
 
 export type Tone = keyof typeof tones;
 

@@ -6,7 +6,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, spacing, tones, TOUCH_TARGET, useTheme, type Tone } from '../../theme';
+import {
+  radius,
+  spacing,
+  tones,
+  TOUCH_TARGET,
+  useTheme,
+  type Tone,
+} from '../../theme';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Text, type TextProps } from './Text';
@@ -31,7 +38,16 @@ export interface BannerProps {
   testID?: string;
 }
 
-export function Banner({ tone = 'primary', icon, title, message, action, children, style, testID }: BannerProps) {
+export function Banner({
+  tone = 'primary',
+  icon,
+  title,
+  message,
+  action,
+  children,
+  style,
+  testID,
+}: BannerProps) {
   const { colors } = useTheme();
   const { background, foreground } = tones[tone];
   return (
@@ -77,7 +93,11 @@ export function Disclaimer(props: TextProps) {
 }
 
 /** A banner with health or comfort advice. It always ends with the disclaimer. */
-export function Advisory({ tone = 'warning', children, ...props }: BannerProps) {
+export function Advisory({
+  tone = 'warning',
+  children,
+  ...props
+}: BannerProps) {
   return (
     <Banner tone={tone} {...props}>
       {children}
@@ -87,7 +107,12 @@ export function Advisory({ tone = 'warning', children, ...props }: BannerProps) 
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', gap: 10, padding: spacing.md, borderRadius: radius.banner },
+  banner: {
+    flexDirection: 'row',
+    gap: 10,
+    padding: spacing.md,
+    borderRadius: radius.banner,
+  },
   body: { flex: 1, gap: spacing.xxs },
   // The negative margins keep the full touch target without making the banner taller.
   action: {

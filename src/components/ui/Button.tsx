@@ -1,6 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
-import { createStyles, radius, spacing, TOUCH_TARGET, useTheme, type ColorName } from '../../theme';
+import {
+  createStyles,
+  radius,
+  spacing,
+  TOUCH_TARGET,
+  useTheme,
+  type ColorName,
+} from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -34,7 +41,16 @@ export interface Action {
   onPress: () => void;
 }
 
-export function Button({ label, icon, variant = 'primary', size = 'regular', isLoading = false, onPress, style, ...props }: ButtonProps) {
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  size = 'regular',
+  isLoading = false,
+  onPress,
+  style,
+  ...props
+}: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const foreground = FOREGROUNDS[variant];
@@ -47,8 +63,19 @@ export function Button({ label, icon, variant = 'primary', size = 'regular', isL
       style={[styles.button, styles[size], styles[variant], style]}
     >
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
-      {!isLoading && icon && <Icon icon={icon} color={foreground} size={size === 'small' ? 18 : 20} />}
-      <Text variant={size === 'small' ? 'label' : 'bodyStrong'} color={foreground} align="center" style={styles.label}>
+      {!isLoading && icon && (
+        <Icon
+          icon={icon}
+          color={foreground}
+          size={size === 'small' ? 18 : 20}
+        />
+      )}
+      <Text
+        variant={size === 'small' ? 'label' : 'bodyStrong'}
+        color={foreground}
+        align="center"
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
@@ -65,10 +92,18 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.button,
   },
   regular: { minHeight: 52, paddingHorizontal: spacing.lg },
-  small: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, paddingHorizontal: spacing.md },
+  small: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    paddingHorizontal: spacing.md,
+  },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.primaryFill },
-  secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
+  secondary: {
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   neutral: { backgroundColor: colors.fill },
   tinted: { backgroundColor: colors.primaryTint },
   danger: { backgroundColor: colors.dangerTint },

@@ -1,5 +1,10 @@
 import { Children, Fragment, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
+import {
+  View,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { createStyles, radius, spacing } from '../../theme';
 import { Touchable } from './Touchable';
 
@@ -12,7 +17,11 @@ interface CardProps extends ViewProps {
 export function Card({ isPadded = true, onPress, style, ...props }: CardProps) {
   const styles = useStyles();
   const cardStyle = [styles.card, isPadded && styles.padded, style];
-  return onPress ? <Touchable {...props} onPress={onPress} style={cardStyle} /> : <View {...props} style={cardStyle} />;
+  return onPress ? (
+    <Touchable {...props} onPress={onPress} style={cardStyle} />
+  ) : (
+    <View {...props} style={cardStyle} />
+  );
 }
 
 export function Divider({ style }: { style?: StyleProp<ViewStyle> }) {

@@ -44,6 +44,9 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  selected: { backgroundColor: colors.primaryFill, borderColor: colors.primaryFill },
+  selected: {
+    backgroundColor: colors.primaryFill,
+    borderColor: colors.primaryFill,
+  },
   label: { flexShrink: 1 },
 }));

@@ -21,23 +21,63 @@ interface ConfirmDialogProps {
   children?: ReactNode;
 }
 
-export function ConfirmDialog({ isVisible, title, message, confirmLabel, cancelLabel, isDestructive, isLoading, onConfirm, onCancel, children }: ConfirmDialogProps) {
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  isLoading,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmDialogProps) {
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   return (
-    <Modal visible={isVisible} transparent statusBarTranslucent navigationBarTranslucent animationType={isMotionReduced ? 'none' : 'fade'} onRequestClose={onCancel}>
-      <ScrollView style={styles.scrim} contentContainerStyle={[styles.center, { paddingTop: top + spacing.lg, paddingBottom: bottom + spacing.lg }]}>
-        <View role="alertdialog" aria-label={title} onAccessibilityEscape={onCancel} style={styles.dialog}>
+    <Modal
+      visible={isVisible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'fade'}
+      onRequestClose={onCancel}
+    >
+      <ScrollView
+        style={styles.scrim}
+        contentContainerStyle={[
+          styles.center,
+          { paddingTop: top + spacing.lg, paddingBottom: bottom + spacing.lg },
+        ]}
+      >
+        <View
+          role="alertdialog"
+          aria-label={title}
+          onAccessibilityEscape={onCancel}
+          style={styles.dialog}
+        >
           <Text role="heading" variant="heading">
             {title}
           </Text>
-          {message !== undefined && <Text color="textSecondary">{message}</Text>}
+          {message !== undefined && (
+            <Text color="textSecondary">{message}</Text>
+          )}
           {children}
           <View style={styles.actions}>
-            <Button label={confirmLabel} variant={isDestructive ? 'dangerFilled' : 'primary'} isLoading={isLoading} onPress={onConfirm} />
-            <Button label={cancelLabel ?? t('cancel')} variant="neutral" onPress={onCancel} />
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'dangerFilled' : 'primary'}
+              isLoading={isLoading}
+              onPress={onConfirm}
+            />
+            <Button
+              label={cancelLabel ?? t('cancel')}
+              variant="neutral"
+              onPress={onCancel}
+            />
           </View>
         </View>
       </ScrollView>
@@ -47,7 +87,12 @@ export function ConfirmDialog({ isVisible, title, message, confirmLabel, cancelL
 
 const useStyles = createStyles(({ colors }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  center: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xl },
+  center: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+  },
   dialog: {
     width: '100%',
     maxWidth: 360,

@@ -19,7 +19,16 @@ interface EmptyStateProps {
 }
 
 /** An empty or failed state: what happened and what to do next. */
-export function EmptyState({ title, message, illustration, icon, tone = 'primary', action, secondaryAction, style }: EmptyStateProps) {
+export function EmptyState({
+  title,
+  message,
+  illustration,
+  icon,
+  tone = 'primary',
+  action,
+  secondaryAction,
+  style,
+}: EmptyStateProps) {
   return (
     <View style={[styles.container, style]}>
       {illustration && <View aria-hidden>{illustration}</View>}
@@ -54,5 +63,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   texts: { gap: 6, maxWidth: '100%' },
-  actions: { gap: spacing.xs, minWidth: 200, maxWidth: '100%', marginTop: spacing.xs },
+  actions: {
+    gap: spacing.xs,
+    minWidth: 200,
+    maxWidth: '100%',
+    marginTop: spacing.xs,
+  },
 });

@@ -17,12 +17,31 @@ interface HeaderProps {
   trailing?: ReactNode;
 }
 
-export function BackButton({ onPress, isFloating }: { onPress: () => void; isFloating?: boolean }) {
+export function BackButton({
+  onPress,
+  isFloating,
+}: {
+  onPress: () => void;
+  isFloating?: boolean;
+}) {
   const { t } = useTranslation('ui');
-  return <IconButton icon={ChevronLeft} label={t('back')} variant={isFloating ? 'floating' : 'outlined'} onPress={onPress} />;
+  return (
+    <IconButton
+      icon={ChevronLeft}
+      label={t('back')}
+      variant={isFloating ? 'floating' : 'outlined'}
+      onPress={onPress}
+    />
+  );
 }
 
-export function Header({ title, eyebrow, subtitle, onBack, trailing }: HeaderProps) {
+export function Header({
+  title,
+  eyebrow,
+  subtitle,
+  onBack,
+  trailing,
+}: HeaderProps) {
   const isLargeText = useIsLargeText();
   return (
     <View style={styles.header}>
@@ -33,7 +52,10 @@ export function Header({ title, eyebrow, subtitle, onBack, trailing }: HeaderPro
             {eyebrow}
           </Text>
         )}
-        <Text role="heading" variant={onBack || isLargeText ? 'heading' : 'largeTitle'}>
+        <Text
+          role="heading"
+          variant={onBack || isLargeText ? 'heading' : 'largeTitle'}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -41,28 +63,53 @@ export function Header({ title, eyebrow, subtitle, onBack, trailing }: HeaderPro
             {subtitle}
           </Text>
         )}
-        {isLargeText && trailing && <View style={styles.stackedTrailing}>{trailing}</View>}
+        {isLargeText && trailing && (
+          <View style={styles.stackedTrailing}>{trailing}</View>
+        )}
       </View>
       {!isLargeText && trailing}
     </View>
   );
 }
 
-export function SectionHeader({ title, action }: { title: string; action?: Action }) {
+export function SectionHeader({
+  title,
+  action,
+}: {
+  title: string;
+  action?: Action;
+}) {
   return (
     <View style={styles.section}>
       <Text role="heading" variant="bodyStrong" style={styles.titles}>
         {title}
       </Text>
-      {action && <Button variant="plain" size="small" {...action} style={styles.sectionAction} />}
+      {action && (
+        <Button
+          variant="plain"
+          size="small"
+          {...action}
+          style={styles.sectionAction}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   titles: { flex: 1 },
   stackedTrailing: { flexDirection: 'row', marginTop: spacing.sm },
-  section: { flexDirection: 'row', alignItems: 'center', marginTop: spacing.sm, paddingHorizontal: spacing.xs },
+  section: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.xs,
+  },
   sectionAction: { marginVertical: -spacing.md, marginRight: -spacing.md },
 });

@@ -1,5 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { createStyles, radius, shadows, TOUCH_TARGET, type ColorName } from '../../theme';
+import {
+  createStyles,
+  radius,
+  shadows,
+  TOUCH_TARGET,
+  type ColorName,
+} from '../../theme';
 import { Icon } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -13,10 +19,22 @@ export interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   isFilled?: boolean;
 }
 
-export function IconButton({ icon, label, variant = 'plain', color = variant === 'tinted' ? 'primary' : 'text', isFilled, style, ...props }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  variant = 'plain',
+  color = variant === 'tinted' ? 'primary' : 'text',
+  isFilled,
+  style,
+  ...props
+}: IconButtonProps) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} {...props} style={[styles.button, styles[variant], style]}>
+    <Touchable
+      aria-label={label}
+      {...props}
+      style={[styles.button, styles[variant], style]}
+    >
       <Icon icon={icon} size={22} color={color} isFilled={isFilled} />
     </Touchable>
   );
@@ -31,8 +49,17 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.pill,
   },
   plain: {},
-  outlined: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
+  outlined: {
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   floating: { backgroundColor: colors.card, boxShadow: shadows.floating },
   tinted: { backgroundColor: colors.primaryTint },
-  square: { width: 52, height: 52, borderRadius: radius.button, backgroundColor: colors.fill },
+  square: {
+    width: 52,
+    height: 52,
+    borderRadius: radius.button,
+    backgroundColor: colors.fill,
+  },
 }));

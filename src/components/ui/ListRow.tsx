@@ -19,10 +19,22 @@ interface RowContentProps {
   leading?: ReactNode;
 }
 
-function RowContent({ title, subtitle, value, icon, tone, leading }: RowContentProps) {
+function RowContent({
+  title,
+  subtitle,
+  value,
+  icon,
+  tone,
+  leading,
+}: RowContentProps) {
   const isLargeText = useIsLargeText();
   const valueText = value !== undefined && (
-    <Text variant="detail" color="textSecondary" align={isLargeText ? 'left' : 'right'} style={!isLargeText && styles.value}>
+    <Text
+      variant="detail"
+      color="textSecondary"
+      align={isLargeText ? 'left' : 'right'}
+      style={!isLargeText && styles.value}
+    >
       {value}
     </Text>
   );
@@ -31,7 +43,10 @@ function RowContent({ title, subtitle, value, icon, tone, leading }: RowContentP
       {leading}
       {icon && <IconDisc icon={icon} tone={tone} />}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" color={tone === 'danger' ? 'danger' : 'text'}>
+        <Text
+          variant="bodyStrong"
+          color={tone === 'danger' ? 'danger' : 'text'}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
@@ -57,7 +72,14 @@ interface ListRowProps extends RowContentProps {
 }
 
 /** A row without horizontal padding: place it in a `ListCard`, a sheet or a padded screen. */
-export function ListRow({ trailing, isSelected, onPress, disabled, testID, ...content }: ListRowProps) {
+export function ListRow({
+  trailing,
+  isSelected,
+  onPress,
+  disabled,
+  testID,
+  ...content
+}: ListRowProps) {
   if (!onPress) {
     return (
       <View testID={testID} style={styles.row}>
@@ -68,11 +90,20 @@ export function ListRow({ trailing, isSelected, onPress, disabled, testID, ...co
   }
   const isRadio = isSelected !== undefined;
   return (
-    <Touchable testID={testID} role={isRadio ? 'radio' : 'button'} aria-checked={isSelected} disabled={disabled} onPress={onPress} style={styles.row}>
+    <Touchable
+      testID={testID}
+      role={isRadio ? 'radio' : 'button'}
+      aria-checked={isSelected}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.row}
+    >
       <RowContent {...content} />
       {trailing}
       {isSelected && <Icon icon={Check} color="primary" />}
-      {!isRadio && trailing === undefined && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
+      {!isRadio && trailing === undefined && (
+        <Icon icon={ChevronRight} size={18} color="textSecondary" />
+      )}
     </Touchable>
   );
 }
@@ -84,7 +115,12 @@ interface SwitchRowProps extends Omit<RowContentProps, 'value'> {
 }
 
 /** The whole row is the switch, for touch and for screen readers. */
-export function SwitchRow({ value, onValueChange, disabled, ...content }: SwitchRowProps) {
+export function SwitchRow({
+  value,
+  onValueChange,
+  disabled,
+  ...content
+}: SwitchRowProps) {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -98,14 +134,24 @@ export function SwitchRow({ value, onValueChange, disabled, ...content }: Switch
     >
       <RowContent {...content} />
       <View aria-hidden style={styles.indicator}>
-        <Switch value={value} thumbColor={colors.onFill} trackColor={{ false: colors.borderStrong, true: colors.primaryFill }} />
+        <Switch
+          value={value}
+          thumbColor={colors.onFill}
+          trackColor={{ false: colors.borderStrong, true: colors.primaryFill }}
+        />
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 56, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 10,
+  },
   texts: { flex: 1 },
   value: { maxWidth: '42%' },
   indicator: { pointerEvents: 'none' },

@@ -1,11 +1,24 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, spacing, TOUCH_TARGET } from '../../theme';
 import { useBottomPadding } from './Screen';
-import { IsInSheetContext, SHEET_ACCESSIBILITY_PROPS, SHEET_HANDLE_HEIGHT, SheetBackground, useSheetStyles } from './sheetParts';
+import {
+  IsInSheetContext,
+  SHEET_ACCESSIBILITY_PROPS,
+  SHEET_HANDLE_HEIGHT,
+  SheetBackground,
+  useSheetStyles,
+} from './sheetParts';
 import { Touchable } from './Touchable';
 
 /** The collapsed sheet leaves the rest of the screen to the map, even under large text. */
@@ -31,12 +44,24 @@ interface MapSheetProps {
 
 function useMeasuredHeight() {
   const [height, setHeight] = useState(0);
-  const handleLayout = useCallback((event: LayoutChangeEvent) => setHeight(Math.round(event.nativeEvent.layout.height)), []);
+  const handleLayout = useCallback(
+    (event: LayoutChangeEvent) =>
+      setHeight(Math.round(event.nativeEvent.layout.height)),
+    [],
+  );
   return [height, handleLayout] as const;
 }
 
 /** A persistent sheet over a full-screen map. Render it last in the screen's root view. */
-export function MapSheet({ summary, children, footer, isExpanded = false, onExpandedChange, expandedMapShare = 0, onHeightChange }: MapSheetProps) {
+export function MapSheet({
+  summary,
+  children,
+  footer,
+  isExpanded = false,
+  onExpandedChange,
+  expandedMapShare = 0,
+  onHeightChange,
+}: MapSheetProps) {
   const { t } = useTranslation('ui');
   const styles = useStyles();
   const sheetStyles = useSheetStyles();
@@ -49,14 +74,25 @@ export function MapSheet({ summary, children, footer, isExpanded = false, onExpa
   const [footerHeight, handleFooterLayout] = useMeasuredHeight();
 
   const contentHeight = SHEET_HANDLE_HEIGHT + summaryHeight + footerHeight;
-  const maxCollapsedHeight = Math.max(SHEET_HANDLE_HEIGHT, Math.round(screenHeight * MAX_COLLAPSED_SHARE));
+  const maxCollapsedHeight = Math.max(
+    SHEET_HANDLE_HEIGHT,
+    Math.round(screenHeight * MAX_COLLAPSED_SHARE),
+  );
   const collapsedHeight = Math.min(contentHeight, maxCollapsedHeight);
-  const mapHeight = Math.max(top + FLOATING_BUTTON_ROW_HEIGHT, Math.round(screenHeight * expandedMapShare));
-  const expandedHeight = Math.max(collapsedHeight + 1, screenHeight - mapHeight);
+  const mapHeight = Math.max(
+    top + FLOATING_BUTTON_ROW_HEIGHT,
+    Math.round(screenHeight * expandedMapShare),
+  );
+  const expandedHeight = Math.max(
+    collapsedHeight + 1,
+    screenHeight - mapHeight,
+  );
   const hasDetails = Boolean(children);
-  const isExpandable = hasDetails || (screenHeight > 0 && contentHeight > collapsedHeight);
+  const isExpandable =
+    hasDetails || (screenHeight > 0 && contentHeight > collapsedHeight);
   const snapPoints = useMemo(
-    () => (isExpandable ? [collapsedHeight, expandedHeight] : [collapsedHeight]),
+    () =>
+      isExpandable ? [collapsedHeight, expandedHeight] : [collapsedHeight],
     [collapsedHeight, expandedHeight, isExpandable],
   );
   const isOpen = isExpandable && settledIndex === 1;
@@ -87,7 +123,10 @@ export function MapSheet({ summary, children, footer, isExpanded = false, onExpa
   }, [isExpandable, isOpen, sheetStyles, t]);
 
   return (
-    <View onLayout={handleScreenLayout} style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <View
+      onLayout={handleScreenLayout}
+      style={[StyleSheet.absoluteFill, styles.overlay]}
+    >
       <BottomSheet
         {...SHEET_ACCESSIBILITY_PROPS}
         ref={sheetRef}
@@ -107,12 +146,21 @@ export function MapSheet({ summary, children, footer, isExpanded = false, onExpa
             <View onLayout={handleSummaryLayout} style={styles.section}>
               {summary}
             </View>
-            {hasDetails && <View style={[styles.section, styles.details]}>{children}</View>}
+            {hasDetails && (
+              <View style={[styles.section, styles.details]}>{children}</View>
+            )}
             <View style={{ height: footerHeight }} />
           </IsInSheetContext>
         </BottomSheetScrollView>
       </BottomSheet>
-      <View onLayout={handleFooterLayout} style={[styles.footer, !!footer && styles.filledFooter, { paddingBottom }]}>
+      <View
+        onLayout={handleFooterLayout}
+        style={[
+          styles.footer,
+          !!footer && styles.filledFooter,
+          { paddingBottom },
+        ]}
+      >
         {footer}
       </View>
     </View>
@@ -120,9 +168,17 @@ export function MapSheet({ summary, children, footer, isExpanded = false, onExpa
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  overlay: { pointerEvents: 'box-none', justifyContent: 'flex-end', overflow: 'hidden' },
+  overlay: {
+    pointerEvents: 'box-none',
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+  },
   section: { gap: spacing.md, paddingHorizontal: spacing.lg },
   details: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, backgroundColor: colors.card },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.card,
+  },
   filledFooter: { paddingTop: spacing.md },
 }));

@@ -1,4 +1,9 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +11,12 @@ import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme';
 import { IconButton } from './IconButton';
-import { IsInSheetContext, SHEET_ACCESSIBILITY_PROPS, SheetBackground, useSheetStyles } from './sheetParts';
+import {
+  IsInSheetContext,
+  SHEET_ACCESSIBILITY_PROPS,
+  SheetBackground,
+  useSheetStyles,
+} from './sheetParts';
 import { Text } from './Text';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
@@ -25,7 +35,15 @@ interface ModalSheetProps {
 
 function Backdrop(props: BottomSheetBackdropProps) {
   const { t } = useTranslation('ui');
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessibilityLabel={t('closeSheet')} accessibilityHint="" />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('closeSheet')}
+      accessibilityHint=""
+    />
+  );
 }
 
 function Handle() {
@@ -46,10 +64,24 @@ export function ModalSheet({ isVisible, ...props }: ModalSheetProps) {
   if (isVisible && !isMounted) {
     setIsMounted(true);
   }
-  return isMounted ? <PresentedSheet {...props} isVisible={isVisible} onDismissed={() => setIsMounted(false)} /> : null;
+  return isMounted ? (
+    <PresentedSheet
+      {...props}
+      isVisible={isVisible}
+      onDismissed={() => setIsMounted(false)}
+    />
+  ) : null;
 }
 
-function PresentedSheet({ isVisible, onClose, onDismissed, title, isFullHeight = false, children, testID }: ModalSheetProps & { onDismissed: () => void }) {
+function PresentedSheet({
+  isVisible,
+  onClose,
+  onDismissed,
+  title,
+  isFullHeight = false,
+  children,
+  testID,
+}: ModalSheetProps & { onDismissed: () => void }) {
   const { t } = useTranslation('ui');
   const { top, bottom } = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
@@ -65,10 +97,13 @@ function PresentedSheet({ isVisible, onClose, onDismissed, title, isFullHeight =
       return undefined;
     }
     sheetRef.current?.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      latestProps.current.onClose();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        latestProps.current.onClose();
+        return true;
+      },
+    );
     return () => subscription.remove();
   }, [isVisible]);
 
@@ -100,14 +135,22 @@ function PresentedSheet({ isVisible, onClose, onDismissed, title, isFullHeight =
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: Math.max(bottom, spacing.lg) }]}
+          style={[
+            styles.content,
+            { paddingBottom: Math.max(bottom, spacing.lg) },
+          ]}
         >
           {title !== undefined && (
             <View style={styles.titleRow}>
               <Text role="heading" variant="heading" style={styles.title}>
                 {title}
               </Text>
-              <IconButton icon={X} label={t('close')} color="textSecondary" onPress={onClose} />
+              <IconButton
+                icon={X}
+                label={t('close')}
+                color="textSecondary"
+                onPress={onClose}
+              />
             </View>
           )}
           <IsInSheetContext value>{children}</IsInSheetContext>
@@ -119,6 +162,11 @@ function PresentedSheet({ isVisible, onClose, onDismissed, title, isFullHeight =
 
 const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  titleRow: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm, marginBottom: -spacing.xs },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.sm,
+    marginBottom: -spacing.xs,
+  },
   title: { flex: 1 },
 });

@@ -1,6 +1,15 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, shadows, spacing, tones, TOUCH_TARGET, useTheme, type ColorName, type Tone } from '../../theme';
+import {
+  radius,
+  shadows,
+  spacing,
+  tones,
+  TOUCH_TARGET,
+  useTheme,
+  type ColorName,
+  type Tone,
+} from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -20,12 +29,31 @@ interface PillProps {
 }
 
 /** A short status, such as "No steps" or "Guardian · Easy". */
-export function Pill({ label, icon, iconColor, dotColor, tone = 'neutral', isFloating, onPress, accessibilityHint, style }: PillProps) {
+export function Pill({
+  label,
+  icon,
+  iconColor,
+  dotColor,
+  tone = 'neutral',
+  isFloating,
+  onPress,
+  accessibilityHint,
+  style,
+}: PillProps) {
   const { colors } = useTheme();
   const { background, foreground } = tones[tone];
   const pill = (
-    <View style={[styles.pill, { backgroundColor: colors[isFloating ? 'card' : background] }, isFloating && styles.floating, !onPress && style]}>
-      {dotColor && <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />}
+    <View
+      style={[
+        styles.pill,
+        { backgroundColor: colors[isFloating ? 'card' : background] },
+        isFloating && styles.floating,
+        !onPress && style,
+      ]}
+    >
+      {dotColor && (
+        <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />
+      )}
       {icon && <Icon icon={icon} size={16} color={iconColor ?? foreground} />}
       <Text variant="label" color={foreground} style={styles.label}>
         {label}
@@ -36,7 +64,12 @@ export function Pill({ label, icon, iconColor, dotColor, tone = 'neutral', isFlo
     return pill;
   }
   return (
-    <Touchable aria-label={label} accessibilityHint={accessibilityHint} onPress={onPress} style={[styles.target, style]}>
+    <Touchable
+      aria-label={label}
+      accessibilityHint={accessibilityHint}
+      onPress={onPress}
+      style={[styles.target, style]}
+    >
       {pill}
     </Touchable>
   );

@@ -25,17 +25,37 @@ export function getProgressAccessibilityProps(label: string, progress: number) {
   } as const;
 }
 
-export function ProgressBar({ progress, label, color = 'primaryFill', height = 6 }: ProgressBarProps) {
+export function ProgressBar({
+  progress,
+  label,
+  color = 'primaryFill',
+  height = 6,
+}: ProgressBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View {...getProgressAccessibilityProps(label, progress)} style={[styles.track, { height }]}>
-      <View style={[styles.fill, { width: `${clampProgress(progress) * 100}%`, backgroundColor: colors[color] }]} />
+    <View
+      {...getProgressAccessibilityProps(label, progress)}
+      style={[styles.track, { height }]}
+    >
+      <View
+        style={[
+          styles.fill,
+          {
+            width: `${clampProgress(progress) * 100}%`,
+            backgroundColor: colors[color],
+          },
+        ]}
+      />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  track: { borderRadius: radius.pill, backgroundColor: colors.track, overflow: 'hidden' },
+  track: {
+    borderRadius: radius.pill,
+    backgroundColor: colors.track,
+    overflow: 'hidden',
+  },
   fill: { height: '100%', borderRadius: radius.pill },
 }));

@@ -1,6 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { Easing, useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedProps,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme, type ColorName } from '../../theme';
 import { clampProgress, getProgressAccessibilityProps } from './ProgressBar';
@@ -22,7 +27,14 @@ interface RingProps {
 }
 
 /** A progress ring. Reanimated skips the fill animation when the system asks for reduced motion. */
-export function Ring({ progress, label, size = 80, strokeWidth = 9, color = 'shaded', children }: RingProps) {
+export function Ring({
+  progress,
+  label,
+  size = 80,
+  strokeWidth = 9,
+  color = 'shaded',
+  children,
+}: RingProps) {
   const { colors } = useTheme();
   const center = size / 2;
   const ringRadius = center - strokeWidth / 2;
@@ -30,18 +42,40 @@ export function Ring({ progress, label, size = 80, strokeWidth = 9, color = 'sha
   const animatedProgress = useSharedValue(0);
 
   useEffect(() => {
-    animatedProgress.value = withTiming(clampProgress(progress), { duration: FILL_DURATION_MS, easing: Easing.out(Easing.cubic) });
+    animatedProgress.value = withTiming(clampProgress(progress), {
+      duration: FILL_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+    });
   }, [animatedProgress, progress]);
 
-  const arcProps = useAnimatedProps(() => ({ strokeDashoffset: circumference * (1 - animatedProgress.value) }));
-  const circle = { cx: center, cy: center, r: ringRadius, stroke: colors[color], strokeWidth, fill: 'none' };
+  const arcProps = useAnimatedProps(() => ({
+    strokeDashoffset: circumference * (1 - animatedProgress.value),
+  }));
+  const circle = {
+    cx: center,
+    cy: center,
+    r: ringRadius,
+    stroke: colors[color],
+    strokeWidth,
+    fill: 'none',
+  };
 
   return (
-    <View {...(label ? getProgressAccessibilityProps(label, progress) : {})} style={[styles.ring, { width: size, height: size }]}>
+    <View
+      {...(label ? getProgressAccessibilityProps(label, progress) : {})}
+      style={[styles.ring, { width: size, height: size }]}
+    >
       <View style={styles.canvas}>
         <Svg width={size} height={size}>
           <Circle {...circle} strokeOpacity={TRACK_OPACITY} />
-          {progress > 0 && <AnimatedCircle {...circle} strokeLinecap="round" strokeDasharray={[circumference, circumference]} animatedProps={arcProps} />}
+          {progress > 0 && (
+            <AnimatedCircle
+              {...circle}
+              strokeLinecap="round"
+              strokeDasharray={[circumference, circumference]}
+              animatedProps={arcProps}
+            />
+          )}
         </Svg>
       </View>
       {children}

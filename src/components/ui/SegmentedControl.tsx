@@ -1,5 +1,12 @@
 import { View } from 'react-native';
-import { createStyles, radius, shadows, spacing, TOUCH_TARGET, useIsLargeText } from '../../theme';
+import {
+  createStyles,
+  radius,
+  shadows,
+  spacing,
+  TOUCH_TARGET,
+  useIsLargeText,
+} from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,7 +18,12 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-export function SegmentedControl<Value extends string>({ label, options, value, onChange }: SegmentedControlProps<Value>) {
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   return (
@@ -28,7 +40,11 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
             style={[styles.target, !isLargeText && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="label" align="center" color={isSelected ? 'text' : 'textSecondary'}>
+              <Text
+                variant="label"
+                align="center"
+                color={isSelected ? 'text' : 'textSecondary'}
+              >
                 {option.label}
               </Text>
             </View>
@@ -42,7 +58,12 @@ export function SegmentedControl<Value extends string>({ label, options, value, 
 const TRACK_INSET = 3;
 
 const useStyles = createStyles(({ colors }) => ({
-  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.button, backgroundColor: colors.track },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.button,
+    backgroundColor: colors.track,
+  },
   target: { flexGrow: 1, minHeight: TOUCH_TARGET, padding: TRACK_INSET },
   equalWidth: { flexBasis: 0 },
   segment: {

@@ -19,12 +19,26 @@ interface SliderProps {
 }
 
 /** A slider between two step buttons, so that no value needs a precise drag. */
-export function Slider({ label, valueText, value, min, max, step = 1, onChange }: SliderProps) {
+export function Slider({
+  label,
+  valueText,
+  value,
+  min,
+  max,
+  step = 1,
+  onChange,
+}: SliderProps) {
   const { t } = useTranslation('ui');
   const { colors } = useTheme();
   return (
     <View style={styles.row}>
-      <IconButton icon={Minus} variant="outlined" label={t('decrease', { label })} disabled={value <= min} onPress={() => onChange(Math.max(min, value - step))} />
+      <IconButton
+        icon={Minus}
+        variant="outlined"
+        label={t('decrease', { label })}
+        disabled={value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
       <NativeSlider
         aria-label={label}
         aria-valuetext={valueText}
@@ -39,7 +53,13 @@ export function Slider({ label, valueText, value, min, max, step = 1, onChange }
         thumbTintColor={colors.primaryFill}
         style={styles.slider}
       />
-      <IconButton icon={Plus} variant="outlined" label={t('increase', { label })} disabled={value >= max} onPress={() => onChange(Math.min(max, value + step))} />
+      <IconButton
+        icon={Plus}
+        variant="outlined"
+        label={t('increase', { label })}
+        disabled={value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
     </View>
   );
 }

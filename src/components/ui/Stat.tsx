@@ -14,10 +14,17 @@ interface StatProps {
 export function Stat({ value, unit, label, color, testID }: StatProps) {
   const isLargeText = useIsLargeText();
   return (
-    <View testID={testID} accessible aria-label={`${label}: ${value} ${unit ?? ''}`.trim()} style={[styles.stat, !isLargeText && styles.equalWidth]}>
+    <View
+      testID={testID}
+      accessible
+      aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
+      style={[styles.stat, !isLargeText && styles.equalWidth]}
+    >
       <Text variant="title" color={color} isTabular>
         {value}
-        {unit !== undefined && <Text variant="label" color="textSecondary">{` ${unit}`}</Text>}
+        {unit !== undefined && (
+          <Text variant="label" color="textSecondary">{` ${unit}`}</Text>
+        )}
       </Text>
       <Text variant="caption" color="textSecondary">
         {label}
@@ -32,7 +39,12 @@ export function StatRow({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+  },
   stat: { flexGrow: 1, maxWidth: '100%' },
   equalWidth: { flexBasis: 0 },
 });

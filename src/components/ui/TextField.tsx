@@ -3,7 +3,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useContext, useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { createStyles, radius, spacing, typography, useTheme } from '../../theme';
+import {
+  createStyles,
+  radius,
+  spacing,
+  typography,
+  useTheme,
+} from '../../theme';
 import { Icon } from './Icon';
 import { IsInSheetContext } from './sheetParts';
 import { Text } from './Text';
@@ -18,7 +24,18 @@ export interface TextFieldProps extends TextInputProps {
   trailing?: ReactNode;
 }
 
-export function TextField({ label, isLabelHidden, hint, error, icon, trailing, onFocus, onBlur, style, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  icon,
+  trailing,
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}: TextFieldProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -31,7 +48,13 @@ export function TextField({ label, isLabelHidden, hint, error, icon, trailing, o
           {label}
         </Text>
       )}
-      <View style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
+      <View
+        style={[
+          styles.box,
+          isFocused && styles.focused,
+          !!error && styles.invalid,
+        ]}
+      >
         {icon && <Icon icon={icon} color="textSecondary" />}
         <Input
           aria-label={label}
@@ -81,8 +104,14 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.borderStrong,
     backgroundColor: colors.card,
   },
-  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
+  focused: {
+    borderColor: colors.primary,
+    boxShadow: `0 0 0 1px ${colors.primary}`,
+  },
+  invalid: {
+    borderColor: colors.danger,
+    boxShadow: `0 0 0 1px ${colors.danger}`,
+  },
   input: {
     flex: 1,
     minWidth: 0,

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { createStyles, radius, shadows, spacing, TOUCH_TARGET } from '../../theme';
+import {
+  createStyles,
+  radius,
+  shadows,
+  spacing,
+  TOUCH_TARGET,
+} from '../../theme';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -25,7 +31,11 @@ export interface ToastOptions {
 
 export function showToast(options: ToastOptions): void {
   const needsMoreTime = options.onUndo || options.action || options.isError;
-  Toast.show({ type: 'message', props: options, visibilityTime: needsMoreTime ? ACTION_DURATION_MS : MESSAGE_DURATION_MS });
+  Toast.show({
+    type: 'message',
+    props: options,
+    visibilityTime: needsMoreTime ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+  });
   AccessibilityInfo.announceForAccessibility(options.message);
 }
 
@@ -57,13 +67,20 @@ export function ToastCard({ message, isError, onUndo, action }: ToastOptions) {
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  message: ({ props, isVisible }) => (isVisible ? <ToastCard {...props} /> : null),
+  message: ({ props, isVisible }) =>
+    isVisible ? <ToastCard {...props} /> : null,
 };
 
 /** Renders the toasts of `showToast`. Mount it once, last in the app's root view. */
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_BAR_CLEARANCE} />;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      bottomOffset={bottom + BOTTOM_BAR_CLEARANCE}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({
@@ -81,5 +98,10 @@ const useStyles = createStyles(({ colors }) => ({
   },
   error: { backgroundColor: colors.dangerFill },
   message: { flex: 1, paddingVertical: spacing.md },
-  action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, alignItems: 'flex-end', justifyContent: 'center' },
+  action: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 }));

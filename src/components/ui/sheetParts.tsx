@@ -22,8 +22,17 @@ export const useSheetStyles = createStyles(({ colors }) => ({
     boxShadow: shadows.sheet,
     pointerEvents: 'none',
   },
-  handle: { height: SHEET_HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
-  grabber: { width: 36, height: 5, borderRadius: radius.pill, backgroundColor: colors.borderStrong },
+  handle: {
+    height: SHEET_HANDLE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  grabber: {
+    width: 36,
+    height: 5,
+    borderRadius: radius.pill,
+    backgroundColor: colors.borderStrong,
+  },
 }));
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps) {
