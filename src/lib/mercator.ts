@@ -1,4 +1,4 @@
-import type { LatLng, MapPadding, TileCoordinate } from '../platform';
+import type { LatLng, MapCamera, MapPadding, TileCoordinate } from '../platform';
 
 /** Width of a map tile on screen. The images are 512 px, for high-density displays. */
 export const TILE_SIZE_DP = 256;
@@ -70,7 +70,7 @@ export function fitPoints(points: readonly LatLng[], size: Size, padding: MapPad
 }
 
 /** Returns the centre of the whole map that puts `viewport.center` in the middle of the padded area. */
-export function getPaddedCenter(viewport: Viewport, padding: MapPadding, headingDeg = 0): LatLng {
+function getPaddedCenter(viewport: Viewport, padding: MapPadding, headingDeg: number): LatLng {
   const { x, y } = projectToWorld(viewport.center, viewport.zoom);
   const offsetX = (padding.right - padding.left) / 2;
   const offsetY = (padding.bottom - padding.top) / 2;
@@ -80,4 +80,32 @@ export function getPaddedCenter(viewport: Viewport, padding: MapPadding, heading
     { x: x + offsetX * cos - offsetY * sin, y: y + offsetX * sin + offsetY * cos },
     viewport.zoom,
   );
+}
+
+export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
+
+export interface CameraPosition extends Viewport {
+  headingDeg: number;
+}
+
+/** Returns where a map of `size` must point to satisfy `camera`, or null when it must not move. */
+export function resolveCamera(
+  camera: MapCamera,
+  size: Size,
+  padding: MapPadding,
+): CameraPosition | null {
+  if (camera.mode === 'free' || (camera.mode === 'fit' && camera.points.length === 0)) {
+    return null;
+  }
+  const viewport = camera.mode === 'fit' ? fitPoints(camera.points, size, padding) : camera;
+  const headingDeg = camera.mode === 'center' ? (camera.headingDeg ?? 0) : 0;
+  return { center: getPaddedCenter(viewport, padding, headingDeg), zoom: viewport.zoom, headingDeg };
+}
+
+/** Returns the middle of the padded area, in dp from the map's top left corner. */
+export function getPaddedMidpoint(size: Size, padding: MapPadding): Point {
+  return {
+    x: (size.width + padding.left - padding.right) / 2,
+    y: (size.height + padding.top - padding.bottom) / 2,
+  };
 }
