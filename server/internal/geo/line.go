@@ -85,3 +85,36 @@ func MeasureSignedArea(ring []Point) float64 {
 	}
 	return doubleArea / 2
 }
+
+// LocateMidpoint returns the position halfway along line. line needs at least two points.
+func LocateMidpoint(line []Point) LinePosition { return LocateOffset(line, MeasureLength(line)/2) }
+
+// GetBearingDeg returns the direction of line at position.
+func GetBearingDeg(line []Point, position LinePosition) float64 {
+	return line[position.SegmentIndex].BearingDeg(line[position.SegmentIndex+1])
+}
+
+// MeasureAngleDeg returns the unsigned angle between two bearings, from 0 to 180.
+func MeasureAngleDeg(firstDeg, secondDeg float64) float64 {
+	return math.Abs(math.Remainder(firstDeg-secondDeg, 360))
+}
+
+// FindFirstCrossing returns the smallest fraction of the segment from start to end at which it meets line.
+// Parallel segments never meet.
+func FindFirstCrossing(start, end Point, line []Point) (fraction float64, isFound bool) {
+	fraction = math.Inf(1)
+	dx, dy := start.VectorTo(end)
+	for i := 1; i < len(line); i++ {
+		sideX, sideY := line[i-1].VectorTo(line[i])
+		denominator := dx*sideY - dy*sideX
+		if denominator == 0 {
+			continue
+		}
+		offsetX, offsetY := start.VectorTo(line[i-1])
+		along, alongSide := (offsetX*sideY-offsetY*sideX)/denominator, (offsetX*dy-offsetY*dx)/denominator
+		if along >= 0 && alongSide >= 0 && alongSide <= 1 {
+			fraction = min(fraction, along)
+		}
+	}
+	return fraction, fraction <= 1
+}

@@ -7,6 +7,7 @@ package region
 
 import (
 	"math"
+	"sync"
 
 	"dapple.app/server/internal/geo"
 	"dapple.app/server/internal/shade"
@@ -35,7 +36,7 @@ const NoName NameID = 0
 // Metadata describes a region as a whole.
 type Metadata struct {
 	Name string `json:"name"`
-	// Origin is the origin of the projection, at the median of the street network.
+	// Origin is the origin of the projection, at the median of the mapped nodes.
 	Origin geo.LatLng `json:"origin"`
 	// ElevationResolutionM is the cell size of the coarsest raster in use, or 0 with no elevation data.
 	ElevationResolutionM float64 `json:"elevationResolutionM"`
@@ -85,6 +86,9 @@ type Region struct {
 	TreeIndex     *geo.Grid
 	AreaIndex     *geo.Grid
 	LineIndex     *geo.Grid
+
+	// derived maps each *Derived to a function that returns its value.
+	derived sync.Map
 }
 
 // New builds the spatial indexes over tables.
