@@ -7,6 +7,7 @@ import (
 
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
+	"github.com/golang-migrate/migrate/v4/source"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -36,7 +37,7 @@ func Migrate(ctx context.Context, pool *pgxpool.Pool) error {
 }
 
 func migrateApplication(pool *pgxpool.Pool) error {
-	source, err := iofs.New(migrations.Files, ".")
+	sourceDriver, err := iofs.New(migrations.Files, ".")
 	if err != nil {
 		return err
 	}
@@ -44,7 +45,7 @@ func migrateApplication(pool *pgxpool.Pool) error {
 	if err != nil {
 		return err
 	}
-	migrator, err := migrate.NewWithInstance("iofs", source, "pgx", driver)
+	migrator, err := migrate.NewWithInstance("iofs", sourceDriver, "pgx", driver)
 	if err != nil {
 		return errors.Join(err, driver.Close())
 	}
@@ -67,11 +68,15 @@ func CheckSchema(ctx context.Context, pool *pgxpool.Pool) error {
 	if err != nil {
 		return fmt.Errorf("read schema version: %w", err)
 	}
-	source, err := iofs.New(migrations.Files, ".")
+	files, err := migrations.Files.ReadDir(".")
 	if err != nil {
 		return fmt.Errorf("read migrations: %w", err)
 	}
-	if _, err := source.Next(version); err == nil || version == 0 {
+	latest, err := source.Parse(files[len(files)-1].Name())
+	if err != nil {
+		return fmt.Errorf("parse migration file name: %w", err)
+	}
+	if version < latest.Version {
 		return ErrNotMigrated
 	}
 	return nil

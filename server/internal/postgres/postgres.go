@@ -5,8 +5,11 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"io"
+	"net"
 	"time"
 
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -47,6 +50,19 @@ func Open(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 
 // HasErrorCode reports whether err is a PostgreSQL error with the SQLSTATE code.
 func HasErrorCode(err error, code string) bool {
-	var pgError *pgconn.PgError
-	return errors.As(err, &pgError) && pgError.Code == code
+	pgError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && pgError.Code == code
+}
+
+// IsUnavailable reports whether err means that PostgreSQL is down, restarting or out of connections.
+func IsUnavailable(err error) bool {
+	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
+		return true
+	}
+	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok {
+		return pgerrcode.IsConnectionException(pgError.Code) || pgerrcode.IsOperatorIntervention(pgError.Code) ||
+			pgerrcode.IsInsufficientResources(pgError.Code)
+	}
+	_, isNetworkError := errors.AsType[*net.OpError](err)
+	return isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed)
 }

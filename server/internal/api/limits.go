@@ -1,0 +1,136 @@
+package api
+
+import (
+	"context"
+	"runtime"
+	"strings"
+	"time"
+
+	"github.com/gin-gonic/gin"
+
+	"dapple.app/server/internal/ratelimit"
+)
+
+const (
+	// The app gives up after 8 s.
+	requestTimeout = 10 * time.Second
+	// Together with maxBodyBytes, this bounds the memory of requests in one class.
+	maxInFlightPerClass = 512
+	// A request that cannot start in this time is shed, so that the client can retry on another replica.
+	maxQueueWait = 3 * time.Second
+	// Typing and map panning make many small requests, so their limits are multiples of the planning limit.
+	searchRateFactor = 5
+	tileRateFactor   = 100
+)
+
+// requestClass holds the limits of operations with a similar cost. Overload in one class does not shed another.
+type requestClass struct {
+	inFlight     chan struct{}
+	workers      chan struct{}     // Nil if the class is not CPU-bound.
+	clientRates  *ratelimit.Memory // Nil if the handlers limit the rate themselves.
+	needsRegions bool
+}
+
+type limits struct {
+	regions                               RegionCatalog
+	planning, search, tiles, shares, auth *requestClass
+}
+
+func newLimits(planningRatePerMinute int, regions RegionCatalog) *limits {
+	newMapClass := func(ratePerMinute, workerCount int) *requestClass {
+		return &requestClass{
+			inFlight:     make(chan struct{}, maxInFlightPerClass),
+			workers:      make(chan struct{}, workerCount),
+			clientRates:  ratelimit.NewMemory(ratePerMinute),
+			needsRegions: true,
+		}
+	}
+	coreCount := runtime.GOMAXPROCS(0)
+	return &limits{
+		regions: regions,
+		// Planning and search also wait for the forecast or the database, so they get more workers than cores.
+		planning: newMapClass(planningRatePerMinute, 2*coreCount),
+		search:   newMapClass(planningRatePerMinute*searchRateFactor, 2*coreCount),
+		tiles:    newMapClass(planningRatePerMinute*tileRateFactor, coreCount),
+		shares:   &requestClass{inFlight: make(chan struct{}, maxInFlightPerClass)},
+		auth:     &requestClass{inFlight: make(chan struct{}, maxInFlightPerClass)},
+	}
+}
+
+// classify returns nil for probes, which must answer under overload, and for the WebSocket, which the relay limits.
+func (l *limits) classify(path string) *requestClass {
+	switch {
+	case path == "/healthz", path == "/readyz", path == "/shares/:id/live":
+		return nil
+	case path == "/regions", path == "/forecast", strings.HasPrefix(path, "/places/"):
+		return l.search
+	case strings.HasPrefix(path, "/tiles/"):
+		return l.tiles
+	case strings.HasPrefix(path, "/shares"):
+		return l.shares
+	case path == "/account", strings.HasPrefix(path, "/auth/"):
+		return l.auth
+	default:
+		return l.planning
+	}
+}
+
+// admitRequest applies the limits that can be checked before the body is read.
+func (l *limits) admitRequest(c *gin.Context) {
+	class := l.classify(c.FullPath())
+	if class == nil {
+		return
+	}
+	if class.needsRegions && !l.regions.IsReady() {
+		writeError(c, newRegionsLoadingProblem())
+		return
+	}
+	if class.clientRates != nil {
+		if delay := class.clientRates.Take(ratelimit.ToClientKey(c.ClientIP()), time.Now()); delay > 0 {
+			writeError(c, newRateLimitedProblem(delay))
+			return
+		}
+	}
+	select {
+	case class.inFlight <- struct{}{}:
+		defer func() { <-class.inFlight }()
+	default:
+		writeError(c, newOverloadedProblem())
+		return
+	}
+	original := c.Request
+	ctx, cancel := context.WithTimeout(original.Context(), requestTimeout)
+	defer cancel()
+	c.Request = original.WithContext(ctx)
+	defer func() { c.Request = original }()
+	c.Next()
+}
+
+// acquireWorker bounds the number of searches and renders, which need far more memory than a queued request.
+func (l *limits) acquireWorker(c *gin.Context) {
+	class := l.classify(c.FullPath())
+	if class == nil || class.workers == nil {
+		return
+	}
+	select {
+	case class.workers <- struct{}{}:
+		defer func() { <-class.workers }()
+		c.Next()
+	case <-time.After(maxQueueWait):
+		writeError(c, newOverloadedProblem())
+	case <-c.Request.Context().Done():
+		writeError(c, c.Request.Context().Err())
+	}
+}
+
+func newOverloadedProblem() *problemError {
+	return newProblem(ProblemCodeOverloaded, "the server is at capacity").withRetryAfter(time.Second)
+}
+
+func newRateLimitedProblem(retryAfter time.Duration) *problemError {
+	return newProblem(ProblemCodeRateLimited, "too many requests; wait for the time in Retry-After").withRetryAfter(retryAfter)
+}
+
+func newRegionsLoadingProblem() *problemError {
+	return newProblem(ProblemCodeUnavailable, "the regions are still loading").withRetryAfter(time.Second)
+}
