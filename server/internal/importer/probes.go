@@ -1,0 +1,90 @@
+package importer
+
+import (
+	"math"
+
+	"dapple.app/server/internal/geo"
+	"dapple.app/server/internal/region"
+	"dapple.app/server/internal/shade"
+)
+
+// People walk about this far from a wall.
+const wallClearanceM = 0.8
+
+// placeProbes numbers the shade samples of edges and amenities, and returns their positions.
+func placeProbes(r *region.Region, edgeWays []*way, isAmenityCovered []bool) []shade.Probe {
+	probes := make([]shade.Probe, 0, 2*len(r.Intervals))
+	for i := range r.Edges {
+		edge := &r.Edges[i]
+		edge.FirstSample = uint32(len(probes))
+		if edge.Has(region.FlagHasTwoSides) {
+			probes = appendEdgeProbes(probes, r, edge, -edgeWays[i].sideOffsetM)
+		}
+		probes = appendEdgeProbes(probes, r, edge, edgeWays[i].sideOffsetM)
+	}
+	for i := range r.Amenities {
+		r.Amenities[i].Sample = uint32(len(probes))
+		probes = append(probes, shade.Probe{Position: r.Amenities[i].Position, IsCovered: isAmenityCovered[i]})
+	}
+	return probes
+}
+
+// appendEdgeProbes adds one probe per interval, rightOffsetM to the right of the centre line.
+func appendEdgeProbes(probes []shade.Probe, r *region.Region, edge *region.Edge, rightOffsetM float64) []shade.Probe {
+	points := r.GetEdgePoints(edge)
+	for interval := range int(edge.IntervalCount) {
+		center := geo.LocateOffset(points, getIntervalOffsetM(edge, interval))
+		position := center.Point
+		if rightOffsetM != 0 {
+			east, north := math.Sincos(geo.GetBearingDeg(points, center) * geo.RadiansPerDegree)
+			sidewalk := geo.NewPoint(float64(position.X)+north*rightOffsetM, float64(position.Y)-east*rightOffsetM)
+			position = stopBeforeWalls(r, position, sidewalk)
+		}
+		probes = append(probes, shade.Probe{Position: position, IsCovered: edge.Has(region.FlagTunnel | region.FlagCovered)})
+	}
+	return probes
+}
+
+// stopBeforeWalls returns sidewalk, or a point nearer to center where the street is narrower than assumed.
+// A probe inside a building would read as shaded all day.
+func stopBeforeWalls(r *region.Region, center, sidewalk geo.Point) geo.Point {
+	offsetM := center.DistanceM(sidewalk)
+	limit := center.Interpolate(sidewalk, (offsetM+wallClearanceM)/offsetM)
+	clearM := offsetM + wallClearanceM
+	for i := range r.BuildingIndex.Search(geo.ComputeBounds([]geo.Point{center, limit})) {
+		if r.Buildings[i].IsRoofOnly {
+			continue
+		}
+		for _, ring := range r.GetRings(r.Buildings[i].Rings) {
+			if fraction, isFound := geo.FindFirstCrossing(center, limit, r.GetFeaturePoints(ring)); isFound {
+				clearM = min(clearM, fraction*(offsetM+wallClearanceM))
+			}
+		}
+	}
+	return center.Interpolate(sidewalk, max(clearM-wallClearanceM, 0)/offsetM)
+}
+
+// populateScene adds the buildings, trees and woods of r to scene.
+func populateScene(scene *shade.Scene, r *region.Region) {
+	for i := range r.BuildingIndex.Search(scene.Bounds()) {
+		building := &r.Buildings[i]
+		for _, ring := range r.GetRings(building.Rings) {
+			if building.IsRoofOnly {
+				scene.AddRoof(r.GetFeaturePoints(ring))
+			} else {
+				scene.AddBuilding(r.GetFeaturePoints(ring), building.HeightM)
+			}
+		}
+	}
+	for i := range r.TreeIndex.Search(scene.Bounds()) {
+		tree := &r.Trees[i]
+		scene.AddTree(tree.Position, tree.HeightM, tree.CrownRadiusM, tree.IsEvergreen)
+	}
+	for i := range r.AreaIndex.Search(scene.Bounds()) {
+		if area := &r.Areas[i]; area.Kind == region.AreaWood {
+			for _, ring := range r.GetRings(area.Rings) {
+				scene.AddWood(r.GetFeaturePoints(ring), area.HeightM, area.IsEvergreen)
+			}
+		}
+	}
+}
