@@ -1,0 +1,52 @@
+package routing
+
+const (
+	maxCandidateCount = 3
+	// Candidates share less than this much of their length.
+	maxSharedShare = 0.7
+	// sameStreetRadiusM makes the opposite sidewalk count as the same way.
+	sameStreetRadiusM = 24
+)
+
+// candidate is a path with what is needed to compare it with others.
+type candidate struct {
+	pathTotals
+	path      path
+	footprint *footprint
+}
+
+func (m *costModel) newCandidate(p path) *candidate {
+	return &candidate{pathTotals: m.measurePath(p), path: p, footprint: m.newPathFootprint(p)}
+}
+
+func (r *Router) newPathFootprint(p path) *footprint {
+	return newFootprint(p.collectPoints(r.region), sameStreetRadiusM, sameStreetRadiusM/2)
+}
+
+// isDistinct reports whether c is no near copy of any of others.
+func (r *Router) isDistinct(c *candidate, others []*candidate) bool {
+	for _, other := range others {
+		if max(r.measureSharedShare(c, other), r.measureSharedShare(other, c)) >= maxSharedShare {
+			return false
+		}
+	}
+	return true
+}
+
+// measureSharedShare returns the share of the length of c that runs along other.
+func (r *Router) measureSharedShare(c, other *candidate) float32 {
+	var sharedM float32
+	for i, s := range c.path {
+		// All candidates meet at their ends, where a span is partial and its edge's midpoint can be off the route.
+		if i == 0 || i == len(c.path)-1 || other.footprint.contains(r.edgeMidpoints[s.edge.Index()]) {
+			sharedM += s.getLengthM()
+		}
+	}
+	return sharedM / c.lengthM
+}
+
+// hasSimilarExcess reports whether c exceeds the persona's strict limits by about as little as best does.
+func (c *candidate) hasSimilarExcess(best *candidate) bool {
+	const tolerance = 1.15
+	return c.limitCost <= best.limitCost*tolerance
+}

@@ -1,0 +1,193 @@
+package routing
+
+import (
+	"context"
+	"math"
+	"slices"
+
+	"dapple.app/server/internal/geo"
+)
+
+const (
+	loopDirectionCount  = 6
+	maxLoopAttemptCount = 4
+	// A loop is a triangle of the origin and two waypoints, which are this far apart as seen from the origin.
+	waypointSeparationDeg = 60
+	// The network distance to a waypoint, as a share of the loop's length.
+	initialRadiusShare = 0.32
+	minRadiusShare     = 0.1
+	maxRadiusShare     = 0.48
+	// maxWaypointCount bounds the work of choosing a waypoint, whatever the loop's length.
+	maxWaypointCount = 4000
+	// A cycle shorter than this share of the loop is a spur.
+	maxSpurShare = 0.2
+	// retracePenalty applies to the streets that earlier legs of a loop have used.
+	retracePenalty = 3
+	// Loops need no optimal legs, so their estimates use this share of the typical cost per straight metre.
+	legEstimateShare = 0.85
+	// A waypoint is chosen by its relative distance error, plus these weights for its bearing error and its cost per metre.
+	bearingErrorWeightPerDeg = 0.004
+	waypointCostWeight       = 0.15
+)
+
+// loopBuilder holds the state of one loop request.
+type loopBuilder struct {
+	*costModel
+	origin anchor
+	target LoopTarget
+	goal   objective
+	// outboundTree holds the comfortable ways from the origin to all waypoints.
+	outboundTree, legTree *tree
+	waypoints             []waypoint
+}
+
+// waypoint is a node that a loop can turn at.
+type waypoint struct {
+	node                 uint32
+	distanceM            float32
+	bearingDeg           float32
+	logCostPerM          float32
+	costPerStraightMeter float32
+}
+
+// buildLoops returns the loops of every attempt, whether or not they meet the target.
+func (b *loopBuilder) buildLoops(ctx context.Context, maxTier tier) ([]*loop, error) {
+	b.goal = objective{maxTier: maxTier, comfortScale: 1, limitScale: 1}
+	outbound := search{
+		costModel: b.costModel, objective: b.goal, sources: b.origin.listExits(b.region),
+		maxLengthM: maxRadiusShare * float32(b.target.DistanceM),
+	}
+	if _, _, err := outbound.run(ctx, b.outboundTree); err != nil {
+		return nil, err
+	}
+	b.collectWaypoints()
+	if len(b.waypoints) == 0 {
+		return nil, nil
+	}
+
+	var loops []*loop
+	tried := make(map[[2]uint32]bool)
+	for directionIndex := range loopDirectionCount {
+		bearingDeg := float32(directionIndex) * 360 / loopDirectionCount
+		radiusShare := float32(initialRadiusShare)
+		for range maxLoopAttemptCount {
+			first, second := b.selectWaypointPair(bearingDeg, radiusShare*float32(b.target.DistanceM))
+			if tried[[2]uint32{first.node, second.node}] {
+				bearingDeg += waypointSeparationDeg / 3
+				continue
+			}
+			tried[[2]uint32{first.node, second.node}] = true
+			l, err := b.buildLoop(ctx, first, second)
+			if err != nil {
+				return nil, err
+			}
+			if l == nil {
+				bearingDeg += waypointSeparationDeg / 3
+				continue
+			}
+			loops = append(loops, l)
+			if l.getTargetError() <= goodLoopError {
+				break
+			}
+			radiusShare = clamp(radiusShare/l.targetRatio, minRadiusShare, maxRadiusShare)
+		}
+	}
+	return loops, nil
+}
+
+// collectWaypoints takes an even sample of the settled nodes, leaving out dead ends.
+func (b *loopBuilder) collectWaypoints() {
+	b.waypoints = b.waypoints[:0]
+	nodes := b.outboundTree.settledNodes
+	stride := len(nodes)/maxWaypointCount + 1
+	for i := 0; i < len(nodes); i += stride {
+		node := nodes[i]
+		l, position := b.outboundTree.findSettledLabel(node), b.region.Nodes[node].Position
+		straightM := float32(b.origin.point.DistanceM(position))
+		if len(b.region.GetArcs(node)) < 2 || l.lengthM == 0 || straightM == 0 {
+			continue
+		}
+		b.waypoints = append(b.waypoints, waypoint{
+			node: node, distanceM: l.lengthM, bearingDeg: float32(b.origin.point.BearingDeg(position)),
+			logCostPerM: float32(math.Log(float64(l.cost / l.lengthM))), costPerStraightMeter: l.cost / straightM,
+		})
+	}
+}
+
+func (b *loopBuilder) selectWaypointPair(bearingDeg, radiusM float32) (first, second waypoint) {
+	first = b.selectWaypoint(bearingDeg, radiusM)
+	return first, b.selectWaypoint(first.bearingDeg+waypointSeparationDeg, radiusM)
+}
+
+func (b *loopBuilder) selectWaypoint(bearingDeg, radiusM float32) waypoint {
+	bestIndex, bestScore := 0, infiniteCost
+	for i, w := range b.waypoints {
+		score := abs(w.distanceM/radiusM-1) +
+			bearingErrorWeightPerDeg*measureTurnDeg(w.bearingDeg, bearingDeg) + waypointCostWeight*w.logCostPerM
+		if score < bestScore {
+			bestIndex, bestScore = i, score
+		}
+	}
+	return b.waypoints[bestIndex]
+}
+
+// measureTurnDeg returns the angle from 0 to 180 between two bearings that are less than 540° apart.
+func measureTurnDeg(fromDeg, toDeg float32) float32 {
+	difference := abs(toDeg - fromDeg)
+	if difference > 180 {
+		return abs(difference - 360)
+	}
+	return difference
+}
+
+// buildLoop connects the origin, first and second. It returns nil if they form no loop.
+func (b *loopBuilder) buildLoop(ctx context.Context, first, second waypoint) (*loop, error) {
+	costPerM := legEstimateShare * min(first.costPerStraightMeter, second.costPerStraightMeter)
+	p := b.outboundTree.tracePath(b.region, first.node)
+	p, err := b.appendLeg(ctx, p, []span{newNodeTarget(b.region, second.node)},
+		b.newStraightEstimate(b.region.Nodes[second.node].Position, costPerM))
+	if p == nil {
+		return nil, err
+	}
+	p, err = b.appendLeg(ctx, p[:len(p)-1], b.origin.listEntries(b.region), b.newReturnEstimate(b.origin.point, costPerM))
+	if p == nil {
+		return nil, err
+	}
+
+	p = removeSpurs(b.region, p, maxSpurShare*min(float32(b.target.DistanceM), p.measureLengthM()))
+	lengthM, retracedM := p.measureLengthM(), measureRetracedM(p)
+	if retracedM >= maxRetracedShare*lengthM {
+		return nil, nil
+	}
+	l := &loop{candidate: b.newCandidate(p), targetRatio: lengthM / float32(b.target.DistanceM), retracedShare: retracedM / lengthM}
+	if b.target.DurationS > 0 {
+		l.targetRatio = l.durationS / float32(b.target.DurationS)
+	}
+	return l, nil
+}
+
+// appendLeg extends p to one of targets, avoiding the streets that p has used. It returns nil if none is reachable.
+func (b *loopBuilder) appendLeg(ctx context.Context, p path, targets []span, estimate func(node uint32) float32) (path, error) {
+	leg := search{
+		costModel: b.costModel, objective: b.goal, estimate: estimate,
+		sources: []span{newNodeSource(b.region, getHeadNode(b.region, p[len(p)-1].edge))}, targets: targets,
+		maxLengthM: float32(b.target.DistanceM), originS: b.measurePath(p).durationS,
+		avoided: footprints{b.newPathFootprint(p)}, avoidancePenalty: retracePenalty,
+	}
+	found, _, err := leg.run(ctx, b.legTree)
+	if found == nil {
+		return nil, err
+	}
+	return slices.Concat(p, found[1:]), nil
+}
+
+// newReturnEstimate uses the outbound cost of a node as its cost of returning, which differs only by time and one-way rules.
+func (b *loopBuilder) newReturnEstimate(origin geo.Point, costPerM float32) func(node uint32) float32 {
+	estimateStraight := b.newStraightEstimate(origin, costPerM/legEstimateShare)
+	return func(node uint32) float32 {
+		if l := b.outboundTree.findSettledLabel(node); l != nil {
+			return AlternateGreed * l.cost
+		}
+		return AlternateGreed * estimateStraight(node)
+	}
+}

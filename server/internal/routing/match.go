@@ -1,0 +1,140 @@
+package routing
+
+import (
+	"context"
+	"fmt"
+	"math"
+
+	"dapple.app/server/internal/geo"
+	"dapple.app/server/internal/region"
+)
+
+const (
+	// maxMatchDistanceM allows for a way that was redrawn after the route was saved.
+	maxMatchDistanceM = 20
+	// Where the polyline is on no way exactly, a way that the persona may use beats one that is this much nearer.
+	closedWayMatchCostM = 5
+	// A way that does not connect to the previous one must be this much nearer, which keeps a match off tunnels below it.
+	disconnectedMatchCostM = 0.5
+)
+
+// EvaluatePolyline describes a saved route for a new outing. It keeps the geometry, which may predate the region's last import.
+func (r *Router) EvaluatePolyline(ctx context.Context, polyline []geo.LatLng, outing Outing) (Plan, error) {
+	legs, err := r.matchPolyline(ctx, polyline, &profiles[outing.Persona])
+	if err != nil {
+		return Plan{}, err
+	}
+	for i := range legs {
+		if err := checkAccess(&legs[i], outing.Persona); err != nil {
+			return Plan{}, err
+		}
+	}
+	model := r.newCostModel(outing, polyline[0])
+	return model.newPlan([]Route{model.describeLegs(legs)}), nil
+}
+
+func checkAccess(l *leg, persona region.Persona) error {
+	switch {
+	case l.lengthM <= offsetToleranceM || l.edge.GetAccess(l.span.edge.IsReversed()).Has(persona):
+		return nil
+	case persona == region.Stroller && l.edge.Has(region.FlagSteps):
+		return ErrNoStepFreeRoute
+	default:
+		return ErrRouteNotMatched
+	}
+}
+
+// projectPolyline checks the length of polyline and that it starts in the covered area.
+func (r *Router) projectPolyline(polyline []geo.LatLng) ([]geo.Point, error) {
+	line := make([]geo.Point, len(polyline))
+	for i, location := range polyline {
+		line[i] = r.region.Projection.Project(location)
+	}
+	switch lengthM := geo.MeasureLength(line); {
+	case lengthM < 1:
+		return nil, fmt.Errorf("%w: polyline is %.1f m long, the minimum is 1 m", ErrDistanceTooShort, lengthM)
+	case lengthM > MaxPolylineLengthM:
+		return nil, fmt.Errorf("%w: polyline is %.0f m long, the maximum is %d m", ErrDistanceTooLong, lengthM, MaxPolylineLengthM)
+	case !r.isCovered(line[0]):
+		return nil, fmt.Errorf("polyline is %w", ErrOutsideCoverage)
+	default:
+		return line, nil
+	}
+}
+
+// matchPolyline finds the way under each leg of polyline.
+func (r *Router) matchPolyline(ctx context.Context, polyline []geo.LatLng, p *profile) ([]leg, error) {
+	line, err := r.projectPolyline(polyline)
+	if err != nil {
+		return nil, err
+	}
+	legs := make([]leg, 0, len(line))
+	forEachPiece(line, maxLegLengthM+2*offsetToleranceM, func(start, end geo.Point) {
+		legs = append(legs, leg{start: start, end: end})
+	})
+	var previous *leg
+	for i := range legs {
+		if err := ctx.Err(); err != nil {
+			return nil, fmt.Errorf("matching stopped at leg %d: %w", i, err)
+		}
+		s, isMatched := r.matchLeg(legs[i].start, legs[i].end, previous, p)
+		if !isMatched {
+			return nil, fmt.Errorf("%w: leg %d is over %d m from any way", ErrRouteNotMatched, i, maxMatchDistanceM)
+		}
+		legs[i] = r.newLeg(legs[i].start, legs[i].end, s)
+		previous = &legs[i]
+	}
+	return legs, nil
+}
+
+// matchLeg returns the span that fits the line from start to end best. previous is nil for the first leg.
+func (r *Router) matchLeg(start, end geo.Point, previous *leg, p *profile) (best span, isMatched bool) {
+	if previous != nil {
+		if s, distanceM := r.fitSpan(previous.span.edge.Index(), start, end); distanceM <= offsetToleranceM {
+			if s.getLengthM() <= offsetToleranceM && s.edge != previous.span.edge {
+				s = s.reverse(previous.edge) // Rounding decides the direction of so short a leg.
+			}
+			return s, true
+		}
+	}
+	bestCostM := math.Inf(1)
+	for _, radiusM := range [...]float64{1, maxMatchDistanceM} {
+		for edgeIndex := range r.region.EdgeIndex.Search(geo.NewRectAround(start.Interpolate(end, 0.5), radiusM)) {
+			s, distanceM := r.fitSpan(edgeIndex, start, end)
+			if costM := distanceM + r.getMatchCostM(s, distanceM, previous, p); distanceM <= maxMatchDistanceM && costM < bestCostM {
+				best, bestCostM = s, costM
+			}
+		}
+		if bestCostM <= radiusM {
+			break
+		}
+	}
+	return best, !math.IsInf(bestCostM, 1)
+}
+
+// getMatchCostM breaks ties between ways that overlap or run side by side.
+func (r *Router) getMatchCostM(s span, distanceM float64, previous *leg, p *profile) float64 {
+	var costM float64
+	edge := &r.region.Edges[s.edge.Index()]
+	if !edge.GetAccess(s.edge.IsReversed()).Has(p.persona) {
+		costM = offsetToleranceM
+		if distanceM > offsetToleranceM {
+			costM = closedWayMatchCostM
+		}
+	}
+	if previous != nil && previous.edge != edge && getHeadNode(r.region, previous.span.edge) != getTailNode(r.region, s.edge) {
+		costM += disconnectedMatchCostM
+	}
+	return costM
+}
+
+// fitSpan projects a line onto an edge. distanceM is the greatest distance of its ends and its midpoint from the edge.
+func (r *Router) fitSpan(edgeIndex uint32, start, end geo.Point) (s span, distanceM float64) {
+	edge := &r.region.Edges[edgeIndex]
+	points := r.region.GetEdgePoints(edge)
+	from, startDistanceM := geo.LocateNearest(points, start)
+	to, endDistanceM := geo.LocateNearest(points, end)
+	_, middleDistanceM := geo.LocateNearest(points, start.Interpolate(end, 0.5))
+	s = newSpanBetween(r.region, edgeIndex, min(float32(from.OffsetM), edge.LengthM), min(float32(to.OffsetM), edge.LengthM))
+	return s, max(startDistanceM, middleDistanceM, endDistanceM)
+}
