@@ -31,7 +31,7 @@ func newTree(nodeCount int) *tree {
 	return &tree{labels: make([]label, nodeCount)}
 }
 
-func (r *Router) acquireTree() *tree { return r.treePool.Get().(*tree) } //nolint:forcetypeassert // The pool holds only trees.
+func (r *Router) acquireTree() *tree { return r.treePool.Get().(*tree) }
 
 func (r *Router) releaseTree(t *tree) { r.treePool.Put(t) }
 

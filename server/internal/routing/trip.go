@@ -25,13 +25,12 @@ var (
 var (
 	GuideGreed     float32 = 0.5
 	AlternateGreed float32 = 1.15
-	Settled        [4]int
 )
 
 // PlanTrip returns up to three comfortable routes from start to end, and the shortest route for comparison.
 func (r *Router) PlanTrip(ctx context.Context, start, end geo.LatLng, outing Outing) (Plan, error) {
-	if distanceM := start.DistanceM(end); distanceM > MaxTripDistanceM {
-		return Plan{}, fmt.Errorf("%w: start and end are %.0f m apart, the maximum is %d m", ErrDistanceTooLong, distanceM, MaxTripDistanceM)
+	if err := CheckTripDistance(start, end); err != nil {
+		return Plan{}, err
 	}
 	planner := &tripPlanner{costModel: r.newCostModel(outing, start)}
 	if err := planner.snapEnds(r.region.Projection.Project(start), r.region.Projection.Project(end)); err != nil {
@@ -52,6 +51,14 @@ func (r *Router) PlanTrip(ctx context.Context, start, end geo.LatLng, outing Out
 	shortest := planner.describePath(planner.shortest.path)
 	plan.Shortest = &shortest
 	return plan, nil
+}
+
+// CheckTripDistance rejects a trip whose straight distance is already too long.
+func CheckTripDistance(start, end geo.LatLng) error {
+	if distanceM := start.DistanceM(end); distanceM > MaxTripDistanceM {
+		return fmt.Errorf("%w: start and end are %.0f m apart, the maximum is %d m", ErrDistanceTooLong, distanceM, MaxTripDistanceM)
+	}
+	return nil
 }
 
 // tripPlanner holds the state of one A-to-B request.
@@ -101,7 +108,6 @@ func (t *tripPlanner) findShortest(ctx context.Context) (err error) {
 
 func (t *tripPlanner) findExactly(ctx context.Context, goal objective) (*candidate, error) {
 	c, err := t.findCandidate(ctx, &search{objective: goal, estimate: t.newStraightEstimate(t.end.point, 1)})
-	Settled[0] += len(t.forwardTree.settledNodes)
 	return c, err
 }
 
@@ -135,7 +141,6 @@ func (t *tripPlanner) findCandidates(ctx context.Context) ([]*candidate, error) 
 		if err != nil {
 			return nil, err
 		}
-		Settled[2] += len(t.forwardTree.settledNodes)
 		if best.lengthM > maxLengthM && baseline == t.shortest && t.shortest.limitCost > 0 {
 			if baseline, err = t.findExactly(ctx, objective{maxTier: t.tier, limitScale: 1}); err != nil {
 				return nil, err
@@ -162,7 +167,6 @@ func (t *tripPlanner) buildGuide(ctx context.Context, goal objective) (func(node
 		sources: t.end.listExits(t.region), targets: t.start.listEntries(t.region),
 	}
 	found, cost, err := backward.run(ctx, t.guideTree)
-	Settled[1] += len(t.guideTree.settledNodes)
 	if found == nil {
 		return t.newStraightEstimate(t.end.point, 1), err
 	}
@@ -186,7 +190,6 @@ func (t *tripPlanner) addAlternatives(
 		next, err := t.findCandidate(ctx, &search{
 			objective: goal, estimate: greedyEstimate, avoided: avoided, avoidancePenalty: avoidancePenalties[penaltyIndex],
 		})
-		Settled[3] += len(t.forwardTree.settledNodes)
 		switch {
 		case err != nil:
 			return nil, err
