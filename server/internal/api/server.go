@@ -49,6 +49,7 @@ type handlers struct {
 	statusHandlers
 	regionHandlers
 	forecastHandlers
+	routeHandlers
 }
 
 // pendingHandlers keeps the package compiling until every operation has a handler.
@@ -59,6 +60,7 @@ func newHandlers(deps Dependencies) *handlers {
 		statusHandlers:   statusHandlers{pool: deps.Pool, regions: deps.Regions, shuttingDown: deps.ShuttingDown},
 		regionHandlers:   regionHandlers{regions: deps.Regions},
 		forecastHandlers: forecastHandlers{weather: deps.Weather},
+		routeHandlers:    routeHandlers{regions: deps.Regions, weather: deps.Weather},
 	}
 }
 
