@@ -1,0 +1,151 @@
+package places
+
+import (
+	"context"
+	"fmt"
+	"slices"
+	"strings"
+	"unicode"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+
+	"dapple.app/server/internal/geo"
+)
+
+const (
+	maxSuggestionCount = 8
+	// minCorrectedLength is the shortest word in which a typo is corrected. Shorter words have too many neighbours.
+	minCorrectedLength = 3
+	// maxCorrectionCount bounds the size of the tsquery for one word.
+	maxCorrectionCount = 60
+)
+
+// candidateSQL preselects by a rough version of the cost in rank.go: distance, name length and whether the words match
+// exactly. $1 is the filter, $2 the exact name, $3 the user's position (or null) and $4 the distance scale.
+const candidateSQL = `
+	SELECT ` + selectedColumns + `, street_key FROM places
+	WHERE terms IS NOT NULL AND terms @@ $1::tsquery AND ($5::integer IS NULL OR kind = 'street')
+	ORDER BY coalesce(ln(1 + (position <-> $3::point) / $4::float8), 0) + 0.6::float8 * word_count
+		- 3 * (terms @@ $2::tsquery)::integer, lat, lng
+	LIMIT 80`
+
+// searchSQL adds the addresses with the house number $5 on the candidate streets.
+const searchSQL = `
+	WITH candidates AS (` + candidateSQL + `)
+	SELECT ` + selectedColumns + ` FROM candidates
+	UNION ALL
+	(SELECT ` + selectedColumns + ` FROM places
+	WHERE kind = 'address' AND street_key = ANY (ARRAY(SELECT street_key FROM candidates)) AND min_number <= $5
+		AND min_number >= $5 - 20 AND (min_number = $5 OR max_number >= $5 AND (min_number - $5) % 2 = 0)
+	ORDER BY position <-> $3::point, lat, lng LIMIT 200)`
+
+// Autocomplete returns the places that best match text. near, if not nil, ranks closer places first.
+func (s *Store) Autocomplete(ctx context.Context, text string, near *geo.LatLng) ([]Place, error) {
+	matches, err := s.searchText(ctx, text, near)
+	found := make([]Place, 0, maxSuggestionCount)
+	for _, result := range rankMatches(matches, near, maxSuggestionCount) {
+		found = append(found, result.Place)
+	}
+	return found, err
+}
+
+// searchText retries without the last comma-separated part when nothing matches, since the index has no states or countries.
+func (s *Store) searchText(ctx context.Context, text string, near *geo.LatLng) ([]match, error) {
+	const maxAttemptCount = 3
+	for range maxAttemptCount {
+		matches, err := s.searchWithCorrections(ctx, parseQueries(text), near)
+		if err != nil || len(matches) > 0 {
+			return matches, err
+		}
+		text = text[:max(strings.LastIndex(strings.TrimRight(text, ", "), ","), 0)]
+		if !strings.ContainsFunc(text, unicode.IsLetter) {
+			break
+		}
+	}
+	return nil, nil
+}
+
+// searchWithCorrections tries typo corrections unless the text names a place in full or already fills the list.
+func (s *Store) searchWithCorrections(ctx context.Context, queries []query, near *geo.LatLng) ([]match, error) {
+	matches, err := s.runQueries(ctx, queries, near)
+	isGoodMatch := func(candidate match) bool { return candidate.isComplete }
+	if err != nil || len(queries) == 0 || slices.ContainsFunc(matches, isGoodMatch) {
+		return matches, err
+	}
+	if words := queries[0].words; len(words) == 1 && len(matches) >= maxSuggestionCount {
+		return matches, nil
+	}
+	corrections, err := s.findCorrections(ctx, queries[0].words)
+	if err != nil || len(corrections) == 0 {
+		return matches, err
+	}
+	for index := range queries {
+		queries[index].corrections = corrections
+	}
+	corrected, err := s.runQueries(ctx, queries, near)
+	return append(matches, corrected...), err
+}
+
+func (s *Store) runQueries(ctx context.Context, queries []query, near *geo.LatLng) (matches []match, err error) {
+	position, distanceScale := pgtype.Point{}, 1.0
+	if near != nil {
+		position, distanceScale = projectToMercator(*near), distanceScaleM/getMercatorUnitM(*near)
+	}
+	for _, current := range queries {
+		number, _ := parseNumberRange(current.houseNumber)
+		houseNumber := pgtype.Int4{Int32: int32(number), Valid: current.houseNumber != ""} //nolint:gosec // At most 6 digits.
+		candidates, err := s.queryPlaces(ctx, searchSQL, current.formatFilter(), current.formatExactName(), position, distanceScale, houseNumber)
+		if err != nil {
+			return nil, err
+		}
+		for _, candidate := range candidates {
+			matches = append(matches, current.scorePlace(candidate))
+		}
+	}
+	return matches, nil
+}
+
+// findCorrections returns the indexed terms that are one edit away from each of words.
+func (s *Store) findCorrections(ctx context.Context, words []string) (map[string][]string, error) {
+	corrections := map[string][]string{}
+	for _, word := range words {
+		characters := []rune(word)
+		if len(characters) < minCorrectedLength || startsWithDigit(word) {
+			continue
+		}
+		neighbors, err := s.listSimilarTerms(ctx, characters)
+		if err != nil {
+			return nil, err
+		}
+		neighbors = slices.DeleteFunc(neighbors, func(term string) bool { return term == word || !isWithinOneEdit(characters, []rune(term)) })
+		if len(neighbors) > 0 {
+			corrections[word] = neighbors[:min(len(neighbors), maxCorrectionCount)]
+		}
+	}
+	return corrections, nil
+}
+
+// listSimilarTerms returns a superset of the terms one edit from word. An edit leaves intact either what precedes the
+// middle character or what follows it, so two index range scans find them all.
+func (s *Store) listSimilarTerms(ctx context.Context, word []rune) ([]string, error) {
+	middle := len(word) / 2
+	reversedSuffix := slices.Clone(word[middle+1:])
+	slices.Reverse(reversedSuffix)
+	rows, err := s.pool.Query(ctx, `
+		SELECT term FROM place_terms
+		WHERE term >= $1 AND term < $1 || chr(1114111) AND char_length(term) = ANY ($3::integer[])
+		UNION
+		SELECT term FROM place_terms
+		WHERE reverse(term) >= $2 AND reverse(term) < $2 || chr(1114111) AND char_length(term) = ANY ($3::integer[])
+		ORDER BY term`,
+		string(word[:middle]), string(reversedSuffix), []int{len(word) - 1, len(word), len(word) + 1})
+	if err != nil {
+		return nil, fmt.Errorf("query place terms: %w", err)
+	}
+	terms, err := pgx.CollectRows(rows, pgx.RowTo[string])
+	if err != nil {
+		return nil, fmt.Errorf("read place terms: %w", err)
+	}
+	return terms, nil
+}

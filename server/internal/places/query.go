@@ -1,0 +1,98 @@
+package places
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+)
+
+const (
+	// maxTokenCount bounds the work of one search. A full postal address has fewer tokens.
+	maxTokenCount = 14
+	// maxNumberCount is how many numbers are tried as the house number, as in "Straße des 17. Juni 100".
+	maxNumberCount = 2
+	// maxRangeWidth tells the second half of a range such as "12-14" from a postcode.
+	maxRangeWidth = 20
+)
+
+var houseNumberPattern = regexp.MustCompile(`^\d{1,5}[a-z]?$`)
+
+// query is one reading of the search text.
+type query struct {
+	// words must each match the name of a place or say where it is. The last one may be incomplete.
+	words []string
+	// houseNumber is empty when every token is read as a word.
+	houseNumber string
+	// corrections maps a word to the indexed terms that are one edit away from it.
+	corrections map[string][]string
+}
+
+// parseQueries returns the readings of text: all words, and then each number in turn as the house number.
+func parseQueries(text string) []query {
+	tokens := joinHouseNumbers(tokenize(text))
+	tokens = tokens[:min(len(tokens), maxTokenCount)]
+	if len(tokens) == 0 {
+		return nil
+	}
+	queries := []query{{words: tokens}}
+	for index, token := range tokens {
+		if len(tokens) > 1 && len(queries) <= maxNumberCount && houseNumberPattern.MatchString(token) {
+			queries = append(queries, query{words: slices.Concat(tokens[:index], tokens[index+1:]), houseNumber: token})
+		}
+	}
+	return queries
+}
+
+// joinHouseNumbers reads "12 a" as "12a" and "12-14" as "12".
+func joinHouseNumbers(tokens []string) (joined []string) {
+	for index, token := range tokens {
+		if index == 0 || !houseNumberPattern.MatchString(tokens[index-1]) {
+			joined = append(joined, token)
+			continue
+		}
+		previousNumber, _ := parseNumberRange(tokens[index-1])
+		number, _ := parseNumberRange(token)
+		// In "12 B", the letter is more likely the start of a street name than a suffix.
+		isSuffix := len(token) == 1 && token >= "a" && token <= "d" && len(tokens) > 2
+		isRangeEnd := houseNumberPattern.MatchString(token) && number > previousNumber && number-previousNumber <= maxRangeWidth
+		switch {
+		case isSuffix:
+			joined[len(joined)-1] += token
+		case !isRangeEnd:
+			joined = append(joined, token)
+		}
+	}
+	return joined
+}
+
+// formatAlternatives returns the tsquery that matches the word at index, among the terms that start with marker.
+// A word holds only letters and digits, so it needs no escaping.
+func (q query) formatAlternatives(index int, marker string) string {
+	alternatives := "'" + marker + q.words[index] + "'"
+	if index == len(q.words)-1 {
+		alternatives += ":*"
+	}
+	for _, correction := range q.corrections[q.words[index]] {
+		alternatives += " | '" + marker + correction + "'"
+	}
+	return alternatives
+}
+
+// formatFilter returns the tsquery for the places that match every word, at least one of them by name.
+func (q query) formatFilter() string {
+	var nameMatches, clauses []string
+	for index := range q.words {
+		nameMatch := q.formatAlternatives(index, "")
+		nameMatches = append(nameMatches, nameMatch)
+		clauses = append(clauses, nameMatch+" | "+q.formatAlternatives(index, contextMarker))
+	}
+	if len(q.words) == 1 {
+		return nameMatches[0]
+	}
+	return "(" + strings.Join(append(clauses, strings.Join(nameMatches, " | ")), ") & (") + ")"
+}
+
+// formatExactName returns the tsquery for the places with every word, complete and as typed, in their name.
+func (q query) formatExactName() string {
+	return "'" + strings.Join(q.words, "' & '") + "'"
+}
