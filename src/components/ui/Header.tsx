@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n';
 import { StyleSheet, View } from 'react-native';
 import { spacing, TOUCH_TARGET, useIsLargeText } from '../../theme';
 import { Button, type Action } from './Button';

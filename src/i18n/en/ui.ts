@@ -1,4 +1,4 @@
-export const uiStrings = {
+export const ui = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

@@ -1,0 +1,12 @@
+export { ApiError, getApiErrorCode, type ApiErrorCode } from './apiError';
+export { createHttpClient, postJson } from './httpClient';
+export {
+  createGeocoder,
+  createPlaceSearch,
+  type Geocoder,
+  type PlaceSearch,
+} from './places';
+export { createRouter, type Router } from './router';
+export { getBaseTiles, getShadowTiles } from './tiles';
+export type * from './types';
+export { createWeatherSource, type WeatherSource } from './weather';

@@ -1,0 +1,10 @@
+export * from './distance';
+export * from './duration';
+export {
+  joinMeasurement,
+  METRES_PER_MILE,
+  type Measurement,
+  type Units,
+} from './measurement';
+export * from './temperature';
+export * from './time';

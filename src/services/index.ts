@@ -1,0 +1,5 @@
+export { memoizePerServices } from './memoizePerServices';
+export { getQueryClient } from './queryClient';
+export { createApiServices, type ApiServices, type Services } from './services';
+export { ServicesProvider, useServices } from './ServicesProvider';
+export { useNow } from './useNow';

@@ -1,0 +1,3 @@
+export { deleteLocalData, subscribeToLocalDataDeletion } from './localData';
+export { decodeRecord, encodeRecord, type RecordFormat } from './recordFormat';
+export { getRecordStorage, type RecordStorage } from './recordStorage';
