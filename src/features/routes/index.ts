@@ -1,0 +1,19 @@
+export { getBuilderStore, useBuilder } from './builderStore';
+export { ExposureBar, ExposureLegend } from './components/ExposureBar';
+export { buildEndpointMarkers, MapDot } from './components/mapMarkers';
+export { PersonaPicker } from './components/PersonaPicker';
+export { RouteMap } from './components/RouteMap';
+export { RouteThumbnail } from './components/RouteThumbnail';
+export { evaluatePlannedRoute } from './evaluateRoute';
+export { needsGentleRoute, plannedRouteSchema, routeSchema, weatherHourSchema, type PlannedRoute } from './plannedRoute';
+export { openRepeat } from './previewStore';
+export { buildRoutePolylines, type RouteLine } from './routePolylines';
+export {
+  findFavouriteRoute,
+  getSavedRouteStore,
+  loadSavedRoutes,
+  MAX_ROUTE_NAME_LENGTH,
+  useFavouriteRoute,
+  useSavedRoutes,
+  type SavedRoute,
+} from './savedRouteStore';
