@@ -9,7 +9,10 @@ import { useIsOnline, useServices } from '../services';
 import { mapColors, spacing, useTheme } from '../theme';
 import { Text } from './ui';
 
-export interface BaseMapProps extends Omit<MapViewProps, 'baseTiles' | 'shadowTiles' | 'isOffline'> {
+export interface BaseMapProps extends Omit<
+  MapViewProps,
+  'baseTiles' | 'shadowTiles' | 'isOffline'
+> {
   /** Draws the shadows for this time. */
   shadowTimeMs?: number;
   /** Height that a sheet covers. The credit sits above it. */
@@ -18,28 +21,46 @@ export interface BaseMapProps extends Omit<MapViewProps, 'baseTiles' | 'shadowTi
 
 /** The OpenStreetMap attribution that every map must show. */
 export function MapCredit({ style }: { style?: StyleProp<ViewStyle> }) {
-  const { t } = useTranslation();
+  const { t } = useTranslation('routes');
   return (
     <View style={[styles.credit, style]}>
-      <Text variant="caption" maxFontSizeMultiplier={1.2} style={styles.creditText}>
-        {t('routes.map.credit')}
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={1.2}
+        style={styles.creditText}
+      >
+        {t('map.credit')}
       </Text>
     </View>
   );
 }
 
 /** The interactive map with our tiles and their credit. It fills its parent. */
-export function BaseMap({ shadowTimeMs, coveredHeight = 0, style, ...props }: BaseMapProps) {
+export function BaseMap({
+  shadowTimeMs,
+  coveredHeight = 0,
+  style,
+  ...props
+}: BaseMapProps) {
   const { MapView, serverUrl } = useServices();
   const isOnline = useIsOnline();
   const baseTiles = useMemo(() => getBaseTiles(serverUrl), [serverUrl]);
   const shadowTiles = useMemo(
-    () => (shadowTimeMs === undefined ? undefined : getShadowTiles(serverUrl, shadowTimeMs)),
+    () =>
+      shadowTimeMs === undefined
+        ? undefined
+        : getShadowTiles(serverUrl, shadowTimeMs),
     [serverUrl, shadowTimeMs],
   );
   return (
     <View style={[styles.map, style]}>
-      <MapView {...props} baseTiles={baseTiles} shadowTiles={shadowTiles} isOffline={!isOnline} style={styles.map} />
+      <MapView
+        {...props}
+        baseTiles={baseTiles}
+        shadowTiles={shadowTiles}
+        isOffline={!isOnline}
+        style={styles.map}
+      />
       <MapCredit style={{ bottom: coveredHeight + spacing.sm }} />
     </View>
   );
@@ -54,7 +75,11 @@ export function StatusBarScrim() {
       <Svg width="100%" height={height}>
         <Defs>
           <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0.45" stopColor={colors.background} stopOpacity={0.8} />
+            <Stop
+              offset="0.45"
+              stopColor={colors.background}
+              stopOpacity={0.8}
+            />
             <Stop offset="1" stopColor={colors.background} stopOpacity={0} />
           </LinearGradient>
         </Defs>
@@ -76,5 +101,11 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   creditText: { color: mapColors.creditText, fontSize: 11 },
-  scrim: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  scrim: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
+  },
 });

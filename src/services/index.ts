@@ -3,3 +3,5 @@ export { getQueryClient } from './queryClient';
 export { createApiServices, type ApiServices, type Services } from './services';
 export { ServicesProvider, useServices } from './ServicesProvider';
 export { useNow } from './useNow';
+export { useIsOnline } from './useIsOnline';
+export { useCurrentPosition, useLocationPermission } from './useLocation';

@@ -23,12 +23,23 @@ const MARKER_BOX_SIZE = 64;
  * A decorative, non-interactive map made of tile images, which needs no native map view and so
  * suits lists. It is transparent where a tile fails to load: give its parent the land colour.
  */
-export function StaticMap({ tiles, polylines, markers = [], width, height, inset }: StaticMapProps) {
+export function StaticMap({
+  tiles,
+  polylines,
+  markers = [],
+  width,
+  height,
+  inset,
+}: StaticMapProps) {
   const points = polylines.flatMap(line => line.points);
   if (points.length === 0 || width === 0 || height === 0) {
     return <View style={{ width, height }} />;
   }
-  const layout = computeLayout(points, { width, height }, inset ?? 0.12 * Math.min(width, height));
+  const layout = computeLayout(
+    points,
+    { width, height },
+    inset ?? 0.12 * Math.min(width, height),
+  );
   const tileStyle = { width: layout.tileSize, height: layout.tileSize };
   const formatPoints = (line: MapPolyline) =>
     line.points

@@ -1,4 +1,10 @@
-import { fitPoints, projectToWorld, TILE_SIZE_DP, type Point, type Size } from '../../lib/mercator';
+import {
+  fitPoints,
+  projectToWorld,
+  TILE_SIZE_DP,
+  type Point,
+  type Size,
+} from '../../lib/mercator';
 import type { LatLng, TileCoordinate } from '../../platform';
 
 export interface PositionedTile extends TileCoordinate {
@@ -29,9 +35,23 @@ export function computeLayout(
   const originY = Math.round(center.y - size.height / 2);
 
   const tiles: PositionedTile[] = [];
-  for (let y = Math.floor(originY / tileSize); y * tileSize < originY + size.height; y++) {
-    for (let x = Math.floor(originX / tileSize); x * tileSize < originX + size.width; x++) {
-      tiles.push({ z, x, y, left: x * tileSize - originX, top: y * tileSize - originY });
+  for (
+    let y = Math.floor(originY / tileSize);
+    y * tileSize < originY + size.height;
+    y++
+  ) {
+    for (
+      let x = Math.floor(originX / tileSize);
+      x * tileSize < originX + size.width;
+      x++
+    ) {
+      tiles.push({
+        z,
+        x,
+        y,
+        left: x * tileSize - originX,
+        top: y * tileSize - originY,
+      });
     }
   }
   return {

@@ -7,7 +7,7 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from '../../i18n';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme';
 import { IconButton } from './IconButton';
@@ -18,6 +18,7 @@ import {
   useSheetStyles,
 } from './sheetParts';
 import { Text } from './Text';
+import { useBackHandler } from './useBackHandler';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
@@ -91,20 +92,13 @@ function PresentedSheet({
     latestProps.current = { isVisible, onClose };
   });
 
+  useBackHandler(isVisible, onClose);
   useEffect(() => {
-    if (!isVisible) {
+    if (isVisible) {
+      sheetRef.current?.present();
+    } else {
       sheetRef.current?.dismiss();
-      return undefined;
     }
-    sheetRef.current?.present();
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        latestProps.current.onClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
   }, [isVisible]);
 
   function handleDismiss() {

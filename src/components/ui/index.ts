@@ -22,3 +22,4 @@ export { Text, type TextProps } from './Text';
 export { TextField } from './TextField';
 export { showToast, ToastHost } from './Toast';
 export { Touchable } from './Touchable';
+export { useBackHandler } from './useBackHandler';

@@ -6,7 +6,9 @@ import { subscribeToLocalDataDeletion } from '../../storage';
 import { getProfileStore } from '../profile';
 import type { PlannedRoute, RouteMode } from './plannedRoute';
 
-export type Endpoint = { kind: 'currentLocation' } | { kind: 'place'; name: string; position: LatLng };
+export type Endpoint =
+  | { kind: 'currentLocation' }
+  | { kind: 'place'; name: string; position: LatLng };
 
 export type EndpointField = 'start' | 'end';
 

@@ -1,3 +1,4 @@
+export { RouteBuilderScreen } from './screens/RouteBuilderScreen';
 export { getBuilderStore, useBuilder } from './builderStore';
 export { ExposureBar, ExposureLegend } from './components/ExposureBar';
 export { buildEndpointMarkers, MapDot } from './components/mapMarkers';
@@ -5,7 +6,13 @@ export { PersonaPicker } from './components/PersonaPicker';
 export { RouteMap } from './components/RouteMap';
 export { RouteThumbnail } from './components/RouteThumbnail';
 export { evaluatePlannedRoute } from './evaluateRoute';
-export { needsGentleRoute, plannedRouteSchema, routeSchema, weatherHourSchema, type PlannedRoute } from './plannedRoute';
+export {
+  needsGentleRoute,
+  plannedRouteSchema,
+  routeSchema,
+  weatherHourSchema,
+  type PlannedRoute,
+} from './plannedRoute';
 export { openRepeat } from './previewStore';
 export { buildRoutePolylines, type RouteLine } from './routePolylines';
 export {

@@ -17,7 +17,18 @@ const segmentSchema = z.object({
   isRough: z.boolean(),
   isWindSheltered: z.boolean(),
   streetName: z.string(),
-  wayKind: z.enum(['street', 'sidewalk', 'crossing', 'path', 'park_path', 'plaza', 'steps', 'lift', 'bridge', 'tunnel']),
+  wayKind: z.enum([
+    'street',
+    'sidewalk',
+    'crossing',
+    'path',
+    'park_path',
+    'plaza',
+    'steps',
+    'lift',
+    'bridge',
+    'tunnel',
+  ]),
 });
 
 const amenitySchema = z.object({
@@ -40,7 +51,9 @@ export const routeSchema: z.ZodType<Route> = z.object({
   sunlitAsphaltM: z.number(),
   restStops: z.array(amenitySchema),
   amenities: z.array(amenitySchema),
-  elevationProfile: z.array(z.object({ distanceAlongM: z.number(), elevationM: z.number().nullable() })),
+  elevationProfile: z.array(
+    z.object({ distanceAlongM: z.number(), elevationM: z.number().nullable() }),
+  ),
   junctionIndexes: z.array(z.int()),
   segments: z.array(segmentSchema).min(1),
 });
@@ -68,12 +81,26 @@ export const plannedRouteSchema = z.object({
   weighting: z.enum(['summer', 'winter', 'neutral']),
   gradeCapPct: z.number(),
   notices: z.array(
-    z.enum(['shade_geometry_only', 'weather_stale', 'sun_down', 'grades_estimated', 'grades_unknown', 'grade_cap_exceeded', 'steps_unavoidable']),
+    z.enum([
+      'shade_geometry_only',
+      'weather_stale',
+      'sun_down',
+      'grades_estimated',
+      'grades_unknown',
+      'grade_cap_exceeded',
+      'steps_unavoidable',
+    ]),
   ),
   /** From the hour of departure. Empty without a forecast. */
   weatherHours: z.array(weatherHourSchema),
   /** The shortest route between the same points. Null for a loop and for a repeat. */
-  shortest: z.object({ distanceM: z.number(), durationS: z.number(), shadePct: z.number() }).nullable(),
+  shortest: z
+    .object({
+      distanceM: z.number(),
+      durationS: z.number(),
+      shadePct: z.number(),
+    })
+    .nullable(),
 });
 
 /** A route with everything that its preview and its walk need. It holds no graph identifiers. */
@@ -81,14 +108,37 @@ export type PlannedRoute = z.infer<typeof plannedRouteSchema>;
 
 export type RouteMode = PlannedRoute['mode'];
 
-type RouteIdentity = Pick<PlannedRoute, 'id' | 'name' | 'mode' | 'persona' | 'departureAt'>;
+type RouteIdentity = Pick<
+  PlannedRoute,
+  'id' | 'name' | 'mode' | 'persona' | 'departureAt'
+>;
 
-export function createPlannedRoute({ id, name, mode, persona, departureAt }: RouteIdentity, route: Route, plan: RoutePlan): PlannedRoute {
+export function createPlannedRoute(
+  { id, name, mode, persona, departureAt }: RouteIdentity,
+  route: Route,
+  plan: RoutePlan,
+): PlannedRoute {
   const { weighting, gradeCapPct, notices, weatherHours, shortestRoute } = plan;
   const shortest = shortestRoute
-    ? { distanceM: shortestRoute.distanceM, durationS: shortestRoute.durationS, shadePct: shortestRoute.shadePct }
+    ? {
+        distanceM: shortestRoute.distanceM,
+        durationS: shortestRoute.durationS,
+        shadePct: shortestRoute.shadePct,
+      }
     : null;
-  return { id, name, mode, persona, departureAt, route, weighting, gradeCapPct, notices, weatherHours, shortest };
+  return {
+    id,
+    name,
+    mode,
+    persona,
+    departureAt,
+    route,
+    weighting,
+    gradeCapPct,
+    notices,
+    weatherHours,
+    shortest,
+  };
 }
 
 /** True for the personas whose preview leads with slopes, steps and rest stops. */

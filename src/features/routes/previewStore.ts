@@ -16,14 +16,26 @@ export interface PreviewSource {
 
 /** What Route Preview shows. It is too large for navigation parameters. */
 export const getPreviewStore = memoizePerServices(services => {
-  const store = createStore<{ source: PreviewSource | null }>(() => ({ source: null }));
-  subscribeToLocalDataDeletion(services, () => store.setState({ source: null }));
+  const store = createStore<{ source: PreviewSource | null }>(() => ({
+    source: null,
+  }));
+  subscribeToLocalDataDeletion(services, () =>
+    store.setState({ source: null }),
+  );
   return store;
 });
 
 /** Prepares Route Preview to show `planned` with fresh figures. Navigate to `RoutePreview` next. */
-export function openRepeat(services: Services, planned: PlannedRoute, departureAtMs = services.clock.now()): void {
+export function openRepeat(
+  services: Services,
+  planned: PlannedRoute,
+  departureAtMs = services.clock.now(),
+): void {
   getPreviewStore(services).setState({
-    source: { choices: { candidates: [planned], flaggedShortest: null }, origin: null, refreshAtMs: departureAtMs },
+    source: {
+      choices: { candidates: [planned], flaggedShortest: null },
+      origin: null,
+      refreshAtMs: departureAtMs,
+    },
   });
 }

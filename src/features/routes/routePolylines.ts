@@ -3,7 +3,10 @@ import { decodePolyline } from '../../lib/geo';
 import type { MapPolyline } from '../../platform';
 import { mapColors } from '../../theme';
 
-type ColoredSegment = Pick<Route['segments'][number], 'startIndex' | 'endIndex' | 'exposure'>;
+type ColoredSegment = Pick<
+  Route['segments'][number],
+  'startIndex' | 'endIndex' | 'exposure'
+>;
 
 export interface RouteLine {
   polyline: string;
@@ -13,7 +16,11 @@ export interface RouteLine {
 const CASING_WIDTH_RATIO = 1.6;
 
 /** Returns a white casing, then one line for each run of equal exposure. */
-export function buildRoutePolylines(route: RouteLine, width = 6, idPrefix = 'route'): MapPolyline[] {
+export function buildRoutePolylines(
+  route: RouteLine,
+  width = 6,
+  idPrefix = 'route',
+): MapPolyline[] {
   const points = decodePolyline(route.polyline);
   const runs: ColoredSegment[] = [];
   for (const { startIndex, endIndex, exposure } of route.segments) {
@@ -25,7 +32,12 @@ export function buildRoutePolylines(route: RouteLine, width = 6, idPrefix = 'rou
     }
   }
   return [
-    { id: `${idPrefix}-casing`, points, color: mapColors.casing, width: width * CASING_WIDTH_RATIO },
+    {
+      id: `${idPrefix}-casing`,
+      points,
+      color: mapColors.casing,
+      width: width * CASING_WIDTH_RATIO,
+    },
     ...runs.map(({ startIndex, endIndex, exposure }) => ({
       id: `${idPrefix}-${exposure}-${startIndex}`,
       points: points.slice(startIndex, endIndex + 1),

@@ -3,7 +3,11 @@ import type { Exposure } from '../../../api';
 import { Text } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { createStyles, radius, spacing } from '../../../theme';
-import { joinExposureRuns, sumLengthM, type ExposureLength } from '../exposureRuns';
+import {
+  joinExposureRuns,
+  sumLengthM,
+  type ExposureLength,
+} from '../exposureRuns';
 
 const EXPOSURES: readonly Exposure[] = ['shaded', 'partial', 'exposed'];
 /** A run below this share of the route would be narrower than the bar is tall. */
@@ -19,27 +23,58 @@ interface ExposureBarProps {
 }
 
 /** The route from start to end as a strip of shade and sun. */
-export function ExposureBar({ segments, progressM = 0, height = 10 }: ExposureBarProps) {
-  const { t } = useTranslation();
+export function ExposureBar({
+  segments,
+  progressM = 0,
+  height = 10,
+}: ExposureBarProps) {
+  const { t } = useTranslation('routes');
   const styles = useStyles();
   const totalM = Math.max(1, sumLengthM(segments));
-  const runs = joinExposureRuns(joinExposureRuns(segments), totalM * MIN_RUN_SHARE);
+  const runs = joinExposureRuns(
+    joinExposureRuns(segments),
+    totalM * MIN_RUN_SHARE,
+  );
   const isSeparated = runs.length <= MAX_SEPARATED_RUN_COUNT;
   const [shaded, partial, exposed] = EXPOSURES.map(exposure =>
-    Math.round((100 * sumLengthM(segments.filter(segment => segment.exposure === exposure))) / totalM),
+    Math.round(
+      (100 *
+        sumLengthM(segments.filter(segment => segment.exposure === exposure))) /
+        totalM,
+    ),
   );
   return (
-    <View accessible role="img" aria-label={t('routes.exposure.summary', { shaded, partial, exposed })} style={[styles.bar, isSeparated && styles.separatedBar, { height }]}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('exposure.summary', { shaded, partial, exposed })}
+      style={[styles.bar, isSeparated && styles.separatedBar, { height }]}
+    >
       {runs.map((run, index) => (
-        <View key={index} style={[styles.run, isSeparated && styles.separatedRun, styles[run.exposure], { flexGrow: run.lengthM }]} />
+        <View
+          key={index}
+          style={[
+            styles.run,
+            isSeparated && styles.separatedRun,
+            styles[run.exposure],
+            { flexGrow: run.lengthM },
+          ]}
+        />
       ))}
-      {progressM > 0 && <View style={[styles.walked, { width: `${Math.min(100, (100 * progressM) / totalM)}%` }]} />}
+      {progressM > 0 && (
+        <View
+          style={[
+            styles.walked,
+            { width: `${Math.min(100, (100 * progressM) / totalM)}%` },
+          ]}
+        />
+      )}
     </View>
   );
 }
 
 export function ExposureLegend() {
-  const { t } = useTranslation();
+  const { t } = useTranslation('routes');
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.legend}>
@@ -47,7 +82,7 @@ export function ExposureLegend() {
         <View key={exposure} style={styles.legendItem}>
           <View style={[styles.dot, styles[exposure]]} />
           <Text variant="caption" color="textSecondary">
-            {t(`routes.exposure.${exposure}`)}
+            {t(`exposure.${exposure}`)}
           </Text>
         </View>
       ))}
@@ -63,8 +98,17 @@ const useStyles = createStyles(({ colors }) => ({
   shaded: { backgroundColor: colors.shaded },
   partial: { backgroundColor: colors.partial },
   exposed: { backgroundColor: colors.exposed },
-  walked: { position: 'absolute', height: '100%', backgroundColor: colors.borderStrong },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 10 },
+  walked: {
+    position: 'absolute',
+    height: '100%',
+    backgroundColor: colors.borderStrong,
+  },
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    flexShrink: 1,
+    columnGap: 10,
+  },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
 }));

@@ -11,14 +11,18 @@ interface PersonaPickerProps {
 }
 
 export function PersonaPicker({ value, onChange }: PersonaPickerProps) {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['routes', 'profile']);
   return (
-    <View role="radiogroup" aria-label={t('routes.builder.persona')} style={styles.grid}>
+    <View
+      role="radiogroup"
+      aria-label={t('builder.persona')}
+      style={styles.grid}
+    >
       {PERSONAS.map(persona => (
         <Chip
           key={persona}
-          label={t(`profile.personas.${persona}`)}
-          accessibilityHint={t(`profile.personaDescriptions.${persona}`)}
+          label={t(`profile:personas.${persona}`)}
+          accessibilityHint={t(`profile:personaDescriptions.${persona}`)}
           icon={PERSONA_ICONS[persona]}
           isSelected={persona === value}
           onPress={() => onChange(persona)}

@@ -15,16 +15,38 @@ interface RouteMapProps extends Omit<BaseMapProps, 'camera' | 'polylines'> {
 }
 
 /** An interactive map of a route in the three exposure colours, with its start and end. */
-export function RouteMap({ route, camera, underlays, markers, ...props }: RouteMapProps) {
-  const { t } = useTranslation();
-  const points = useMemo(() => decodePolyline(route.polyline), [route.polyline]);
+export function RouteMap({
+  route,
+  camera,
+  underlays,
+  markers,
+  ...props
+}: RouteMapProps) {
+  const { t } = useTranslation('routes');
+  const points = useMemo(
+    () => decodePolyline(route.polyline),
+    [route.polyline],
+  );
   const routeLines = useMemo(() => buildRoutePolylines(route), [route]);
-  const polylines = useMemo(() => [...(underlays ?? []), ...routeLines], [underlays, routeLines]);
+  const polylines = useMemo(
+    () => [...(underlays ?? []), ...routeLines],
+    [underlays, routeLines],
+  );
   const allMarkers = useMemo(
-    () => [...(markers ?? []), ...buildEndpointMarkers(points[0], points[points.length - 1])],
+    () => [
+      ...(markers ?? []),
+      ...buildEndpointMarkers(points[0], points[points.length - 1]),
+    ],
     [markers, points],
   );
   return (
-    <BaseMap testID="route-map" accessibilityLabel={t('routes.map.route')} {...props} camera={camera ?? { mode: 'fit', points }} polylines={polylines} markers={allMarkers} />
+    <BaseMap
+      testID="route-map"
+      accessibilityLabel={t('map.route')}
+      {...props}
+      camera={camera ?? { mode: 'fit', points }}
+      polylines={polylines}
+      markers={allMarkers}
+    />
   );
 }

@@ -19,7 +19,12 @@ interface RouteThumbnailProps {
 }
 
 /** A decorative picture of a route. A screen of small thumbnails must credit OpenStreetMap itself. */
-export const RouteThumbnail = memo(function RouteThumbnailImage({ route, width = 80, height = width, borderRadius = radius.banner }: RouteThumbnailProps) {
+export const RouteThumbnail = memo(function RouteThumbnailImage({
+  route,
+  width = 80,
+  height = width,
+  borderRadius = radius.banner,
+}: RouteThumbnailProps) {
   const { serverUrl } = useServices();
   const isDetailed = width >= MIN_DETAILED_WIDTH;
   const polylines = buildRoutePolylines(route, isDetailed ? 5 : 3);
@@ -29,7 +34,11 @@ export const RouteThumbnail = memo(function RouteThumbnailImage({ route, width =
       <StaticMap
         tiles={getBaseTiles(serverUrl)}
         polylines={polylines}
-        markers={isDetailed ? buildEndpointMarkers(points[0], points[points.length - 1], 20) : []}
+        markers={
+          isDetailed
+            ? buildEndpointMarkers(points[0], points[points.length - 1], 20)
+            : []
+        }
         width={width}
         height={height}
       />
@@ -38,4 +47,6 @@ export const RouteThumbnail = memo(function RouteThumbnailImage({ route, width =
   );
 });
 
-const styles = StyleSheet.create({ frame: { overflow: 'hidden', backgroundColor: mapColors.land } });
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', backgroundColor: mapColors.land },
+});
