@@ -10,6 +10,8 @@ const (
 	RadiansPerDegree = math.Pi / 180
 	// MetersPerDegree is the length of one degree of latitude.
 	MetersPerDegree = earthRadiusM * RadiansPerDegree
+	// MetersPerFoot is the length of the international foot.
+	MetersPerFoot = 0.3048
 )
 
 // LatLng is a WGS 84 coordinate in degrees.

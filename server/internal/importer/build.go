@@ -83,6 +83,7 @@ func Build(ctx context.Context, input Input) (*Result, error) {
 	edgeWays := layOutGraph(&features.tables, edges)
 	r := region.New(region.Metadata{Name: input.Name, Origin: nodes.Projection.Origin()}, features.tables)
 	inferNames(r, edgeWays)
+	markParkPaths(r)
 	estimateHeights(r, features.buildingTypes)
 	attachAmenities(r)
 	measureRestDistances(r)

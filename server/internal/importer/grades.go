@@ -37,7 +37,7 @@ func (t *terrain) measureGrades(isKnown []bool, edgeWays []*way) {
 			behindM, behindElevationM := t.followSlope(continuations, forward.Reverse(), float64(edge.LengthM)-offsetM, halfBaselineM)
 			intervals[interval] = region.Interval{
 				ElevationM: float32(t.interpolateElevation(forward, offsetM)),
-				GradePct:   float32(100 * (aheadElevationM - behindElevationM) / max(aheadM+behindM, minLinkLengthM)),
+				GradePct:   roundGradePct(100 * (aheadElevationM - behindElevationM) / max(aheadM+behindM, minLinkLengthM)),
 			}
 		}
 		edge.Flags |= region.FlagHasGrade | region.FlagHasElevation
@@ -118,7 +118,7 @@ func applyInclines(r *region.Region, edgeWays []*way) {
 		var gradePct float32
 		switch {
 		case w.hasIncline:
-			gradePct = float32(w.inclinePct)
+			gradePct = roundGradePct(w.inclinePct)
 			edge.Flags |= region.FlagHasGrade | region.FlagGradeTagged
 		case w.template.Kind != region.WayLift:
 			continue
@@ -130,6 +130,9 @@ func applyInclines(r *region.Region, edgeWays []*way) {
 		summarizeGrades(edge, intervals)
 	}
 }
+
+// roundGradePct rounds to the precision that is displayed, so that a grade over a cap never reads as equal to it.
+func roundGradePct(gradePct float64) float32 { return float32(math.Round(gradePct*10) / 10) }
 
 func summarizeGrades(edge *region.Edge, intervals []region.Interval) {
 	var steepestPct, totalPct float32

@@ -11,7 +11,6 @@ import (
 )
 
 const (
-	metersPerFoot = 0.3048
 	metersPerInch = 0.0254
 	// Anything steeper is a ladder or a typing error.
 	maxInclinePct = 200
@@ -55,7 +54,7 @@ func ParseLengthM(value string) (lengthM float64, isValid bool) {
 		return parseDecimal(match[1]), true
 	}
 	if match := imperialPattern.FindStringSubmatch(value); match != nil {
-		return parseDecimal(match[1])*metersPerFoot + parseDecimal(match[2])*metersPerInch, true
+		return parseDecimal(match[1])*geo.MetersPerFoot + parseDecimal(match[2])*metersPerInch, true
 	}
 	return 0, false
 }

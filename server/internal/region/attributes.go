@@ -133,4 +133,6 @@ const (
 	// FlagNameInferred marks a sidewalk or crossing that took its name from a street.
 	FlagNameInferred
 	FlagRoundabout
+	// FlagInPark marks a footway, path or track whose midpoint is in a park, cemetery or wood.
+	FlagInPark
 )

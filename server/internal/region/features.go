@@ -106,6 +106,15 @@ func (t *Tables) GetFeaturePoints(points Span) []geo.Point {
 	return t.FeaturePoints[points.Start:points.End]
 }
 
+// IsInsidePolygon reports whether point is inside a building or area, and outside its holes.
+func (t *Tables) IsInsidePolygon(rings Span, point geo.Point) bool {
+	isInside := false
+	for _, ring := range t.GetRings(rings) {
+		isInside = isInside != geo.IsInsideRing(t.GetFeaturePoints(ring), point)
+	}
+	return isInside
+}
+
 // computePolygonBounds relies on the rings of one polygon being consecutive in FeaturePoints.
 func (t *Tables) computePolygonBounds(rings Span) geo.Rect {
 	return geo.ComputeBounds(t.FeaturePoints[t.Rings[rings.Start].Start:t.Rings[rings.End-1].End])

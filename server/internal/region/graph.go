@@ -86,7 +86,7 @@ type Edge struct {
 type Interval struct {
 	// ElevationM is the smoothed elevation of the midpoint, and 0 without FlagHasElevation.
 	ElevationM float32
-	// GradePct is positive uphill, and 0 without FlagHasGrade.
+	// GradePct is positive uphill and rounded to 0.1. It is 0 without FlagHasGrade.
 	GradePct float32
 }
 

@@ -13,6 +13,9 @@ import (
 	"dapple.app/server/internal/shade"
 )
 
+// CoverageRadiusM is the distance from the nearest way beyond which a point is outside a region.
+const CoverageRadiusM = 500
+
 // Cell sizes are a few times the size of a typical item of each index.
 const (
 	smallCellSizeM = 128
