@@ -33,8 +33,9 @@ var (
 		region.PlacePOI: "place=square railway=station railway=halt railway=tram_stop highway=bus_stop natural=peak natural=water " +
 			"natural=beach natural=wood landuse=forest landuse=cemetery man_made=bridge man_made=tower",
 	})
-	// unnamedCategories are useful as a stop even without a name.
-	unnamedCategories = strings.Fields("amenity=toilets amenity=drinking_water amenity=cafe amenity=pharmacy amenity=atm " +
+	// stopCategories are useful as a stop even without a name, but only when they are public.
+	stopCategories = strings.Fields("amenity=toilets amenity=drinking_water amenity=cafe amenity=pharmacy amenity=atm " +
+		"shop=supermarket shop=convenience shop=greengrocer shop=bakery " +
 		"amenity=bench amenity=shelter leisure=picnic_table leisure=playground leisure=dog_park leisure=park")
 )
 
@@ -64,7 +65,8 @@ func (c *collector) addPlaces(feature *osm.Feature) {
 	poi := address
 	poi.Name = strings.TrimSpace(tags["name"])
 	poi.Kind, poi.Category = categorizePlace(feature)
-	if poi.Category != "" && (poi.Name != "" || slices.Contains(unnamedCategories, poi.Category) && isPublic(tags)) {
+	isStop := slices.Contains(stopCategories, poi.Category)
+	if isStop && isPublic(tags) || !isStop && poi.Category != "" && poi.Name != "" {
 		c.places = append(c.places, placeCandidate{poi, feature.LocateCenter()})
 	}
 }
