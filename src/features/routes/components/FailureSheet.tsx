@@ -55,7 +55,7 @@ export function FailureSheet({
   onRemedy,
   onClose,
 }: FailureSheetProps) {
-  const { t } = useTranslation(['routes', 'common']);
+  const { t } = useTranslation(['routes', 'ui']);
   const { reason, remedies, nearestDistanceM = 0 } = failure;
   const distances = {
     nearest: formatDistance(nearestDistanceM, units),
@@ -83,7 +83,7 @@ export function FailureSheet({
             onPress={() => onRemedy(remedy)}
           />
         ))}
-        <Button variant="plain" label={t('common:close')} onPress={onClose} />
+        <Button variant="plain" label={t('ui:close')} onPress={onClose} />
       </View>
     </ModalSheet>
   );
