@@ -1,6 +1,7 @@
 package sampletown
 
 import (
+	"cmp"
 	"math"
 	"slices"
 )
@@ -94,6 +95,10 @@ func createBlob(center vector, radiusM, irregularity float64) polygon {
 
 func (p polygon) close() []vector  { return append(slices.Clone(p), p[0]) }
 func (p polygon) edges() []segment { return listSegments(p.close()) }
+
+func (p polygon) findLongestEdge() segment {
+	return slices.MaxFunc(p.edges(), func(a, b segment) int { return cmp.Compare(a.length(), b.length()) })
+}
 
 func (p polygon) area() float64 {
 	sum := 0.0

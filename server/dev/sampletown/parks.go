@@ -160,7 +160,7 @@ func (t *town) addBeaconHill() {
 	t.addPoint(terrace[36].add(vector{0, -7}), osm.Tags{"amenity": "cafe", "name": "Terrace Kiosk"})
 	t.addPoint(terrace[38].add(vector{0, -5}), osm.Tags{"amenity": "drinking_water"})
 	t.addPoint(foot[30].add(vector{-6, -6}), osm.Tags{"amenity": "toilets"})
-	wood := createBlob(beaconHill.offsetPolar(255, 60), 125, 0.25)
+	wood := lawn.clip(beaconHill.offsetPolar(215, 65), vector{}.offsetPolar(1, 65))
 	t.addArea(wood, osm.Tags{"natural": "wood", "leaf_cycle": "evergreen", "name": "Beacon Wood"})
 	t.plantPark(lawn.inset(3), t.paths[firstPathIndex:], wood, terrace)
 }

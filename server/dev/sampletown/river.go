@@ -9,13 +9,13 @@ import (
 
 const (
 	// The river and the railway run on past the town, to this distance from its centre.
-	countrysideExtentM = 2100.0
+	countrysideExtentM = 3400.0
 	bridgeHalfLengthM  = 40.0
 )
 
 func (t *town) addRiver() {
 	sampleBank := func(side float64) []vector {
-		return sampleCurve(210, func(progress float64) vector {
+		return sampleCurve(340, func(progress float64) vector {
 			x := countrysideExtentM * (2*progress - 1)
 			return vector{x, riverY + side*(29+4*math.Sin(x/95+side)+3*math.Sin(x/230))}
 		})
@@ -65,20 +65,4 @@ func (t *town) addTowpath(name, surface string, y float64) {
 	t.addBenches(line, 140, 3)
 	t.addTreeRow(segment{line[0], line[1]}, math.Copysign(5.5, y-riverY), 12)
 	t.addTreeRow(segment{line[0], line[1]}, math.Copysign(-5, y-riverY), 31)
-}
-
-// addCountryside surrounds the town with woods and meadows, and adds the railway.
-func (t *town) addCountryside() {
-	for _, center := range []vector{{-1330, 1480}, {-1800, 620}, {1680, 1350}, {350, 1780}, {1450, -1330}, {-1720, -900}} {
-		t.addArea(createBlob(center, 230, 0.3), osm.Tags{"natural": "wood"})
-	}
-	for _, center := range []vector{{-450, 1750}, {1790, 500}, {1760, -720}, {-1760, -20}, {-1250, -1400}} {
-		t.addArea(createBlob(center, 210, 0.25), osm.Tags{"landuse": "meadow"})
-	}
-	for _, y := range []float64{-1495, -1501} {
-		t.addLine([]vector{{-countrysideExtentM, y - 260}, {-700, y}, {700, y}, {countrysideExtentM, y - 260}}, osm.Tags{"railway": "rail"})
-	}
-	t.addArea(createRectangle(-150, -1488, -50, -1466), osm.Tags{"building": "train_station", "height": "12"})
-	t.addPoint(vector{-100, -1470}, osm.Tags{"railway": "station", "name": "Alderford Station"})
-	t.addPoint(vector{-60, -1464}, osm.Tags{"amenity": "toilets"})
 }

@@ -1,7 +1,6 @@
 package sampletown
 
 import (
-	"cmp"
 	"math"
 	"slices"
 
@@ -107,7 +106,7 @@ func (t *town) subdivide(area polygon) []polygon {
 	if area.area() < maxBlockAreaM2*t.getRandom(0.8, 1.2) {
 		return []polygon{area}
 	}
-	longest := slices.MaxFunc(area.edges(), func(a, b segment) int { return cmp.Compare(a.length(), b.length()) })
+	longest := area.findLongestEdge()
 	start := t.snapToJunction(longest, longest.locate(longest.length()*t.getRandom(0.4, 0.6), 0))
 	ray := segment{start, longest.locate(start.distance(longest.start)+t.getRandom(-300, 300), 3000)}
 	for _, edge := range area.edges() {

@@ -1,0 +1,87 @@
+package tiles
+
+import (
+	"bytes"
+	"fmt"
+	"image"
+	"image/color"
+	"image/png"
+
+	"dapple.app/server/internal/geo"
+	"dapple.app/server/internal/region"
+)
+
+// canvas holds the buffers for drawing one tile at a time.
+type canvas struct {
+	*mask
+	// pixels holds palette indexes, in rows of Size.
+	pixels        []uint8
+	points        []vector
+	shadowResults [256][256]uint8
+	encoderBuffer *png.EncoderBuffer
+}
+
+func newCanvas() *canvas {
+	return &canvas{mask: newMask(), pixels: make([]uint8, Size*Size)}
+}
+
+// project returns points in pixels. The result is valid until the next call.
+func (c *canvas) project(view viewport, points []geo.Point) []vector {
+	c.points = view.appendProjected(c.points[:0], points)
+	return c.points
+}
+
+func (c *canvas) addPolygon(r *region.Region, view viewport, rings region.Span) {
+	for _, ring := range r.GetRings(rings) {
+		c.addRing(c.project(view, r.GetFeaturePoints(ring)))
+	}
+}
+
+// composite flushes the mask and replaces each covered pixel with results[coverage][pixel].
+func (c *canvas) composite(results *[256]*[256]uint8) {
+	coverage := c.flush()
+	if coverage == nil {
+		return
+	}
+	for row := range Size {
+		pixels := c.pixels[row*Size:][:Size]
+		for column, amount := range coverage[row*maskSize:][:Size] {
+			if amount != 0 {
+				pixels[column] = results[amount][pixels[column]]
+			}
+		}
+	}
+}
+
+// fill paints the shapes added since the last fill.
+func (c *canvas) fill(top paint) { c.fillTranslucent(top, maxOpacity) }
+
+// fillTranslucent is fill at an opacity of 0 to maxOpacity.
+func (c *canvas) fillTranslucent(top paint, opacity int) {
+	// Five levels of coverage look smooth at 2× and compress far better than more. Text needs them all.
+	opacityStep := 2
+	if top >= paintStreetText {
+		opacityStep = 1
+	}
+	table := getBlendTable()
+	var results [256]*[256]uint8
+	for amount := range results {
+		results[amount] = &table.results[top][(amount*opacity/opacityStep+128)/255*opacityStep]
+	}
+	c.composite(&results)
+}
+
+// Get implements png.EncoderBufferPool.
+func (c *canvas) Get() *png.EncoderBuffer { return c.encoderBuffer }
+
+// Put implements png.EncoderBufferPool.
+func (c *canvas) Put(buffer *png.EncoderBuffer) { c.encoderBuffer = buffer }
+
+func (c *canvas) encodePNG(palette color.Palette) ([]byte, error) {
+	picture := &image.Paletted{Pix: c.pixels, Stride: Size, Rect: image.Rect(0, 0, Size, Size), Palette: palette}
+	var output bytes.Buffer
+	if err := (&png.Encoder{BufferPool: c}).Encode(&output, picture); err != nil {
+		return nil, fmt.Errorf("encode tile: %w", err)
+	}
+	return bytes.Clone(output.Bytes()), nil
+}
