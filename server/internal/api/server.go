@@ -17,7 +17,9 @@ import (
 
 	"dapple.app/server/internal/config"
 	"dapple.app/server/internal/geo"
+	"dapple.app/server/internal/places"
 	"dapple.app/server/internal/region"
+	"dapple.app/server/internal/tiles"
 	"dapple.app/server/internal/weather"
 )
 
@@ -50,6 +52,8 @@ type handlers struct {
 	regionHandlers
 	forecastHandlers
 	routeHandlers
+	tileHandlers
+	placeHandlers
 }
 
 // pendingHandlers keeps the package compiling until every operation has a handler.
@@ -61,6 +65,8 @@ func newHandlers(deps Dependencies) *handlers {
 		regionHandlers:   regionHandlers{regions: deps.Regions},
 		forecastHandlers: forecastHandlers{weather: deps.Weather},
 		routeHandlers:    routeHandlers{regions: deps.Regions, weather: deps.Weather},
+		tileHandlers:     tileHandlers{regions: deps.Regions, renderer: tiles.NewRenderer()},
+		placeHandlers:    placeHandlers{regions: deps.Regions, store: places.NewStore(deps.Pool)},
 	}
 }
 
