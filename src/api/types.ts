@@ -6,6 +6,7 @@ export type Schemas = components['schemas'];
 export type AmenityKind = Schemas['AmenityKind'];
 export type AutocompleteRequest = Schemas['AutocompleteRequest'];
 export type Corridor = Schemas['Corridor'];
+export type CorridorAmenity = Schemas['CorridorAmenity'];
 export type ElevationSample = Schemas['ElevationSample'];
 export type Exposure = Schemas['Exposure'];
 export type Forecast = Schemas['Forecast'];

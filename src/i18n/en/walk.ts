@@ -1,1 +1,40 @@
-export const walk = {} as const;
+export const walk = {
+  cues: {
+    prepare: 'In {{distance}}, {{action}}.',
+    then: 'then {{action}}',
+    withComfort: '{{instruction}}. Next {{comfort}}.',
+    hazard: 'Take care. {{hazard}} in {{distance}}.',
+    hazardNow: 'Take care. {{hazard}} just ahead.',
+    offRoute: 'You’re off the route. It’s {{distance}} to the {{direction}}.',
+    rerouted: 'Route updated.',
+    backOnRoute: 'You’re back on the route.',
+    stopReached: 'You’ve reached {{name}}. The route continues when you’re ready.',
+    earlyReturn: 'You’re back at the start. Finish your walk?',
+    paused: 'Walk paused.',
+    resumed: 'Walk resumed.',
+    arrived: 'You’ve arrived. Walk complete.',
+  },
+  comfort: {
+    uv: 'UV {{uv}}',
+    sheltered: 'out of the wind',
+    windy: 'open to the wind',
+  },
+  hazards: {
+    steps: 'Steps',
+    slope: 'Steep slope',
+    uphill: 'Steep {{grade}}% climb',
+    downhill: 'Steep {{grade}}% descent',
+  },
+  amenities: {
+    bench: 'the bench',
+    shelter: 'the shelter',
+    picnic_table: 'the picnic table',
+    water: 'the drinking water',
+    toilets: 'the toilets',
+  },
+  notice: { next: 'Next: {{instruction}}' },
+  status: {
+    paused: { title: 'Paused' },
+    offRoute: { title: 'Off route' },
+  },
+} as const;

@@ -34,14 +34,24 @@ export function measureLine(points: readonly LatLng[]): MeasuredLine {
   const linePoints = points.length === 1 ? [points[0], points[0]] : points;
   const distancesM = [0];
   for (let index = 1; index < linePoints.length; index++) {
-    distancesM.push(distancesM[index - 1] + getDistanceM(linePoints[index - 1], linePoints[index]));
+    distancesM.push(
+      distancesM[index - 1] +
+        getDistanceM(linePoints[index - 1], linePoints[index]),
+    );
   }
-  return { points: linePoints, distancesM, lengthM: distancesM[distancesM.length - 1] };
+  return {
+    points: linePoints,
+    distancesM,
+    lengthM: distancesM[distancesM.length - 1],
+  };
 }
 
 /** Returns the index of the first point of the line segment that contains `alongM`. */
 export function findPointIndex(line: MeasuredLine, alongM: number): number {
-  const followingIndex = findFirstIndex(line.distancesM, distanceM => distanceM > alongM);
+  const followingIndex = findFirstIndex(
+    line.distancesM,
+    distanceM => distanceM > alongM,
+  );
   return clamp(followingIndex - 1, 0, line.points.length - 2);
 }
 
@@ -55,13 +65,27 @@ export function getPointAt(line: MeasuredLine, alongM: number): LatLng {
 }
 
 /** Direction of the chord between two distances along the line. */
-export function getChordBearingDeg(line: MeasuredLine, fromM: number, toM: number): number {
+export function getChordBearingDeg(
+  line: MeasuredLine,
+  fromM: number,
+  toM: number,
+): number {
   return getBearingDeg(getPointAt(line, fromM), getPointAt(line, toM));
 }
 
-export function sliceLine(line: MeasuredLine, fromM: number, toM: number): LatLng[] {
-  const firstIndex = findFirstIndex(line.distancesM, distanceM => distanceM > fromM);
-  const endIndex = findFirstIndex(line.distancesM, distanceM => distanceM >= toM);
+export function sliceLine(
+  line: MeasuredLine,
+  fromM: number,
+  toM: number,
+): LatLng[] {
+  const firstIndex = findFirstIndex(
+    line.distancesM,
+    distanceM => distanceM > fromM,
+  );
+  const endIndex = findFirstIndex(
+    line.distancesM,
+    distanceM => distanceM >= toM,
+  );
   return [
     getPointAt(line, fromM),
     ...line.points.slice(firstIndex, endIndex),
@@ -85,10 +109,18 @@ export function listProjections(
     const startM = line.distancesM[index];
     const endM = line.distancesM[index + 1];
     const dotProduct =
-      (position.lng - start.lng) * (end.lng - start.lng) * metersPerLngDegree ** 2 +
-      (position.lat - start.lat) * (end.lat - start.lat) * METERS_PER_DEGREE ** 2;
+      (position.lng - start.lng) *
+        (end.lng - start.lng) *
+        metersPerLngDegree ** 2 +
+      (position.lat - start.lat) *
+        (end.lat - start.lat) *
+        METERS_PER_DEGREE ** 2;
     const lengthM = Math.max(endM - startM, Number.EPSILON);
-    const alongM = clamp(clamp(startM + dotProduct / lengthM, fromM, toM), startM, endM);
+    const alongM = clamp(
+      clamp(startM + dotProduct / lengthM, fromM, toM),
+      startM,
+      endM,
+    );
     const point = interpolatePoint(start, end, (alongM - startM) / lengthM);
     projections.push({
       point,
@@ -107,7 +139,8 @@ export function projectOntoLine(
   fromM = 0,
   toM = line.lengthM,
 ): LineProjection {
-  return listProjections(line, position, fromM, toM).reduce((nearest, projection) =>
-    projection.offsetM < nearest.offsetM ? projection : nearest,
+  return listProjections(line, position, fromM, toM).reduce(
+    (nearest, projection) =>
+      projection.offsetM < nearest.offsetM ? projection : nearest,
   );
 }

@@ -25,7 +25,8 @@ export function getMetersPerLngDegree(lat: number): number {
 
 /** Equirectangular distance, which is within 0.1% of the great-circle distance at city scale. */
 export function getDistanceM(from: LatLng, to: LatLng): number {
-  const eastM = (to.lng - from.lng) * getMetersPerLngDegree((from.lat + to.lat) / 2);
+  const eastM =
+    (to.lng - from.lng) * getMetersPerLngDegree((from.lat + to.lat) / 2);
   const northM = (to.lat - from.lat) * METERS_PER_DEGREE;
   return Math.sqrt(eastM * eastM + northM * northM);
 }
@@ -38,25 +39,40 @@ export function getBearingDeg(from: LatLng, to: LatLng): number {
 }
 
 /** Change of direction between two bearings, in [-180, 180). Positive is to the right. */
-export function getTurnAngleDeg(fromBearingDeg: number, toBearingDeg: number): number {
+export function getTurnAngleDeg(
+  fromBearingDeg: number,
+  toBearingDeg: number,
+): number {
   return ((toBearingDeg - fromBearingDeg + 540) % 360) - 180;
 }
 
 export function getCompassDirection(bearingDeg: number): CompassDirection {
-  return COMPASS_DIRECTIONS[Math.round(bearingDeg / 45) % COMPASS_DIRECTIONS.length];
+  return COMPASS_DIRECTIONS[
+    Math.round(bearingDeg / 45) % COMPASS_DIRECTIONS.length
+  ];
 }
 
 /** Returns the point `distanceM` from `origin` in the direction `bearingDeg`. */
-export function movePoint(origin: LatLng, bearingDeg: number, distanceM: number): LatLng {
+export function movePoint(
+  origin: LatLng,
+  bearingDeg: number,
+  distanceM: number,
+): LatLng {
   const bearing = bearingDeg * RADIANS_PER_DEGREE;
   return {
     lat: origin.lat + (distanceM * Math.cos(bearing)) / METERS_PER_DEGREE,
-    lng: origin.lng + (distanceM * Math.sin(bearing)) / getMetersPerLngDegree(origin.lat),
+    lng:
+      origin.lng +
+      (distanceM * Math.sin(bearing)) / getMetersPerLngDegree(origin.lat),
   };
 }
 
 /** Returns `from` when `fraction` is 0 and `to` when it is 1. */
-export function interpolatePoint(from: LatLng, to: LatLng, fraction: number): LatLng {
+export function interpolatePoint(
+  from: LatLng,
+  to: LatLng,
+  fraction: number,
+): LatLng {
   return {
     lat: from.lat + (to.lat - from.lat) * fraction,
     lng: from.lng + (to.lng - from.lng) * fraction,

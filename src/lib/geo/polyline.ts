@@ -5,7 +5,10 @@ import type { LatLng } from '../../platform/common';
 const POLYLINE_PRECISION = 6;
 
 export function decodePolyline(polyline: string): LatLng[] {
-  return decode(polyline, POLYLINE_PRECISION).map(([lat, lng]) => ({ lat, lng }));
+  return decode(polyline, POLYLINE_PRECISION).map(([lat, lng]) => ({
+    lat,
+    lng,
+  }));
 }
 
 export function encodePolyline(points: readonly LatLng[]): string {

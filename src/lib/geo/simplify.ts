@@ -4,7 +4,10 @@ import type { LatLng } from '../../platform/common';
 import { METERS_PER_DEGREE, getMetersPerLngDegree } from './point';
 
 /** Returns the indexes of the points that Douglas-Peucker simplification keeps. */
-export function getSimplifiedIndexes(points: readonly LatLng[], toleranceM: number): number[] {
+export function getSimplifiedIndexes(
+  points: readonly LatLng[],
+  toleranceM: number,
+): number[] {
   const metersPerLngDegree = getMetersPerLngDegree(points[0]?.lat ?? 0);
   const projected = points.map(({ lat, lng }, index) => ({
     x: lng * metersPerLngDegree,
@@ -16,6 +19,9 @@ export function getSimplifiedIndexes(points: readonly LatLng[], toleranceM: numb
   return kept.map(point => point.index);
 }
 
-export function simplifyLine(points: readonly LatLng[], toleranceM: number): LatLng[] {
+export function simplifyLine(
+  points: readonly LatLng[],
+  toleranceM: number,
+): LatLng[] {
   return getSimplifiedIndexes(points, toleranceM).map(index => points[index]);
 }

@@ -1,0 +1,126 @@
+import type { Route } from '../../../api/types';
+import { getChordBearingDeg, getTurnAngleDeg } from '../../../lib/geo';
+import {
+  buildManeuvers,
+  clipSpans,
+  findSpanIndex,
+  getTurnDirection,
+  getWay,
+  joinSpans,
+  measureRoute,
+  type Maneuver,
+  type MeasuredRoute,
+  type MeasuredSegment,
+  type Span,
+} from '../../../lib/guide';
+
+// Long enough to look past a kerb when measuring the turn back onto the planned route.
+const REJOIN_CHORD_M = 20;
+
+/** Steps, or a slope over the persona's cap. */
+export interface Hazard extends Span {
+  kind: 'steps' | 'slope';
+  /** Steepest grade, positive uphill. Null when unknown. */
+  gradePct: number | null;
+}
+
+/** A route with everything that guidance looks up, computed once. */
+export interface Course extends MeasuredRoute {
+  route: Route;
+  maneuvers: Maneuver[];
+  hazards: Hazard[];
+  /** Expected time from the start of each segment to the end of the route. */
+  remainingDurationsS: number[];
+}
+
+function getHazardKind(segment: MeasuredSegment): Hazard['kind'] | 'none' {
+  if (segment.hasSteps) {
+    return 'steps';
+  }
+  return segment.isOverGradeCap ? 'slope' : 'none';
+}
+
+function listHazards(segments: MeasuredSegment[]): Hazard[] {
+  return joinSpans(segments, getHazardKind).flatMap(run => {
+    const kind = getHazardKind(run);
+    if (kind === 'none') {
+      return [];
+    }
+    const gradePct = clipSpans(segments, run)
+      .map(segment => segment.gradePct)
+      .reduce((steepest, grade) =>
+        Math.abs(grade ?? 0) > Math.abs(steepest ?? 0) ? grade : steepest,
+      );
+    return { kind, gradePct, startM: run.startM, endM: run.endM };
+  });
+}
+
+export function buildCourse(route: Route): Course {
+  const measured = measureRoute(route);
+  let remainingS = route.segments.reduce(
+    (sum, segment) => sum + segment.durationS,
+    0,
+  );
+  const remainingDurationsS = route.segments.map(segment => {
+    remainingS -= segment.durationS;
+    return remainingS + segment.durationS;
+  });
+  return {
+    ...measured,
+    route,
+    maneuvers: buildManeuvers(measured),
+    hazards: listHazards(measured.segments),
+    remainingDurationsS,
+  };
+}
+
+/** Builds a course that ends with the turn onto `planned` at `rejoinM`, in place of an arrival. */
+export function buildRejoinCourse(
+  route: Route,
+  planned: Course,
+  rejoinM: number,
+): Course {
+  const course = buildCourse(route);
+  const { lengthM } = course.line;
+  const direction = getTurnDirection(
+    getTurnAngleDeg(
+      getChordBearingDeg(course.line, lengthM - REJOIN_CHORD_M, lengthM),
+      getChordBearingDeg(planned.line, rejoinM, rejoinM + REJOIN_CHORD_M),
+    ),
+  );
+  const stretch = {
+    startM: lengthM,
+    endM: lengthM,
+    way: getWay(planned, { startM: rejoinM, endM: planned.line.lengthM }),
+  };
+  const rejoin: Maneuver =
+    direction === 'straight'
+      ? { type: 'continue', ...stretch }
+      : {
+          type: 'turn',
+          direction,
+          isAcrossStreet: false,
+          isSameStreet: false,
+          ...stretch,
+        };
+  return { ...course, maneuvers: [...course.maneuvers.slice(0, -1), rejoin] };
+}
+
+export function getSegmentAt(course: Course, alongM: number): MeasuredSegment {
+  return course.segments[findSpanIndex(course.segments, alongM)];
+}
+
+export function getRemainingDurationS(course: Course, alongM: number): number {
+  const index = findSpanIndex(course.segments, alongM);
+  const { startM, endM, durationS } = course.segments[index];
+  const walkedShare = endM > startM ? (alongM - startM) / (endM - startM) : 0;
+  return Math.max(
+    0,
+    course.remainingDurationsS[index] - walkedShare * durationS,
+  );
+}
+
+/** The persona's mean speed on this course, as the server estimated it. */
+export function getExpectedSpeedMps({ route }: Course): number {
+  return route.distanceM / Math.max(route.durationS, 1);
+}

@@ -1,0 +1,161 @@
+import { findFirstIndex } from '../../../lib/findFirstIndex';
+import { getChordBearingDeg, getCompassDirection } from '../../../lib/geo';
+import { getWay, type Maneuver } from '../../../lib/guide';
+import { getExpectedSpeedMps } from './course';
+import { getGoal } from './legs';
+import { getStretchAhead, getUpcomingManeuver, getWayBack } from './progress';
+import { createTransition, runSteps } from './transition';
+import type { Cue, NavigationState, Transition } from './types';
+
+// Cues are timed in seconds, so a cyclist hears them further out than a senior.
+const INSTRUCTION_LEAD = { durationS: 10, minDistanceM: 15 };
+const PREPARATION_LEAD = { durationS: 45, minDistanceM: 50 };
+const HAZARD_LEAD = { durationS: 35, minDistanceM: 40 };
+// The heading that a leg starts with is measured over this distance.
+const DEPARTURE_CHORD_M = 25;
+
+function getLeadM(
+  { planned }: NavigationState,
+  lead: typeof INSTRUCTION_LEAD,
+): number {
+  return Math.max(
+    lead.minDistanceM,
+    lead.durationS * getExpectedSpeedMps(planned),
+  );
+}
+
+function createManeuverCue(state: NavigationState, isDue: boolean): Cue {
+  const { maneuver, distanceM, stretch, following } =
+    getUpcomingManeuver(state);
+  const isFollowedClosely =
+    maneuver.endM - maneuver.startM < 2 * getLeadM(state, INSTRUCTION_LEAD);
+  return {
+    type: 'maneuver',
+    maneuver,
+    goal: getGoal(state),
+    distanceM: isDue && maneuver.type !== 'arrive' ? null : distanceM,
+    stretch,
+    following: isFollowedClosely ? following : null,
+  };
+}
+
+/** The cue that describes the present situation, for a user who asks to hear it again. */
+export function getCurrentCue(state: NavigationState): Cue {
+  if (state.deviation.isOffRoute) {
+    const { direction, distanceM } = getWayBack(state);
+    return { type: 'offRoute', direction, distanceM };
+  }
+  const isDue =
+    getUpcomingManeuver(state).distanceM <= getLeadM(state, INSTRUCTION_LEAD);
+  return createManeuverCue(state, isDue);
+}
+
+function announceDeparture(state: NavigationState): Transition {
+  if (state.announced.hasDeparted) {
+    return createTransition(state);
+  }
+  const [leg] = state.legs;
+  const span = {
+    startM: state.match.furthestM,
+    endM: getUpcomingManeuver(state).maneuver.startM,
+  };
+  const bearingDeg = getChordBearingDeg(
+    leg.course.line,
+    span.startM,
+    Math.min(span.endM, span.startM + DEPARTURE_CHORD_M),
+  );
+  const maneuver: Maneuver = {
+    type: 'depart',
+    heading: getCompassDirection(bearingDeg),
+    way: getWay(leg.course, span),
+    ...span,
+  };
+  const cue: Cue = {
+    type: 'maneuver',
+    maneuver,
+    goal: getGoal(state),
+    distanceM: null,
+    stretch: getStretchAhead(leg, span.startM),
+    following: null,
+  };
+  return createTransition(
+    { ...state, announced: { ...state.announced, hasDeparted: true } },
+    { type: 'speak', cue },
+  );
+}
+
+function announceManeuver(state: NavigationState): Transition {
+  const { announced } = state;
+  const { maneuver, distanceM } = getUpcomingManeuver(state);
+  const { startM } = maneuver;
+  const preparationM = getLeadM(state, PREPARATION_LEAD);
+
+  // An arrival has a cue of its own when it happens.
+  if (
+    distanceM <= getLeadM(state, INSTRUCTION_LEAD) &&
+    maneuver.type !== 'arrive'
+  ) {
+    if (announced.instructedM >= startM) {
+      return createTransition(state);
+    }
+    const transition = createTransition(
+      {
+        ...state,
+        announced: { ...announced, preparedM: startM, instructedM: startM },
+      },
+      { type: 'speak', cue: createManeuverCue(state, true) },
+    );
+    if (maneuver.type !== 'continue') {
+      transition.effects.push({ type: 'vibrate', pattern: 'turn' });
+    }
+    return transition;
+  }
+
+  // After a recent cue, advance notice of the next one is only chatter.
+  const isLongStretch =
+    startM - Math.max(announced.instructedM, state.legs[0].startM) >=
+    2 * preparationM;
+  const needsNotice =
+    isLongStretch &&
+    maneuver.type !== 'continue' &&
+    announced.preparedM < startM;
+  if (!needsNotice || distanceM > preparationM) {
+    return createTransition(state);
+  }
+  return createTransition(
+    { ...state, announced: { ...announced, preparedM: startM } },
+    { type: 'speak', cue: createManeuverCue(state, false) },
+  );
+}
+
+function announceHazard(state: NavigationState): Transition {
+  const { announced, match } = state;
+  const { hazards } = state.legs[0].course;
+  const hazard =
+    hazards[
+      findFirstIndex(
+        hazards,
+        ({ startM, endM }) =>
+          startM > announced.hazardM && endM > match.furthestM,
+      )
+    ];
+  if (
+    !hazard ||
+    hazard.startM - match.furthestM > getLeadM(state, HAZARD_LEAD)
+  ) {
+    return createTransition(state);
+  }
+  const distanceM = Math.max(0, hazard.startM - match.furthestM);
+  return createTransition(
+    { ...state, announced: { ...announced, hazardM: hazard.startM } },
+    { type: 'speak', cue: { type: 'hazard', hazard, distanceM } },
+  );
+}
+
+/** Emits each cue that has become due, once. Says nothing while the walker is, or may be, off route. */
+export function announceDueCues(state: NavigationState): Transition {
+  if (state.deviation.isOffRoute || state.deviation.farSinceMs !== null) {
+    return createTransition(state);
+  }
+  return runSteps(state, [announceDeparture, announceManeuver, announceHazard]);
+}

@@ -1,0 +1,184 @@
+import type { CorridorAmenity, Route } from '../../../api/types';
+import { findFirstIndex } from '../../../lib/findFirstIndex';
+import { getDistanceM, getPointAt, type LatLng } from '../../../lib/geo';
+import type { Span } from '../../../lib/guide';
+import type { Course } from '../core/course';
+import { listAmenitiesByDistance, type AmenityNeed } from './amenities';
+import { buildRoute } from './buildRoute';
+import type { CorridorGraph } from './graph';
+import {
+  searchCorridor,
+  type SearchRequest,
+  type SearchResult,
+} from './search';
+import { listEdgesNear, snapToEdges } from './snap';
+
+// Edges this much further than the nearest one are equally likely to be the walker's.
+const SNAP_TOLERANCE_M = 10;
+// The planned route lies on the corridor's edges, apart from rounding.
+const ON_EDGE_RADIUS_M = 2;
+// Bounds the work of a reroute whatever the length of the rejoin window.
+const MAX_REJOIN_TARGET_COUNT = 40;
+// The nearest amenity on foot is taken from this many nearest in a straight line.
+const AMENITY_CANDIDATE_COUNT = 20;
+// As on the server, comfort may lengthen a route by at most 30%.
+const MAX_COMFORT_DETOUR = 1.3;
+// Staying within the persona's limits is worth this multiple of the direct distance, plus a base.
+const LIMIT_DETOUR_FACTOR = 3;
+const LIMIT_DETOUR_BASE_M = 1_500;
+
+/** `route` is null when the walker is already there. */
+export interface Connection {
+  route: Route | null;
+}
+
+/** The part of the planned route that a detour may end on. */
+export interface RejoinWindow extends Span {
+  course: Course;
+  /** What each metre of the window that is still to be walked costs. At least 1. */
+  costPerM: number;
+}
+
+type Query<Value> = Pick<
+  SearchRequest<Value>,
+  'targets' | 'goal' | 'metric'
+> & { directM: number };
+
+function search<Value>(
+  graph: CorridorGraph,
+  from: LatLng,
+  departureMs: number,
+  { directM, ...query }: Query<Value>,
+): SearchResult<Value> | null {
+  return searchCorridor(graph, {
+    ...query,
+    origins: snapToEdges(graph, from, SNAP_TOLERANCE_M),
+    departureMs,
+    maxDetourLengthM: LIMIT_DETOUR_FACTOR * directM + LIMIT_DETOUR_BASE_M,
+  });
+}
+
+function toConnection(
+  graph: CorridorGraph,
+  { traversals }: SearchResult<unknown>,
+  departureMs: number,
+): Connection {
+  return {
+    route:
+      traversals.length > 0 ? buildRoute(graph, traversals, departureMs) : null,
+  };
+}
+
+function listTargets<Place extends LatLng>(graph: CorridorGraph, place: Place) {
+  return snapToEdges(graph, place, SNAP_TOLERANCE_M).map(position => ({
+    ...position,
+    value: place,
+    remainingCost: 0,
+  }));
+}
+
+/** The most comfortable short way. Returns null when the corridor does not connect the points. */
+export function routeToPoint(
+  graph: CorridorGraph,
+  from: LatLng,
+  to: LatLng,
+  departureMs: number,
+): Connection | null {
+  const query = {
+    targets: listTargets(graph, to),
+    goal: to,
+    directM: getDistanceM(from, to),
+  };
+  const comfortable = search(graph, from, departureMs, {
+    ...query,
+    metric: 'comfort',
+  });
+  if (comfortable === null) {
+    return null;
+  }
+  const mayBeTooLong = comfortable.lengthM > MAX_COMFORT_DETOUR * query.directM;
+  const shortest =
+    mayBeTooLong &&
+    search(graph, from, departureMs, { ...query, metric: 'length' });
+  const isTooLong =
+    shortest && comfortable.lengthM > MAX_COMFORT_DETOUR * shortest.lengthM;
+  return toConnection(graph, isTooLong ? shortest : comfortable, departureMs);
+}
+
+function listRejoinDistancesM({
+  course,
+  startM,
+  endM,
+}: RejoinWindow): number[] {
+  const junctionsM = course.junctionsM.slice(
+    findFirstIndex(course.junctionsM, alongM => alongM > startM),
+    findFirstIndex(course.junctionsM, alongM => alongM >= endM),
+  );
+  const stride = Math.ceil(junctionsM.length / MAX_REJOIN_TARGET_COUNT);
+  return [
+    startM,
+    ...junctionsM.filter((_, index) => index % stride === 0),
+    endM,
+  ];
+}
+
+/** The most comfortable way back onto `window`. Returns null when the corridor has none. */
+export function routeToRejoin(
+  graph: CorridorGraph,
+  from: LatLng,
+  window: RejoinWindow,
+  departureMs: number,
+): (Connection & { rejoinM: number }) | null {
+  const { line } = window.course;
+  const targets = listRejoinDistancesM(window).flatMap(alongM =>
+    listEdgesNear(graph, getPointAt(line, alongM), ON_EDGE_RADIUS_M)
+      .slice(0, 1)
+      .map(position => ({
+        ...position,
+        value: alongM,
+        remainingCost: (window.endM - alongM) * window.costPerM,
+      })),
+  );
+  const result = search(graph, from, departureMs, {
+    targets,
+    goal: getPointAt(line, window.endM),
+    metric: 'comfort',
+    directM: getDistanceM(from, getPointAt(line, window.startM)),
+  });
+  return (
+    result && {
+      ...toConnection(graph, result, departureMs),
+      rejoinM: result.value,
+    }
+  );
+}
+
+export interface NearestAmenity {
+  amenity: CorridorAmenity;
+  /** Walking distance, within the persona's limits. */
+  distanceM: number;
+}
+
+export function findNearestAmenity(
+  graph: CorridorGraph,
+  from: LatLng,
+  need: AmenityNeed,
+  departureMs: number,
+): NearestAmenity | null {
+  const candidates = listAmenitiesByDistance(
+    graph,
+    from,
+    need,
+    departureMs,
+  ).slice(0, AMENITY_CANDIDATE_COUNT);
+  if (candidates.length === 0) {
+    return null;
+  }
+  const result = search(graph, from, departureMs, {
+    targets: candidates.flatMap(amenity => listTargets(graph, amenity)),
+    goal: null,
+    metric: 'length',
+    directM: getDistanceM(from, candidates[0]),
+  });
+  return result && { amenity: result.value, distanceM: result.lengthM };
+}

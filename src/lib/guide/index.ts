@@ -1,0 +1,4 @@
+export * from './maneuvers';
+export * from './measuredRoute';
+export * from './stretch';
+export * from './text';

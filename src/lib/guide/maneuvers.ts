@@ -1,0 +1,240 @@
+import type { Segment } from '../../api/types';
+import { findFirstIndex } from '../findFirstIndex';
+import {
+  getChordBearingDeg,
+  getCompassDirection,
+  type CompassDirection,
+} from '../geo';
+import { findCrossing, listBends, type Bend } from './bends';
+import {
+  clipSpans,
+  findDominantSpan,
+  findSpanIndex,
+  joinSpans,
+  type MeasuredRoute,
+  type Span,
+} from './measuredRoute';
+
+// A walker follows a bend of the same street without being told, up to this angle.
+const MIN_SAME_STREET_TURN_DEG = 55;
+const MIN_TURN_DEG = 30;
+// A corner is a decision only when another way leaves within this distance.
+const JUNCTION_RADIUS_M = 12;
+// The way that a maneuver names is the one that covers most of this distance.
+const WAY_SAMPLE_M = 60;
+// A shorter sidestep across a street is evident on the spot.
+const MIN_CROSSING_OFFSET_M = 15;
+const MIN_SIDE_CHANGE_GAIN_M = 100;
+// A change of name alone is mentioned only as reassurance on a long street.
+const MIN_RENAMED_STREET_M = 250;
+// A change of name or side this near another maneuver is part of that maneuver.
+const MIN_MANEUVER_GAP_M = 40;
+// The first and last metres only link an address to its street.
+const END_MARGIN_M = 12;
+
+export type TurnDirection =
+  | 'straight'
+  | 'slightLeft'
+  | 'left'
+  | 'sharpLeft'
+  | 'slightRight'
+  | 'right'
+  | 'sharpRight'
+  | 'uTurn';
+
+export type Way = Pick<Segment, 'streetName' | 'wayKind' | 'streetSide'>;
+
+export type ManeuverAction =
+  | { type: 'depart'; heading: CompassDirection }
+  | {
+      type: 'turn';
+      direction: TurnDirection;
+      isAcrossStreet: boolean;
+      isSameStreet: boolean;
+    }
+  | { type: 'cross'; crossedStreetName: string }
+  | { type: 'changeSide' }
+  | { type: 'continue' }
+  | { type: 'arrive' };
+
+/** An action at `startM`, then the stretch along `way` up to the next maneuver at `endM`. */
+export type Maneuver = ManeuverAction & Span & { way: Way };
+
+type Decision = ManeuverAction & { startM: number };
+
+export function getTurnDirection(angleDeg: number): TurnDirection {
+  const size = Math.abs(angleDeg);
+  if (size < MIN_TURN_DEG) {
+    return 'straight';
+  }
+  if (size >= 160) {
+    return 'uTurn';
+  }
+  if (size >= 130) {
+    return angleDeg < 0 ? 'sharpLeft' : 'sharpRight';
+  }
+  if (size >= 55) {
+    return angleDeg < 0 ? 'left' : 'right';
+  }
+  return angleDeg < 0 ? 'slightLeft' : 'slightRight';
+}
+
+/** Returns the way that covers most of the start of `range`. Crossings count only as a last resort. */
+export function getWay(route: MeasuredRoute, { startM, endM }: Span): Way {
+  const segments = clipSpans(route.segments, {
+    startM,
+    endM: Math.min(endM, startM + WAY_SAMPLE_M),
+  }).filter(segment => segment.wayKind !== 'crossing');
+  const named = findDominantSpan(
+    segments,
+    segment => segment.streetName || segment.wayKind,
+  );
+  const { streetName, wayKind, streetSide } =
+    named?.span ?? route.segments[findSpanIndex(route.segments, startM)];
+  const sided = findDominantSpan(
+    segments.filter(segment => segment.streetName === streetName),
+    segment => segment.streetSide,
+  );
+  return {
+    streetName,
+    wayKind,
+    streetSide: sided?.span.streetSide ?? streetSide,
+  };
+}
+
+function hasJunction({ junctionsM }: MeasuredRoute, bend: Bend): boolean {
+  const index = findFirstIndex(
+    junctionsM,
+    alongM => alongM >= bend.startM - JUNCTION_RADIUS_M,
+  );
+  return (
+    index < junctionsM.length &&
+    junctionsM[index] <= bend.endM + JUNCTION_RADIUS_M
+  );
+}
+
+function classifyBend(route: MeasuredRoute, bend: Bend): Decision | null {
+  const { startM, endM, angleDeg } = bend;
+  if (endM < END_MARGIN_M || startM > route.line.lengthM - END_MARGIN_M) {
+    return null;
+  }
+  const direction = getTurnDirection(angleDeg);
+  const isReversal = direction === 'uTurn' && startM === endM;
+  if (!isReversal && !hasJunction(route, bend)) {
+    return null;
+  }
+  const before = getWay(route, {
+    startM: startM - WAY_SAMPLE_M / 2,
+    endM: startM,
+  });
+  const after = getWay(route, { startM: endM, endM: endM + WAY_SAMPLE_M / 2 });
+  const isSameStreet =
+    before.streetName !== '' && before.streetName === after.streetName;
+  const crossing =
+    endM - startM >= MIN_CROSSING_OFFSET_M
+      ? findCrossing(route, bend)
+      : undefined;
+  if (
+    Math.abs(angleDeg) >=
+    (isSameStreet ? MIN_SAME_STREET_TURN_DEG : MIN_TURN_DEG)
+  ) {
+    return {
+      type: 'turn',
+      direction,
+      isAcrossStreet: crossing !== undefined,
+      isSameStreet,
+      startM,
+    };
+  }
+  return crossing
+    ? { type: 'cross', crossedStreetName: crossing.streetName, startM }
+    : null;
+}
+
+/** Lists the changes of street name and of street side that the geometry does not show. */
+function listWayChanges(route: MeasuredRoute): Decision[] {
+  const segments = route.segments.filter(
+    segment => segment.wayKind !== 'crossing',
+  );
+  const sides = joinSpans(
+    segments,
+    segment => `${segment.streetSide} ${segment.streetName}`,
+  );
+  const sideChanges = sides.filter((side, index) => {
+    const previous = sides[index - 1];
+    return (
+      previous?.streetName === side.streetName &&
+      previous.streetSide !== 'center' &&
+      side.streetSide !== 'center' &&
+      side.endM - side.startM >= MIN_SIDE_CHANGE_GAIN_M
+    );
+  });
+  const renamedStreets = joinSpans(
+    segments,
+    segment => segment.streetName,
+  ).filter(
+    street =>
+      street.streetName !== '' &&
+      street.endM - street.startM >= MIN_RENAMED_STREET_M,
+  );
+  return [
+    ...sideChanges.map(({ startM }) => ({
+      type: 'changeSide' as const,
+      startM,
+    })),
+    ...renamedStreets.map(({ startM }) => ({
+      type: 'continue' as const,
+      startM,
+    })),
+  ];
+}
+
+/** True when `maneuver` asks for nothing that `previous` has not already said. */
+function isRedundant(maneuver: Maneuver, previous: Maneuver): boolean {
+  const isSameStreet = maneuver.way.streetName === previous.way.streetName;
+  return (
+    (maneuver.type === 'continue' && isSameStreet) ||
+    (maneuver.type === 'changeSide' &&
+      isSameStreet &&
+      maneuver.way.streetSide === previous.way.streetSide)
+  );
+}
+
+/** Returns the real decisions along `route`, from `depart` to `arrive`. */
+export function buildManeuvers(route: MeasuredRoute): Maneuver[] {
+  const { line } = route;
+  const heading = getCompassDirection(
+    getChordBearingDeg(line, 0, 2 * END_MARGIN_M),
+  );
+  const decisions: Decision[] = [
+    { type: 'depart', heading, startM: 0 },
+    ...listBends(route).flatMap(bend => classifyBend(route, bend) ?? []),
+    { type: 'arrive', startM: line.lengthM },
+  ];
+  for (const change of listWayChanges(route)) {
+    if (
+      decisions.every(
+        ({ startM }) => Math.abs(startM - change.startM) >= MIN_MANEUVER_GAP_M,
+      )
+    ) {
+      decisions.push(change);
+    }
+  }
+  decisions.sort((first, second) => first.startM - second.startM);
+
+  const maneuvers: Maneuver[] = [];
+  decisions.forEach((decision, index) => {
+    const span = {
+      startM: decision.startM,
+      endM: decisions[index + 1]?.startM ?? line.lengthM,
+    };
+    const maneuver = { ...decision, ...span, way: getWay(route, span) };
+    const previous = maneuvers[maneuvers.length - 1];
+    if (previous && isRedundant(maneuver, previous)) {
+      previous.endM = maneuver.endM;
+    } else {
+      maneuvers.push(maneuver);
+    }
+  });
+  return maneuvers;
+}
