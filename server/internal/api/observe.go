@@ -39,7 +39,7 @@ func observeRequests(logger *slog.Logger, registerer prometheus.Registerer) gin.
 		attributes := []any{"route", route, "status", status, "durationMs", float64(duration.Microseconds()) / 1000}
 		if problem, ok := c.Keys[problemKey{}].(*problemError); ok {
 			attributes = append(attributes, "code", problem.Code)
-			if problem.cause != nil {
+			if problem.cause != nil && status >= http.StatusInternalServerError {
 				level = slog.LevelError
 				attributes = append(attributes, "error", problem.cause.Error())
 			}

@@ -11,7 +11,10 @@ import (
 
 	"github.com/gin-gonic/gin"
 
+	"dapple.app/server/internal/auth"
 	"dapple.app/server/internal/postgres"
+	"dapple.app/server/internal/ratelimit"
+	"dapple.app/server/internal/share"
 )
 
 // statusClientClosedRequest is nginx's status for a request that the client abandoned. It appears only in logs and metrics.
@@ -46,7 +49,7 @@ var statusByProblemCode = map[ProblemCode]int{
 type problemError struct {
 	Problem
 	retryAfter time.Duration
-	cause      error // Logged, never sent.
+	cause      error // Logged if the status is 5xx, and never sent.
 }
 
 func (e *problemError) Error() string { return fmt.Sprintf("%s: %s", e.Code, e.Detail) }
@@ -57,9 +60,11 @@ func newProblem(code ProblemCode, detail string) *problemError {
 	return &problemError{Problem: Problem{Title: http.StatusText(status), Status: status, Code: code, Detail: detail}}
 }
 
-// withField names the request field at fault.
+// withField names the request field at fault, unless field is empty.
 func (e *problemError) withField(field string) *problemError {
-	e.Field = &field
+	if field != "" {
+		e.Field = &field
+	}
 	return e
 }
 
@@ -73,10 +78,41 @@ func (e *problemError) withCause(cause error) *problemError {
 	return e
 }
 
+// sentinelProblems maps the errors of the auth and share packages to problem codes.
+var sentinelProblems = []struct {
+	err   error
+	code  ProblemCode
+	field string
+}{
+	{auth.ErrSessionInvalid, ProblemCodeUnauthorized, ""},
+	{auth.ErrEmailInvalid, ProblemCodeInvalidRequest, "email"},
+	{auth.ErrTokenInvalid, ProblemCodeTokenInvalid, "token"},
+	{auth.ErrCodeInvalid, ProblemCodeCodeInvalid, "code"},
+	{auth.ErrPasskeyInvalid, ProblemCodePasskeyInvalid, ""},
+	{auth.ErrMailUnavailable, ProblemCodeMailUnavailable, ""},
+	{share.ErrNotFound, ProblemCodeNotFound, ""},
+	{share.ErrNotOwner, ProblemCodeForbidden, ""},
+	{share.ErrPingInFuture, ProblemCodeInvalidRequest, "ts"},
+	{share.ErrTooManyViewers, ProblemCodeOverloaded, ""},
+}
+
 // toProblem hides the text of unexpected errors from the client.
 func toProblem(err error) *problemError {
 	if problem, ok := errors.AsType[*problemError](err); ok {
 		return problem
+	}
+	if exceeded, ok := errors.AsType[*ratelimit.ExceededError](err); ok {
+		return newRateLimitedProblem(exceeded.RetryAfter)
+	}
+	if ended, ok := errors.AsType[*share.EndedError](err); ok {
+		problem := newProblem(ProblemCodeShareEnded, ended.Error())
+		problem.EndReason = new(ShareEndReason(ended.Reason))
+		return problem
+	}
+	for _, sentinel := range sentinelProblems {
+		if errors.Is(err, sentinel.err) {
+			return newProblem(sentinel.code, sentinel.err.Error()).withField(sentinel.field).withCause(err)
+		}
 	}
 	switch {
 	case postgres.IsUnavailable(err):

@@ -6,8 +6,10 @@ package api
 
 import (
 	"fmt"
+	"io/fs"
 	"log/slog"
 	"net/http"
+	"time"
 
 	"github.com/gin-contrib/cors"
 	"github.com/gin-contrib/gzip"
@@ -15,10 +17,13 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/prometheus/client_golang/prometheus"
 
+	"dapple.app/server/internal/auth"
 	"dapple.app/server/internal/config"
 	"dapple.app/server/internal/geo"
 	"dapple.app/server/internal/places"
+	"dapple.app/server/internal/ratelimit"
 	"dapple.app/server/internal/region"
+	"dapple.app/server/internal/share"
 	"dapple.app/server/internal/tiles"
 	"dapple.app/server/internal/weather"
 )
@@ -41,6 +46,13 @@ type Dependencies struct {
 	Pool    *pgxpool.Pool
 	Regions RegionCatalog
 	Weather weather.Provider
+
+	Accounts *auth.Service
+	Passkeys *auth.Passkeys // Nil disables passkeys.
+	Shares   *share.Store
+	Relay    *share.Relay
+	Pages    fs.FS
+	Now      func() time.Time
 	// ShuttingDown is closed when shutdown begins.
 	ShuttingDown <-chan struct{}
 }
@@ -54,6 +66,10 @@ type handlers struct {
 	routeHandlers
 	tileHandlers
 	placeHandlers
+	accountHandlers
+	passkeyHandlers
+	shareHandlers
+	streamHandlers
 }
 
 // pendingHandlers keeps the package compiling until every operation has a handler.
@@ -67,6 +83,10 @@ func newHandlers(deps Dependencies) *handlers {
 		routeHandlers:    routeHandlers{regions: deps.Regions, weather: deps.Weather},
 		tileHandlers:     tileHandlers{regions: deps.Regions, renderer: tiles.NewRenderer()},
 		placeHandlers:    placeHandlers{regions: deps.Regions, store: places.NewStore(deps.Pool)},
+		accountHandlers:  accountHandlers{accounts: deps.Accounts},
+		passkeyHandlers:  passkeyHandlers{passkeys: deps.Passkeys},
+		shareHandlers:    shareHandlers{shares: deps.Shares, publicURL: deps.Config.PublicURL},
+		streamHandlers:   streamHandlers{relay: deps.Relay, shuttingDown: deps.ShuttingDown},
 	}
 }
 
@@ -105,8 +125,16 @@ func NewHandler(deps Dependencies) (http.Handler, error) {
 		writeError(c, newProblem(ProblemCodeMethodNotAllowed, "the Allow header lists this path's methods"))
 	})
 
+	registerPages(engine, deps.Pages, deps.Config)
+
 	limits := newLimits(deps.Config.PlanningRateLimitPerMinute, deps.Regions)
-	group := engine.Group("", limits.admitRequest, operations.validateRequest, limits.acquireWorker)
+	group := engine.Group("",
+		limits.admitRequest,
+		authenticate(operations, deps.Accounts),
+		operations.validateRequest,
+		limitSignIn(ratelimit.NewShared(deps.Pool), deps.Config.SignInRateLimitPerHour, deps.Now),
+		limits.acquireWorker,
+	)
 	strictHandler := NewStrictHandlerWithOptions(newHandlers(deps), []StrictMiddlewareFunc{copyContext}, StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeBindingError,
 		HandlerErrorFunc:         writeError,

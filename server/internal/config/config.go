@@ -4,13 +4,17 @@ package config
 import (
 	"errors"
 	"fmt"
+	"log/slog"
 	"net/mail"
 	"net/netip"
 	"net/url"
+	"regexp"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
 )
+
+var fingerprintPattern = regexp.MustCompile(`^[0-9A-F]{2}(:[0-9A-F]{2}){31}$`)
 
 // Database holds the one setting that every command needs.
 type Database struct {
@@ -27,12 +31,13 @@ type Config struct {
 	SMTPURL       string `env:"SMTP_URL"`
 	MailFrom      string `env:"MAIL_FROM"`
 
-	PlanningRateLimitPerMinute int      `env:"PLANNING_RATE_LIMIT_PER_MINUTE" envDefault:"120"`
-	SignInRateLimitPerHour     int      `env:"SIGN_IN_RATE_LIMIT_PER_HOUR" envDefault:"120"`
-	MaxConnections             int      `env:"MAX_CONNECTIONS" envDefault:"20000"`
-	TrustedProxies             []string `env:"TRUSTED_PROXIES"`
-	MetricsAddress             string   `env:"METRICS_ADDRESS"`
-	Regions                    []string `env:"REGIONS"`
+	PlanningRateLimitPerMinute int        `env:"PLANNING_RATE_LIMIT_PER_MINUTE" envDefault:"120"`
+	SignInRateLimitPerHour     int        `env:"SIGN_IN_RATE_LIMIT_PER_HOUR" envDefault:"120"`
+	MaxConnections             int        `env:"MAX_CONNECTIONS" envDefault:"20000"`
+	TrustedProxies             []string   `env:"TRUSTED_PROXIES"`
+	MetricsAddress             string     `env:"METRICS_ADDRESS"`
+	LogLevel                   slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	Regions                    []string   `env:"REGIONS"`
 
 	AppleAppIDs             []string `env:"APPLE_APP_IDS"`
 	AndroidPackageName      string   `env:"ANDROID_PACKAGE_NAME" envDefault:"app.dapple"`
@@ -80,6 +85,11 @@ func (c Config) validate() error {
 		_, prefixErr := netip.ParsePrefix(proxy)
 		if _, addressErr := netip.ParseAddr(proxy); addressErr != nil && prefixErr != nil {
 			errs = append(errs, fmt.Errorf("TRUSTED_PROXIES must list IP addresses or CIDR prefixes, got %q", proxy))
+		}
+	}
+	for _, fingerprint := range c.AndroidCertFingerprints {
+		if !fingerprintPattern.MatchString(fingerprint) {
+			errs = append(errs, fmt.Errorf("ANDROID_CERT_FINGERPRINTS must list SHA-256 fingerprints as keytool prints them (AB:CD:…), got %q", fingerprint))
 		}
 	}
 	return errors.Join(errs...)
