@@ -59,11 +59,11 @@ type Dependencies struct {
 
 // handlers implements StrictServerInterface.
 type handlers struct {
-	pendingHandlers
 	statusHandlers
 	regionHandlers
 	forecastHandlers
 	routeHandlers
+	plannerHandlers
 	tileHandlers
 	placeHandlers
 	accountHandlers
@@ -72,15 +72,13 @@ type handlers struct {
 	streamHandlers
 }
 
-// pendingHandlers keeps the package compiling until every operation has a handler.
-type pendingHandlers struct{ StrictServerInterface }
-
 func newHandlers(deps Dependencies) *handlers {
 	return &handlers{
 		statusHandlers:   statusHandlers{pool: deps.Pool, regions: deps.Regions, shuttingDown: deps.ShuttingDown},
 		regionHandlers:   regionHandlers{regions: deps.Regions},
 		forecastHandlers: forecastHandlers{weather: deps.Weather},
 		routeHandlers:    routeHandlers{regions: deps.Regions, weather: deps.Weather},
+		plannerHandlers:  plannerHandlers{regions: deps.Regions, weather: deps.Weather},
 		tileHandlers:     tileHandlers{regions: deps.Regions, renderer: tiles.NewRenderer()},
 		placeHandlers:    placeHandlers{regions: deps.Regions, store: places.NewStore(deps.Pool)},
 		accountHandlers:  accountHandlers{accounts: deps.Accounts},
