@@ -1,0 +1,45 @@
+// Command dapple migrates the database, imports regions and serves the API.
+package main
+
+import (
+	"context"
+	"fmt"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/urfave/cli/v3"
+
+	"dapple.app/server/internal/config"
+	"dapple.app/server/internal/postgres"
+)
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	// A second signal ends the process at once.
+	context.AfterFunc(ctx, stop)
+	if err := newRootCommand().Run(ctx, os.Args); err != nil {
+		fmt.Fprintln(os.Stderr, "dapple:", err)
+		os.Exit(1)
+	}
+}
+
+func newRootCommand() *cli.Command {
+	return &cli.Command{
+		Name:        "dapple",
+		Usage:       "the server of the Dapple walking app",
+		Description: "Every command reads DATABASE_URL.",
+		Suggest:     true,
+		Commands:    []*cli.Command{newMigrateCommand(), newServeCommand()},
+	}
+}
+
+// openDatabase connects to DATABASE_URL.
+func openDatabase(ctx context.Context) (*pgxpool.Pool, error) {
+	databaseURL, err := config.LoadDatabaseURL()
+	if err != nil {
+		return nil, err
+	}
+	return postgres.Open(ctx, databaseURL)
+}
