@@ -3,6 +3,10 @@ module.exports = {
   plugins: [
     // zod ships `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
+    [
+      'transform-inline-environment-variables',
+      { include: ['DAPPLE_SERVER_HOST'] },
+    ],
     'react-native-worklets/plugin',
   ],
 };

@@ -6,7 +6,10 @@ const FRAME_INTERVAL_MS = 50;
 const SLICE_MS = 5000;
 
 /** Advances `clock` with real time, multiplied by the simulator's `timeScale`. */
-export function startClockDriver(clock: FakeClock, settings: Simulator['settings']) {
+export function startClockDriver(
+  clock: FakeClock,
+  settings: Simulator['settings'],
+) {
   let queue = Promise.resolve();
 
   function enqueue(task: () => Promise<void> | void): Promise<void> {
@@ -16,7 +19,11 @@ export function startClockDriver(clock: FakeClock, settings: Simulator['settings
   }
 
   async function advanceInSlices(durationMs: number) {
-    for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= SLICE_MS) {
+    for (
+      let remainingMs = durationMs;
+      remainingMs > 0;
+      remainingMs -= SLICE_MS
+    ) {
       await clock.advance(Math.min(remainingMs, SLICE_MS));
       await new Promise(resolve => setTimeout(resolve));
     }
@@ -25,8 +32,11 @@ export function startClockDriver(clock: FakeClock, settings: Simulator['settings
   function scheduleFrame(previousRealTimeMs: number) {
     setTimeout(() => {
       const realTimeMs = Date.now();
-      const durationMs = (realTimeMs - previousRealTimeMs) * settings.getState().timeScale;
-      enqueue(() => advanceInSlices(durationMs)).finally(() => scheduleFrame(realTimeMs));
+      const durationMs =
+        (realTimeMs - previousRealTimeMs) * settings.getState().timeScale;
+      enqueue(() => advanceInSlices(durationMs)).finally(() =>
+        scheduleFrame(realTimeMs),
+      );
     }, FRAME_INTERVAL_MS);
   }
 

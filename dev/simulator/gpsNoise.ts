@@ -17,13 +17,19 @@ export function createGpsNoise() {
 
   // First-order autoregression with unit variance, driven by a Box-Muller normal sample.
   function nextError(previous: number): number {
-    const normal = Math.sqrt(-2 * Math.log(nextUniform())) * Math.cos(2 * Math.PI * nextUniform());
+    const normal =
+      Math.sqrt(-2 * Math.log(nextUniform())) *
+      Math.cos(2 * Math.PI * nextUniform());
     return CORRELATION * previous + Math.sqrt(1 - CORRELATION ** 2) * normal;
   }
 
   return function addNoise(position: LatLng, deviationM: number): LatLng {
     east = nextError(east);
     north = nextError(north);
-    return movePoint(movePoint(position, 90, east * deviationM), 0, north * deviationM);
+    return movePoint(
+      movePoint(position, 90, east * deviationM),
+      0,
+      north * deviationM,
+    );
   };
 }

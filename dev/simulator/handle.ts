@@ -10,7 +10,10 @@ export interface DeviceOutput {
   spokenTexts: string[];
   hapticPatterns: string[];
   notifications: LocalNotification[];
-  scheduledNotifications: { notification: LocalNotification; fireAtMs: number }[];
+  scheduledNotifications: {
+    notification: LocalNotification;
+    fireAtMs: number;
+  }[];
   trackingNotice: { title: string; body: string } | null;
   isListening: boolean;
   sharedTexts: string[];

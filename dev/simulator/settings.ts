@@ -1,6 +1,15 @@
-import type { BluetoothState, LatLng, PermissionStatus } from '../../src/platform';
+import type {
+  BluetoothState,
+  LatLng,
+  PermissionStatus,
+} from '../../src/platform';
 
-export const PERMISSION_NAMES = ['location', 'notifications', 'microphone', 'bluetooth'] as const;
+export const PERMISSION_NAMES = [
+  'location',
+  'notifications',
+  'microphone',
+  'bluetooth',
+] as const;
 export type PermissionName = (typeof PERMISSION_NAMES)[number];
 
 /** The state of the simulated world. It survives a reload, as the world survives a killed app. */

@@ -3,10 +3,22 @@ import { createStore } from 'zustand/vanilla';
 import { createEmitter } from '../../src/lib/emitter';
 import { SAMPLE_HEART_RATE_DEVICE, type FakePlatform } from '../fakes/platform';
 import { createGpsNoise } from './gpsNoise';
-import { DEFAULT_SETTINGS, PERMISSION_NAMES, type SimulatorSettings } from './settings';
-import { createRouteFollower, planDeparture, type ActiveRoute, type Step } from './walker';
+import {
+  DEFAULT_SETTINGS,
+  PERMISSION_NAMES,
+  type SimulatorSettings,
+} from './settings';
+import {
+  createRouteFollower,
+  planDeparture,
+  type ActiveRoute,
+  type Step,
+} from './walker';
 
-export type SimulatedPlatform = Omit<FakePlatform, 'storage' | 'tileCache' | 'passkeys'>;
+export type SimulatedPlatform = Omit<
+  FakePlatform,
+  'storage' | 'tileCache' | 'passkeys'
+>;
 export type Simulator = ReturnType<typeof createSimulator>;
 
 const TICK_MS = 1000;
@@ -21,7 +33,10 @@ export function createSimulator(
   getActiveRoute: () => ActiveRoute | null,
   initialSettings: Partial<SimulatorSettings> = {},
 ) {
-  const settings = createStore(() => ({ ...DEFAULT_SETTINGS, ...initialSettings }));
+  const settings = createStore(() => ({
+    ...DEFAULT_SETTINGS,
+    ...initialSettings,
+  }));
   const followRoute = createRouteFollower();
   const addNoise = createGpsNoise();
   const wearableHeartRates = createEmitter<number>();
@@ -42,7 +57,10 @@ export function createSimulator(
       const status = changes.permissions?.[name];
       if (status) {
         const promptResult = status === 'undetermined' ? 'granted' : status;
-        Object.assign(permissionGates[name].permission, { status, promptResult });
+        Object.assign(permissionGates[name].permission, {
+          status,
+          promptResult,
+        });
       }
     }
     if (changes.bluetoothState) {
@@ -85,7 +103,8 @@ export function createSimulator(
 
   function handleTick() {
     const step = takeStep();
-    const { position, heartRateBpm, hasSkinContact, wearableHeartRateBpm } = settings.getState();
+    const { position, heartRateBpm, hasSkinContact, wearableHeartRateBpm } =
+      settings.getState();
     if (step.position !== position) {
       settings.setState({ position: step.position });
     }
@@ -99,7 +118,10 @@ export function createSimulator(
   }
 
   function configure(changes: Partial<SimulatorSettings>) {
-    const permissions = { ...settings.getState().permissions, ...changes.permissions };
+    const permissions = {
+      ...settings.getState().permissions,
+      ...changes.permissions,
+    };
     settings.setState({ ...changes, permissions });
     applyChanges(changes);
   }
@@ -119,7 +141,12 @@ export function createSimulator(
       }
       configure({ movement: 'still' });
       const { position, speedMps } = settings.getState();
-      departureSteps = planDeparture(position, route, offsetM, (speedMps * TICK_MS) / 1000);
+      departureSteps = planDeparture(
+        position,
+        route,
+        offsetM,
+        (speedMps * TICK_MS) / 1000,
+      );
       return (departureSteps.length * TICK_MS) / 1000;
     },
   };

@@ -1,7 +1,11 @@
 import { startClockDriver } from './clockDriver';
 import type { SimulatedForecast, SimulatorHandle } from './handle';
 import { SETTINGS_STORAGE_KEY } from './settings';
-import { createSimulator, type SimulatedPlatform, type Simulator } from './simulator';
+import {
+  createSimulator,
+  type SimulatedPlatform,
+  type Simulator,
+} from './simulator';
 import type { ActiveRoute } from './walker';
 
 export interface SimulatorHost {
@@ -10,11 +14,22 @@ export interface SimulatorHost {
 }
 
 /** Runs the simulator in the browser and publishes `window.simulator`. Call it before starting the app. */
-export function startSimulator(platform: SimulatedPlatform, host: SimulatorHost): Simulator {
-  const storedSettings = JSON.parse(localStorage.getItem(SETTINGS_STORAGE_KEY) ?? '{}');
-  const simulator = createSimulator(platform, host.getActiveRoute, storedSettings);
+export function startSimulator(
+  platform: SimulatedPlatform,
+  host: SimulatorHost,
+): Simulator {
+  const storedSettings = JSON.parse(
+    localStorage.getItem(SETTINGS_STORAGE_KEY) ?? '{}',
+  );
+  const simulator = createSimulator(
+    platform,
+    host.getActiveRoute,
+    storedSettings,
+  );
   const { settings, configure } = simulator;
-  settings.subscribe(state => localStorage.setItem(SETTINGS_STORAGE_KEY, JSON.stringify(state)));
+  settings.subscribe(state =>
+    localStorage.setItem(SETTINGS_STORAGE_KEY, JSON.stringify(state)),
+  );
   const clockDriver = startClockDriver(platform.clock, settings);
 
   // Cutting the browser's network, in DevTools or Playwright, is airplane mode too.

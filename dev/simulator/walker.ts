@@ -34,7 +34,10 @@ function stepToward(position: LatLng, target: LatLng, distanceM: number): Step {
   }
   const headingDeg = getBearingDeg(position, target);
   return {
-    position: remainingM <= distanceM ? target : movePoint(position, headingDeg, distanceM),
+    position:
+      remainingM <= distanceM
+        ? target
+        : movePoint(position, headingDeg, distanceM),
     headingDeg,
   };
 }
@@ -45,7 +48,11 @@ export function createRouteFollower() {
   let line: MeasuredLine;
   let alongM = 0;
 
-  return function followRoute(position: LatLng, route: ActiveRoute, distanceM: number): Step {
+  return function followRoute(
+    position: LatLng,
+    route: ActiveRoute,
+    distanceM: number,
+  ): Step {
     if (route.points !== points) {
       points = route.points;
       line = measureLine(points);
@@ -64,7 +71,9 @@ export function createRouteFollower() {
     return {
       position: getPointAt(line, alongM),
       headingDeg:
-        alongM > fromM ? getChordBearingDeg(line, alongM - BEARING_SAMPLE_M, alongM) : null,
+        alongM > fromM
+          ? getChordBearingDeg(line, alongM - BEARING_SAMPLE_M, alongM)
+          : null,
     };
   };
 }
@@ -82,11 +91,13 @@ export function planDeparture(
     { length: 360 / DEPARTURE_ANGLE_STEP_DEG },
     (_, index) => index * DEPARTURE_ANGLE_STEP_DEG,
   );
-  const offsets = bearings.map(bearing => getOffsetM(movePoint(position, bearing, offsetM)));
+  const offsets = bearings.map(bearing =>
+    getOffsetM(movePoint(position, bearing, offsetM)),
+  );
   const headingDeg = bearings[offsets.indexOf(Math.max(...offsets))];
 
   const steps: Step[] = [];
-  for (let point = position; getOffsetM(point) < offsetM; ) {
+  for (let point = position; getOffsetM(point) < offsetM;) {
     point = movePoint(point, headingDeg, stepLengthM);
     steps.push({ position: point, headingDeg });
   }

@@ -1,11 +1,11 @@
-import type { TileSource } from '../platform';
+import { BASE_TILES_CACHE_KEY, type TileSource } from '../platform';
 
 /** Shadow times are rounded to this step, so that nearby times share their cached tiles. */
 const SHADOW_TIME_STEP_S = 15 * 60;
 
 export function getBaseTiles(serverUrl: string): TileSource {
   return {
-    cacheKey: 'base',
+    cacheKey: BASE_TILES_CACHE_KEY,
     urlTemplate: `${serverUrl}/tiles/base/{z}/{x}/{y}`,
   };
 }

@@ -1,4 +1,9 @@
-import type { LatLng, MapCamera, MapPadding, TileCoordinate } from '../platform';
+import type {
+  LatLng,
+  MapCamera,
+  MapPadding,
+  TileCoordinate,
+} from '../platform';
 
 /** Width of a map tile on screen. The images are 512 px, for high-density displays. */
 export const TILE_SIZE_DP = 256;
@@ -23,25 +28,39 @@ export function projectToWorld({ lat, lng }: LatLng, zoom: number): Point {
   const worldSize = TILE_SIZE_DP * 2 ** zoom;
   return {
     x: (lng / 360 + 0.5) * worldSize,
-    y: (0.5 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI)) * worldSize,
+    y:
+      (0.5 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI)) *
+      worldSize,
   };
 }
 
 export function unprojectFromWorld({ x, y }: Point, zoom: number): LatLng {
   const worldSize = TILE_SIZE_DP * 2 ** zoom;
   return {
-    lat: (Math.atan(Math.sinh((0.5 - y / worldSize) * 2 * Math.PI)) * 180) / Math.PI,
+    lat:
+      (Math.atan(Math.sinh((0.5 - y / worldSize) * 2 * Math.PI)) * 180) /
+      Math.PI,
     lng: (x / worldSize - 0.5) * 360,
   };
 }
 
 export function getTileAt(position: LatLng, z: number): TileCoordinate {
   const { x, y } = projectToWorld(position, z);
-  return { z, x: Math.floor(x / TILE_SIZE_DP), y: Math.floor(y / TILE_SIZE_DP) };
+  return {
+    z,
+    x: Math.floor(x / TILE_SIZE_DP),
+    y: Math.floor(y / TILE_SIZE_DP),
+  };
 }
 
-export function formatTileUrl(urlTemplate: string, { z, x, y }: TileCoordinate): string {
-  return urlTemplate.replace('{z}', `${z}`).replace('{x}', `${x}`).replace('{y}', `${y}`);
+export function formatTileUrl(
+  urlTemplate: string,
+  { z, x, y }: TileCoordinate,
+): string {
+  return urlTemplate
+    .replace('{z}', `${z}`)
+    .replace('{x}', `${x}`)
+    .replace('{y}', `${y}`);
 }
 
 // A single point or a very short route still shows the streets around it.
@@ -50,7 +69,11 @@ const MAX_FIT_ZOOM = 17;
 const MIN_FIT_SIZE_DP = 24;
 
 /** Returns the centre of the non-empty `points` and the closest zoom that shows them inside `padding`. */
-export function fitPoints(points: readonly LatLng[], size: Size, padding: MapPadding): Viewport {
+export function fitPoints(
+  points: readonly LatLng[],
+  size: Size,
+  padding: MapPadding,
+): Viewport {
   const min = { x: Infinity, y: Infinity };
   const max = { x: -Infinity, y: -Infinity };
   for (const point of points) {
@@ -60,24 +83,40 @@ export function fitPoints(points: readonly LatLng[], size: Size, padding: MapPad
     max.x = Math.max(max.x, x);
     max.y = Math.max(max.y, y);
   }
-  const width = Math.max(size.width - padding.left - padding.right, MIN_FIT_SIZE_DP);
-  const height = Math.max(size.height - padding.top - padding.bottom, MIN_FIT_SIZE_DP);
+  const width = Math.max(
+    size.width - padding.left - padding.right,
+    MIN_FIT_SIZE_DP,
+  );
+  const height = Math.max(
+    size.height - padding.top - padding.bottom,
+    MIN_FIT_SIZE_DP,
+  );
   const scale = Math.min(width / (max.x - min.x), height / (max.y - min.y));
   return {
-    center: unprojectFromWorld({ x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 }, 0),
+    center: unprojectFromWorld(
+      { x: (min.x + max.x) / 2, y: (min.y + max.y) / 2 },
+      0,
+    ),
     zoom: Math.min(Math.log2(scale), MAX_FIT_ZOOM),
   };
 }
 
 /** Returns the centre of the whole map that puts `viewport.center` in the middle of the padded area. */
-function getPaddedCenter(viewport: Viewport, padding: MapPadding, headingDeg: number): LatLng {
+function getPaddedCenter(
+  viewport: Viewport,
+  padding: MapPadding,
+  headingDeg: number,
+): LatLng {
   const { x, y } = projectToWorld(viewport.center, viewport.zoom);
   const offsetX = (padding.right - padding.left) / 2;
   const offsetY = (padding.bottom - padding.top) / 2;
   const cos = Math.cos((headingDeg * Math.PI) / 180);
   const sin = Math.sin((headingDeg * Math.PI) / 180);
   return unprojectFromWorld(
-    { x: x + offsetX * cos - offsetY * sin, y: y + offsetX * sin + offsetY * cos },
+    {
+      x: x + offsetX * cos - offsetY * sin,
+      y: y + offsetX * sin + offsetY * cos,
+    },
     viewport.zoom,
   );
 }
@@ -94,12 +133,20 @@ export function resolveCamera(
   size: Size,
   padding: MapPadding,
 ): CameraPosition | null {
-  if (camera.mode === 'free' || (camera.mode === 'fit' && camera.points.length === 0)) {
+  if (
+    camera.mode === 'free' ||
+    (camera.mode === 'fit' && camera.points.length === 0)
+  ) {
     return null;
   }
-  const viewport = camera.mode === 'fit' ? fitPoints(camera.points, size, padding) : camera;
+  const viewport =
+    camera.mode === 'fit' ? fitPoints(camera.points, size, padding) : camera;
   const headingDeg = camera.mode === 'center' ? (camera.headingDeg ?? 0) : 0;
-  return { center: getPaddedCenter(viewport, padding, headingDeg), zoom: viewport.zoom, headingDeg };
+  return {
+    center: getPaddedCenter(viewport, padding, headingDeg),
+    zoom: viewport.zoom,
+    headingDeg,
+  };
 }
 
 /** Returns the middle of the padded area, in dp from the map's top left corner. */

@@ -2,7 +2,8 @@
 export type Unsubscribe = () => void;
 
 /** `denied` can be requested again; `blocked` can only be changed in the system settings. */
-export type PermissionStatus = 'undetermined' | 'granted' | 'denied' | 'blocked';
+export type PermissionStatus =
+  'undetermined' | 'granted' | 'denied' | 'blocked';
 
 export interface PermissionGate {
   getPermission(): Promise<PermissionStatus>;

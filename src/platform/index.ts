@@ -5,7 +5,7 @@ export type * from './device';
 export type * from './heartRate';
 export type * from './links';
 export * from './location';
-export * from './mapView';
+export type * from './mapView';
 export type * from './notifications';
 export * from './passkeys';
 export type * from './platform';

@@ -4,9 +4,6 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { LatLng } from './common';
 import type { TileSource } from './tileCache';
 
-/** Shown where no tile is drawn. Matches the land colour of the base tiles. */
-export const MAP_LAND_COLOR = '#F5F3EE';
-
 export interface MapPadding {
   top: number;
   right: number;

@@ -1,7 +1,8 @@
 /** WebAuthn options or credential in their JSON form, with binary fields in base64url. */
 export type WebAuthnJson = Record<string, unknown>;
 
-export type PasskeyErrorCode = 'cancelled' | 'no_credential' | 'unsupported' | 'failed';
+export type PasskeyErrorCode =
+  'cancelled' | 'no_credential' | 'unsupported' | 'failed';
 
 export class PasskeyError extends Error {
   constructor(readonly code: PasskeyErrorCode) {

@@ -1,5 +1,11 @@
 import type { Clock } from './clock';
-import type { AppVisibility, BackgroundRefresh, Connectivity, Haptics, KeepAwake } from './device';
+import type {
+  AppVisibility,
+  BackgroundRefresh,
+  Connectivity,
+  Haptics,
+  KeepAwake,
+} from './device';
 import type { HeartRateSensor } from './heartRate';
 import type { Links, ShareSheet } from './links';
 import type { BackgroundTracking, LocationProvider } from './location';

@@ -1,4 +1,8 @@
-import type { PrefetchOptions, PrefetchResult, TileCoordinate } from './tileCache';
+import type {
+  PrefetchOptions,
+  PrefetchResult,
+  TileCoordinate,
+} from './tileCache';
 
 // Leaves connections free for the visible map and the API.
 const DOWNLOAD_CONCURRENCY = 4;

@@ -10,7 +10,8 @@ export interface SpeechSynthesizer {
   stop(): Promise<void>;
 }
 
-export type RecognitionErrorCode = 'permission_denied' | 'no_speech' | 'network' | 'unavailable';
+export type RecognitionErrorCode =
+  'permission_denied' | 'no_speech' | 'network' | 'unavailable';
 
 export interface RecognitionListener {
   onPartial(transcript: string): void;

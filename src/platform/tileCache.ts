@@ -5,6 +5,8 @@ export interface TileSource {
   urlTemplate: string;
 }
 
+export const BASE_TILES_CACHE_KEY = 'base';
+
 export interface TileCoordinate {
   z: number;
   x: number;

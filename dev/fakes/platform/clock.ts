@@ -25,12 +25,22 @@ async function flushMicrotasks(): Promise<void> {
   }
 }
 
-export function createFakeClock(startTimeMs = DEFAULT_START_TIME_MS): FakeClock {
+export function createFakeClock(
+  startTimeMs = DEFAULT_START_TIME_MS,
+): FakeClock {
   const timers = new Set<Timer>();
   let nowMs = startTimeMs;
 
-  function addTimer(callback: () => void, delayMs: number, intervalMs: number | null): Unsubscribe {
-    const timer = { dueAtMs: nowMs + Math.max(delayMs, 0), intervalMs, callback };
+  function addTimer(
+    callback: () => void,
+    delayMs: number,
+    intervalMs: number | null,
+  ): Unsubscribe {
+    const timer = {
+      dueAtMs: nowMs + Math.max(delayMs, 0),
+      intervalMs,
+      callback,
+    };
     timers.add(timer);
     return () => {
       timers.delete(timer);
@@ -38,17 +48,24 @@ export function createFakeClock(startTimeMs = DEFAULT_START_TIME_MS): FakeClock 
   }
 
   function findDueTimer(endMs: number): Timer | undefined {
-    return [...timers].filter(timer => timer.dueAtMs <= endMs).sort((a, b) => a.dueAtMs - b.dueAtMs)[0];
+    return [...timers]
+      .filter(timer => timer.dueAtMs <= endMs)
+      .sort((a, b) => a.dueAtMs - b.dueAtMs)[0];
   }
 
   return {
     now: () => nowMs,
     setTimeout: (callback, delayMs) => addTimer(callback, delayMs, null),
-    setInterval: (callback, intervalMs) => addTimer(callback, intervalMs, Math.max(intervalMs, 1)),
+    setInterval: (callback, intervalMs) =>
+      addTimer(callback, intervalMs, Math.max(intervalMs, 1)),
     async advance(durationMs) {
       const endMs = nowMs + durationMs;
       await flushMicrotasks();
-      for (let timer = findDueTimer(endMs); timer; timer = findDueTimer(endMs)) {
+      for (
+        let timer = findDueTimer(endMs);
+        timer;
+        timer = findDueTimer(endMs)
+      ) {
         nowMs = Math.max(nowMs, timer.dueAtMs);
         if (timer.intervalMs === null) {
           timers.delete(timer);

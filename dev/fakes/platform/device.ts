@@ -1,4 +1,4 @@
-import { createEmitter } from '../../../src/lib/emitter';
+import { createObservableFlag } from '../../../src/lib/observableFlag';
 import type {
   AppVisibility,
   BackgroundRefresh,
@@ -8,28 +8,12 @@ import type {
   KeepAwake,
 } from '../../../src/platform';
 
-/** A boolean that starts as true and notifies its listeners of changes. */
-function createObservableFlag() {
-  const changes = createEmitter<boolean>();
-  let currentValue = true;
-  return {
-    subscribe: changes.subscribe,
-    getValue: () => currentValue,
-    setValue(value: boolean) {
-      if (value !== currentValue) {
-        currentValue = value;
-        changes.emit(value);
-      }
-    },
-  };
-}
-
 export interface FakeConnectivity extends Connectivity {
   setOnline(isOnline: boolean): void;
 }
 
 export function createFakeConnectivity(): FakeConnectivity {
-  const { subscribe, getValue, setValue } = createObservableFlag();
+  const { subscribe, getValue, setValue } = createObservableFlag(true);
   return { subscribe, isOnline: getValue, setOnline: setValue };
 }
 
@@ -38,7 +22,7 @@ export interface FakeAppVisibility extends AppVisibility {
 }
 
 export function createFakeAppVisibility(): FakeAppVisibility {
-  const { subscribe, getValue, setValue } = createObservableFlag();
+  const { subscribe, getValue, setValue } = createObservableFlag(true);
   return { subscribe, isVisible: getValue, setVisible: setValue };
 }
 

@@ -5,11 +5,18 @@ import type {
   HeartRateListener,
   HeartRateSensor,
 } from '../../../src/platform';
-import { createFakePermissionGate, type FakePermissionGate } from './permission';
+import {
+  createFakePermissionGate,
+  type FakePermissionGate,
+} from './permission';
 
-export const SAMPLE_HEART_RATE_DEVICE: HeartRateDevice = { id: 'sample-strap', name: 'Chest strap' };
+export const SAMPLE_HEART_RATE_DEVICE: HeartRateDevice = {
+  id: 'sample-strap',
+  name: 'Chest strap',
+};
 
-export interface FakeHeartRateSensor extends HeartRateSensor, FakePermissionGate {
+export interface FakeHeartRateSensor
+  extends HeartRateSensor, FakePermissionGate {
   getState(): BluetoothState;
   /** Any state other than `on` drops the connection. */
   setState(state: BluetoothState): void;
@@ -28,7 +35,8 @@ export function createFakeHeartRateSensor(): FakeHeartRateSensor {
   const discoveries = createEmitter<HeartRateDevice>();
   let state: BluetoothState = 'on';
   let nearbyDevices = [SAMPLE_HEART_RATE_DEVICE];
-  let connection: { deviceId: string; listener: HeartRateListener } | null = null;
+  let connection: { deviceId: string; listener: HeartRateListener } | null =
+    null;
 
   const isUsable = () => state === 'on' && gate.permission.status === 'granted';
   const isReachable = (deviceId: string) =>
@@ -54,7 +62,11 @@ export function createFakeHeartRateSensor(): FakeHeartRateSensor {
     },
     startScan(onDevice, onError) {
       if (!isUsable()) {
-        onError(new Error(`Cannot scan: state is ${state}, permission is ${gate.permission.status}`));
+        onError(
+          new Error(
+            `Cannot scan: state is ${state}, permission is ${gate.permission.status}`,
+          ),
+        );
         return () => {};
       }
       nearbyDevices.forEach(device => onDevice(device));
@@ -84,7 +96,8 @@ export function createFakeHeartRateSensor(): FakeHeartRateSensor {
     },
     isScanning: () => discoveries.getListenerCount() > 0,
     getConnectedDeviceId: () => connection?.deviceId ?? null,
-    emitReading: (bpm, hasContact = true) => connection?.listener.onReading({ bpm, hasContact }),
+    emitReading: (bpm, hasContact = true) =>
+      connection?.listener.onReading({ bpm, hasContact }),
     dropConnection,
   };
 }

@@ -11,14 +11,25 @@ import { FakeMapView } from './FakeMapView';
 import { createFakeHeartRateSensor } from './heartRate';
 import { createFakeLinks, createFakeShareSheet } from './links';
 import { createFakeBackgroundTracking, createFakeLocation } from './location';
-import { createFakeNotifications, createFakePushGateway } from './notifications';
+import {
+  createFakeNotifications,
+  createFakePushGateway,
+} from './notifications';
 import { createFakePasskeys } from './passkeys';
 import { createFakeSpeech, createFakeSpeechRecognizer } from './speech';
-import { createFakeFileStore, createFakeSecureStorage, createFakeStorage } from './storage';
+import {
+  createFakeFileStore,
+  createFakeSecureStorage,
+  createFakeStorage,
+} from './storage';
 import { createFakeTileCache } from './tileCache';
 import { createFakeWearableLink } from './wearableLink';
 
-export { createFakeClock, DEFAULT_START_TIME_MS, type FakeClock } from './clock';
+export {
+  createFakeClock,
+  DEFAULT_START_TIME_MS,
+  type FakeClock,
+} from './clock';
 export { FakeMapView } from './FakeMapView';
 export { SAMPLE_HEART_RATE_DEVICE } from './heartRate';
 export { createFakeStorage, type FakeStorage } from './storage';
@@ -26,7 +37,9 @@ export { createFakeStorage, type FakeStorage } from './storage';
 export type FakePlatform = ReturnType<typeof createFakePlatform>;
 
 /** In-memory, controllable fakes that record their calls. Online, with every permission granted. */
-export function createFakePlatform({ clock = createFakeClock() }: { clock?: FakeClock } = {}) {
+export function createFakePlatform({
+  clock = createFakeClock(),
+}: { clock?: FakeClock } = {}) {
   return {
     clock,
     storage: createFakeStorage(),

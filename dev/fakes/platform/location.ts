@@ -9,7 +9,10 @@ import {
   type LocationProvider,
   type TrackingNotice,
 } from '../../../src/platform';
-import { createFakePermissionGate, type FakePermissionGate } from './permission';
+import {
+  createFakePermissionGate,
+  type FakePermissionGate,
+} from './permission';
 
 export interface FakeLocation extends LocationProvider, FakePermissionGate {
   /** What `getCurrentFix` returns. While null, it rejects with `unavailable`. */
@@ -45,7 +48,12 @@ export function createFakeLocation(clock: Clock): FakeLocation {
       return () => subscriptions.forEach(unsubscribe => unsubscribe());
     },
     emitFix(fix) {
-      const defaults = { timestampMs: clock.now(), accuracyM: 5, headingDeg: null, speedMps: null };
+      const defaults = {
+        timestampMs: clock.now(),
+        accuracyM: 5,
+        headingDeg: null,
+        speedMps: null,
+      };
       location.currentFix = { ...defaults, ...fix };
       if (isGranted()) {
         fixes.emit(location.currentFix);

@@ -8,7 +8,10 @@ import type {
   PushMessage,
   Unsubscribe,
 } from '../../../src/platform';
-import { createFakePermissionGate, type FakePermissionGate } from './permission';
+import {
+  createFakePermissionGate,
+  type FakePermissionGate,
+} from './permission';
 
 export interface ScheduledNotification {
   notification: LocalNotification;
@@ -90,7 +93,9 @@ export function createFakePushGateway(): FakePushGateway {
   async function recordCall(call: PushGatewayCall) {
     gateway.calls.push(call);
     if (!gateway.isReachable) {
-      throw new Error(`PushGateway.${call.method} failed: the gateway is unreachable`);
+      throw new Error(
+        `PushGateway.${call.method} failed: the gateway is unreachable`,
+      );
     }
   }
 

@@ -10,7 +10,10 @@ export interface FakePasskeys extends Passkeys {
   credential: WebAuthnJson;
   /** While set, requests reject with this code. `unsupported` also makes `isSupported` false. */
   errorCode: PasskeyErrorCode | null;
-  requests: { method: 'createCredential' | 'getAssertion'; options: WebAuthnJson }[];
+  requests: {
+    method: 'createCredential' | 'getAssertion';
+    options: WebAuthnJson;
+  }[];
 }
 
 export function createFakePasskeys(): FakePasskeys {
@@ -27,7 +30,8 @@ export function createFakePasskeys(): FakePasskeys {
     errorCode: null,
     requests: [],
     isSupported: () => passkeys.errorCode !== 'unsupported',
-    createCredential: options => handleRequest({ method: 'createCredential', options }),
+    createCredential: options =>
+      handleRequest({ method: 'createCredential', options }),
     getAssertion: options => handleRequest({ method: 'getAssertion', options }),
   };
   return passkeys;

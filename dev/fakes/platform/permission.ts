@@ -13,12 +13,19 @@ export interface FakePermissionGate extends PermissionGate {
 }
 
 export function createFakePermissionGate(): FakePermissionGate {
-  const permission: FakePermission = { status: 'granted', promptResult: 'granted', promptCount: 0 };
+  const permission: FakePermission = {
+    status: 'granted',
+    promptResult: 'granted',
+    promptCount: 0,
+  };
   return {
     permission,
     getPermission: async () => permission.status,
     async requestPermission() {
-      if (permission.status === 'undetermined' || permission.status === 'denied') {
+      if (
+        permission.status === 'undetermined' ||
+        permission.status === 'denied'
+      ) {
         permission.promptCount += 1;
         permission.status = permission.promptResult;
       }

@@ -6,7 +6,10 @@ import type {
   SpeechRecognizer,
   SpeechSynthesizer,
 } from '../../../src/platform';
-import { createFakePermissionGate, type FakePermissionGate } from './permission';
+import {
+  createFakePermissionGate,
+  type FakePermissionGate,
+} from './permission';
 
 export interface FakeSpeech extends SpeechSynthesizer {
   spokenTexts: string[];
@@ -27,7 +30,10 @@ export function createFakeSpeech(clock: Clock): FakeSpeech {
         return;
       }
       await new Promise<void>(resolve => {
-        const cancelTimer = clock.setTimeout(finish, speech.utteranceDurationMs);
+        const cancelTimer = clock.setTimeout(
+          finish,
+          speech.utteranceDurationMs,
+        );
         const unsubscribe = stops.subscribe(finish);
         function finish() {
           cancelTimer();
@@ -45,7 +51,8 @@ export function createFakeSpeech(clock: Clock): FakeSpeech {
 }
 
 /** The `emit` methods do nothing unless the app is listening. */
-export interface FakeSpeechRecognizer extends SpeechRecognizer, FakePermissionGate {
+export interface FakeSpeechRecognizer
+  extends SpeechRecognizer, FakePermissionGate {
   isListening(): boolean;
   emitPartial(transcript: string): void;
   emitResult(...transcripts: string[]): void;

@@ -1,4 +1,8 @@
-import type { FileStore, KeyValueStorage, SecureStorage } from '../../../src/platform';
+import type {
+  FileStore,
+  KeyValueStorage,
+  SecureStorage,
+} from '../../../src/platform';
 
 export interface FakeStorage extends KeyValueStorage {
   items: Map<string, string>;
@@ -31,7 +35,9 @@ export function createFakeStorage(): FakeStorage {
   return storage;
 }
 
-export function createFakeSecureStorage(backend: KeyValueStorage): SecureStorage {
+export function createFakeSecureStorage(
+  backend: KeyValueStorage,
+): SecureStorage {
   return {
     getSecret: key => backend.getItem(key),
     setSecret: (key, value) => backend.setItem(key, value),
@@ -42,7 +48,9 @@ export function createFakeSecureStorage(backend: KeyValueStorage): SecureStorage
 /** Stores each file in `backend`, with its path as the key. */
 export function createFakeFileStore(backend: KeyValueStorage): FileStore {
   async function listDescendants(directory: string): Promise<string[]> {
-    return (await backend.getAllKeys()).filter(key => key.startsWith(`${directory}/`));
+    return (await backend.getAllKeys()).filter(key =>
+      key.startsWith(`${directory}/`),
+    );
   }
 
   return {
@@ -54,7 +62,13 @@ export function createFakeFileStore(backend: KeyValueStorage): FileStore {
     },
     async listNames(directory) {
       const paths = await listDescendants(directory);
-      return [...new Set(paths.map(path => path.slice(directory.length + 1).replace(/\/.*/, '')))];
+      return [
+        ...new Set(
+          paths.map(path =>
+            path.slice(directory.length + 1).replace(/\/.*/, ''),
+          ),
+        ),
+      ];
     },
   };
 }

@@ -13,7 +13,10 @@ export function createFakeWearableLink(): FakeWearableLink {
   const toPhone = createEmitter<string>();
   const toWearable = createEmitter<string>();
 
-  function createEndpoint(incoming: Emitter<string>, outgoing: Emitter<string>): WearableLink {
+  function createEndpoint(
+    incoming: Emitter<string>,
+    outgoing: Emitter<string>,
+  ): WearableLink {
     return {
       subscribe: incoming.subscribe,
       async send(message) {

@@ -31,7 +31,10 @@ export class CachedTileLayer extends L.GridLayer {
     return canvas;
   }
 
-  private async drawTile(canvas: HTMLCanvasElement, tile: TileCoordinate): Promise<void> {
+  private async drawTile(
+    canvas: HTMLCanvasElement,
+    tile: TileCoordinate,
+  ): Promise<void> {
     for (let level = 0; level <= MAX_OVERZOOM_LEVELS; level++) {
       const scale = 2 ** level;
       const parent = {
@@ -51,12 +54,16 @@ export class CachedTileLayer extends L.GridLayer {
         return;
       }
     }
-    throw new Error(`Tile ${tile.z}/${tile.x}/${tile.y} is neither cached nor reachable`);
+    throw new Error(
+      `Tile ${tile.z}/${tile.x}/${tile.y} is neither cached nor reachable`,
+    );
   }
 
   private async fetchTile(tile: TileCoordinate): Promise<Response | undefined> {
     return this.isOffline
       ? undefined
-      : fetch(formatTileUrl(this.source.urlTemplate, tile)).catch(() => undefined);
+      : fetch(formatTileUrl(this.source.urlTemplate, tile)).catch(
+          () => undefined,
+        );
   }
 }

@@ -10,14 +10,25 @@ import {
   resolveCamera,
   type Size,
 } from '../../../src/lib/mercator';
-import { MAP_LAND_COLOR, type MapViewProps } from '../../../src/platform';
+import type { MapViewProps } from '../../../src/platform';
+import { mapColors } from '../../../src/theme';
 import { LeafletMarker, LeafletPolylines, LeafletTiles } from './leafletLayers';
 
-const containerStyle = { position: 'absolute', inset: 0, background: MAP_LAND_COLOR } as const;
+const containerStyle = {
+  position: 'absolute',
+  inset: 0,
+  background: mapColors.land,
+} as const;
 
 /** The preview's stand-in for the phone's map. Leaflet cannot rotate, so north is always up. */
 export function LeafletMapView(props: MapViewProps) {
-  const { baseTiles, shadowTiles, polylines, markers = [], isOffline = false } = props;
+  const {
+    baseTiles,
+    shadowTiles,
+    polylines,
+    markers = [],
+    isOffline = false,
+  } = props;
   const { camera, padding = NO_PADDING } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<L.Map | null>(null);
@@ -70,7 +81,8 @@ export function LeafletMapView(props: MapViewProps) {
     };
   }, []);
 
-  const northUpCamera = camera.mode === 'center' ? { ...camera, headingDeg: 0 } : camera;
+  const northUpCamera =
+    camera.mode === 'center' ? { ...camera, headingDeg: 0 } : camera;
   const target = size && resolveCamera(northUpCamera, size, padding);
   const lat = target?.center.lat;
   const lng = target?.center.lng;
@@ -83,17 +95,36 @@ export function LeafletMapView(props: MapViewProps) {
   }, [map, lat, lng, zoom]);
 
   return (
-    <View aria-label={props.accessibilityLabel} style={props.style} testID={props.testID ?? 'map'}>
+    <View
+      aria-label={props.accessibilityLabel}
+      style={props.style}
+      testID={props.testID ?? 'map'}
+    >
       <div ref={containerRef} style={containerStyle} />
       {map && hasView && (
         <>
-          <LeafletTiles map={map} source={baseTiles} isOffline={isOffline} zIndex={1} />
+          <LeafletTiles
+            map={map}
+            source={baseTiles}
+            isOffline={isOffline}
+            zIndex={1}
+          />
           {shadowTiles && (
-            <LeafletTiles map={map} source={shadowTiles} isOffline={isOffline} zIndex={2} />
+            <LeafletTiles
+              map={map}
+              source={shadowTiles}
+              isOffline={isOffline}
+              zIndex={2}
+            />
           )}
           {polylines && <LeafletPolylines map={map} lines={polylines} />}
           {markers.map((marker, index) => (
-            <LeafletMarker key={marker.id} map={map} marker={marker} zIndex={index} />
+            <LeafletMarker
+              key={marker.id}
+              map={map}
+              marker={marker}
+              zIndex={index}
+            />
           ))}
         </>
       )}

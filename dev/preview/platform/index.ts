@@ -1,6 +1,9 @@
 import type { PlatformServices } from '../../../src/platform';
 import { createFakeClock, createFakePlatform } from '../../fakes/platform';
-import { createFakeFileStore, createFakeSecureStorage } from '../../fakes/platform/storage';
+import {
+  createFakeFileStore,
+  createFakeSecureStorage,
+} from '../../fakes/platform/storage';
 import { LeafletMapView } from './LeafletMapView';
 import { browserPasskeys } from './passkeys';
 import { createCacheStorage, createLocalStorage } from './storage';

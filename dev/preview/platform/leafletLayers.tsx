@@ -31,7 +31,13 @@ export function LeafletTiles({ map, source, isOffline, zIndex }: TilesProps) {
   return null;
 }
 
-function createPolyline({ points, color, width, isDashed, onPress }: MapPolyline): L.Polyline {
+function createPolyline({
+  points,
+  color,
+  width,
+  isDashed,
+  onPress,
+}: MapPolyline): L.Polyline {
   return L.polyline([...points], {
     color,
     weight: width,
@@ -41,7 +47,13 @@ function createPolyline({ points, color, width, isDashed, onPress }: MapPolyline
   }).on('click', () => onPress?.());
 }
 
-export function LeafletPolylines({ map, lines }: { map: L.Map; lines: readonly MapPolyline[] }) {
+export function LeafletPolylines({
+  map,
+  lines,
+}: {
+  map: L.Map;
+  lines: readonly MapPolyline[];
+}) {
   const layer = useMemo(() => L.layerGroup(lines.map(createPolyline)), [lines]);
   useLayer(map, layer);
   return null;
@@ -57,12 +69,23 @@ interface MarkerProps {
 const Z_INDEX_STEP = 10_000;
 
 export function LeafletMarker({ map, marker, zIndex }: MarkerProps) {
-  const { position, anchor, rotationDeg = 0, accessibilityLabel, onPress, content } = marker;
+  const {
+    position,
+    anchor,
+    rotationDeg = 0,
+    accessibilityLabel,
+    onPress,
+    content,
+  } = marker;
   const isPressable = onPress !== undefined;
   const element = useMemo(() => document.createElement('div'), []);
   const layer = useMemo(() => {
     const icon = L.divIcon({ html: element, className: '', iconSize: [0, 0] });
-    return L.marker([0, 0], { icon, keyboard: false, interactive: isPressable });
+    return L.marker([0, 0], {
+      icon,
+      keyboard: false,
+      interactive: isPressable,
+    });
   }, [element, isPressable]);
   const handlePress = useEffectEvent(() => onPress?.());
 
@@ -71,7 +94,9 @@ export function LeafletMarker({ map, marker, zIndex }: MarkerProps) {
     layer.on('click', () => handlePress());
   }, [layer]);
   useEffect(() => {
-    layer.setLatLng([position.lat, position.lng]).setZIndexOffset(zIndex * Z_INDEX_STEP);
+    layer
+      .setLatLng([position.lat, position.lng])
+      .setZIndexOffset(zIndex * Z_INDEX_STEP);
   }, [layer, position.lat, position.lng, zIndex]);
 
   const translateY = anchor === 'bottom' ? '-100%' : '-50%';
@@ -80,7 +105,11 @@ export function LeafletMarker({ map, marker, zIndex }: MarkerProps) {
     transform: `translate(-50%, ${translateY}) rotate(${rotationDeg}deg)`,
   };
   return createPortal(
-    <div role={isPressable ? 'button' : 'img'} aria-label={accessibilityLabel} style={style}>
+    <div
+      role={isPressable ? 'button' : 'img'}
+      aria-label={accessibilityLabel}
+      style={style}
+    >
       {content}
     </div>,
     element,

@@ -1,10 +1,17 @@
-import { PasskeyError, type Passkeys, type WebAuthnJson } from '../../../src/platform';
+import {
+  PasskeyError,
+  type Passkeys,
+  type WebAuthnJson,
+} from '../../../src/platform';
 
-async function runCeremony(request: () => Promise<Credential | null>): Promise<WebAuthnJson> {
+async function runCeremony(
+  request: () => Promise<Credential | null>,
+): Promise<WebAuthnJson> {
   try {
     return ((await request()) as PublicKeyCredential).toJSON();
   } catch (error) {
-    const isCancelled = error instanceof DOMException && error.name === 'NotAllowedError';
+    const isCancelled =
+      error instanceof DOMException && error.name === 'NotAllowedError';
     throw new PasskeyError(isCancelled ? 'cancelled' : 'failed');
   }
 }

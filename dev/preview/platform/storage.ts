@@ -30,7 +30,9 @@ export function createCacheStorage(cacheName: string): KeyValueStorage {
     },
     async getAllKeys() {
       const requests = await (await openCache()).keys();
-      return requests.map(request => decodeURIComponent(new URL(request.url).pathname.slice(1)));
+      return requests.map(request =>
+        decodeURIComponent(new URL(request.url).pathname.slice(1)),
+      );
     },
   };
 }

@@ -1,5 +1,10 @@
 import { formatTileUrl } from '../../../src/lib/mercator';
-import type { Connectivity, TileCache, TileCoordinate, TileSource } from '../../../src/platform';
+import type {
+  Connectivity,
+  TileCache,
+  TileCoordinate,
+  TileSource,
+} from '../../../src/platform';
 import { prefetchTiles } from '../../../src/platform/prefetchTiles';
 
 const CACHE_NAME = 'dapple-tiles';
@@ -9,7 +14,10 @@ const getTileUrl = (source: TileSource, tile: TileCoordinate) =>
   new URL(formatTileUrl(source.urlTemplate, tile), location.href).href;
 
 export function readCachedTile(source: TileSource, tile: TileCoordinate) {
-  return caches.match(getTileUrl(source, tile), { cacheName: CACHE_NAME, ignoreVary: true });
+  return caches.match(getTileUrl(source, tile), {
+    cacheName: CACHE_NAME,
+    ignoreVary: true,
+  });
 }
 
 export function createBrowserTileCache(connectivity: Connectivity): TileCache {
@@ -28,7 +36,9 @@ export function createBrowserTileCache(connectivity: Connectivity): TileCache {
       prefetchTiles(tiles, tile => cacheTile(source, tile), options),
     async evict(retained) {
       const retainedUrls = new Set(
-        retained.flatMap(({ source, tiles }) => tiles.map(tile => getTileUrl(source, tile))),
+        retained.flatMap(({ source, tiles }) =>
+          tiles.map(tile => getTileUrl(source, tile)),
+        ),
       );
       const cache = await caches.open(CACHE_NAME);
       // `keys` returns requests in insertion order, so the oldest come first.

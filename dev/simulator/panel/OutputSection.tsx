@@ -10,11 +10,17 @@ export function OutputSection({ handle, output }: SectionProps) {
     .sort((a, b) => a.fireAtMs - b.fireAtMs)
     .at(0);
   const logLines = [
-    ...output.spokenTexts.slice(-SPOKEN_TEXT_COUNT).map(text => `Spoken: ${text}`),
+    ...output.spokenTexts
+      .slice(-SPOKEN_TEXT_COUNT)
+      .map(text => `Spoken: ${text}`),
     ...output.sharedTexts.slice(-1).map(text => `Shared: ${text}`),
-    ...output.calledNumbers.slice(-1).map(phoneNumber => `Called: ${phoneNumber}`),
+    ...output.calledNumbers
+      .slice(-1)
+      .map(phoneNumber => `Called: ${phoneNumber}`),
     ...(nextScheduled
-      ? [`Due ${format(nextScheduled.fireAtMs, 'EEE HH:mm')}: ${nextScheduled.notification.body}`]
+      ? [
+          `Due ${format(nextScheduled.fireAtMs, 'EEE HH:mm')}: ${nextScheduled.notification.body}`,
+        ]
       : []),
   ];
 
@@ -27,7 +33,10 @@ export function OutputSection({ handle, output }: SectionProps) {
           <div className="simulator-row">
             <button onClick={() => handle.pressNotification(id)}>Open</button>
             {actions.map(action => (
-              <button key={action.id} onClick={() => handle.pressNotification(id, action.id)}>
+              <button
+                key={action.id}
+                onClick={() => handle.pressNotification(id, action.id)}
+              >
                 {action.title}
               </button>
             ))}
@@ -38,12 +47,18 @@ export function OutputSection({ handle, output }: SectionProps) {
         <p key={index}>{line}</p>
       ))}
       {output.sharedFiles.slice(-1).map(({ fileName, text }) => (
-        <a key={fileName} download={fileName} href={`data:,${encodeURIComponent(text)}`}>
+        <a
+          key={fileName}
+          download={fileName}
+          href={`data:,${encodeURIComponent(text)}`}
+        >
           {fileName}
         </a>
       ))}
       {logLines.length + output.notifications.length === 0 && (
-        <p className="simulator-hint">Speech, notifications and shared links appear here.</p>
+        <p className="simulator-hint">
+          Speech, notifications and shared links appear here.
+        </p>
       )}
     </Section>
   );

@@ -19,13 +19,20 @@ export function SimulatorPanel({ handle }: { handle: SimulatorHandle }) {
   const [output, setOutput] = useState(handle.getOutput);
   const refreshOutput = () => setOutput(handle.getOutput());
   useEffect(() => {
-    const timer = setInterval(() => setOutput(handle.getOutput()), POLL_INTERVAL_MS);
+    const timer = setInterval(
+      () => setOutput(handle.getOutput()),
+      POLL_INTERVAL_MS,
+    );
     return () => clearInterval(timer);
   }, [handle]);
 
   const props = { handle, output, settings: handle.getSettings() };
   return (
-    <aside className="simulator" aria-label="Simulator" onChange={refreshOutput}>
+    <aside
+      className="simulator"
+      aria-label="Simulator"
+      onChange={refreshOutput}
+    >
       <MovementSection {...props} />
       <WorldSection {...props} />
       <OutputSection {...props} />

@@ -1,6 +1,12 @@
 import { useState, type ReactNode } from 'react';
 
-export function Section({ title, children }: { title: string; children: ReactNode }) {
+export function Section({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}) {
   return (
     <section className="simulator-section">
       <h2>{title}</h2>
@@ -19,17 +25,25 @@ export function Toggle({ label, value, onChange }: FieldProps<boolean>) {
   return (
     <label className="simulator-row">
       {label}
-      <input type="checkbox" checked={value} onChange={event => onChange(event.target.checked)} />
+      <input
+        type="checkbox"
+        checked={value}
+        onChange={event => onChange(event.target.checked)}
+      />
     </label>
   );
 }
 
 export type Options<Value> = readonly (readonly [Value, string])[];
 
-export function Select<Value>(props: FieldProps<Value> & { options: Options<Value> }) {
+export function Select<Value>(
+  props: FieldProps<Value> & { options: Options<Value> },
+) {
   const { label, value, onChange } = props;
   // A script can set a value that the list does not offer.
-  const options: Options<Value> = props.options.some(([option]) => option === value)
+  const options: Options<Value> = props.options.some(
+    ([option]) => option === value,
+  )
     ? props.options
     : [...props.options, [value, String(value)]];
   return (
@@ -59,7 +73,14 @@ interface TextActionProps {
 }
 
 export function TextAction(props: TextActionProps) {
-  const { label, action, initialText = '', type = 'text', isDisabled, onSubmit } = props;
+  const {
+    label,
+    action,
+    initialText = '',
+    type = 'text',
+    isDisabled,
+    onSubmit,
+  } = props;
   const [text, setText] = useState(initialText);
   return (
     <form

@@ -2,7 +2,11 @@ import { format } from 'date-fns/format';
 import { useState } from 'react';
 
 import type { BluetoothState, PermissionStatus } from '../../../src/platform';
-import type { DeviceOutput, SimulatedForecast, SimulatorHandle } from '../handle';
+import type {
+  DeviceOutput,
+  SimulatedForecast,
+  SimulatorHandle,
+} from '../handle';
 import { PERMISSION_NAMES, type SimulatorSettings } from '../settings';
 import { Section, Select, TextAction, Toggle, type Options } from './controls';
 
@@ -12,10 +16,14 @@ export interface SectionProps {
   output: DeviceOutput;
 }
 
-function bindSetting<Key extends keyof SimulatorSettings>(props: SectionProps, key: Key) {
+function bindSetting<Key extends keyof SimulatorSettings>(
+  props: SectionProps,
+  key: Key,
+) {
   return {
     value: props.settings[key],
-    onChange: (value: SimulatorSettings[Key]) => props.handle.configure({ [key]: value }),
+    onChange: (value: SimulatorSettings[Key]) =>
+      props.handle.configure({ [key]: value }),
   };
 }
 
@@ -44,7 +52,9 @@ export function MovementSection(props: SectionProps) {
       <div className="simulator-row">
         <button
           className="simulator-primary"
-          onClick={() => handle.configure({ movement: isFollowing ? 'still' : 'following' })}
+          onClick={() =>
+            handle.configure({ movement: isFollowing ? 'still' : 'following' })
+          }
         >
           {isFollowing ? 'Stand still' : 'Follow the route'}
         </button>
@@ -55,14 +65,22 @@ export function MovementSection(props: SectionProps) {
           Stray {DEPARTURE_OFFSET_M} m
         </button>
       </div>
-      <Select label="Speed" options={SPEEDS} {...bindSetting(props, 'speedMps')} />
+      <Select
+        label="Speed"
+        options={SPEEDS}
+        {...bindSetting(props, 'speedMps')}
+      />
       <Select
         label="GPS noise"
         options={listOptions([0, 3, 8, 15, 40], ' m')}
         {...bindSetting(props, 'gpsNoiseM')}
       />
       <Toggle label="GPS signal" {...bindSetting(props, 'hasGpsSignal')} />
-      <TextAction label="Latitude, longitude" action="Move" onSubmit={movePosition} />
+      <TextAction
+        label="Latitude, longitude"
+        action="Move"
+        onSubmit={movePosition}
+      />
     </Section>
   );
 }
@@ -77,7 +95,9 @@ export function WorldSection(props: SectionProps) {
   const { handle, output } = props;
   const [forecast, setForecast] = useState<SimulatedForecast>('default');
   return (
-    <Section title={`Time and weather · ${format(output.nowMs, 'EEE HH:mm:ss')}`}>
+    <Section
+      title={`Time and weather · ${format(output.nowMs, 'EEE HH:mm:ss')}`}
+    >
       <Select
         label="Clock rate"
         options={listOptions([0, 1, 5, 20, 60], '×')}
@@ -94,7 +114,9 @@ export function WorldSection(props: SectionProps) {
         label="Forecast"
         options={FORECASTS}
         value={forecast}
-        onChange={value => handle.setForecast(value).then(() => setForecast(value))}
+        onChange={value =>
+          handle.setForecast(value).then(() => setForecast(value))
+        }
       />
     </Section>
   );
@@ -113,9 +135,19 @@ const BLUETOOTH_STATES: Options<BluetoothState> = [
 export function SensorSection(props: SectionProps) {
   return (
     <Section title="Sensors">
-      <Select label="Strap pulse" options={HEART_RATES} {...bindSetting(props, 'heartRateBpm')} />
-      <Toggle label="Strap touches skin" {...bindSetting(props, 'hasSkinContact')} />
-      <Toggle label="Strap in range" {...bindSetting(props, 'isStrapInRange')} />
+      <Select
+        label="Strap pulse"
+        options={HEART_RATES}
+        {...bindSetting(props, 'heartRateBpm')}
+      />
+      <Toggle
+        label="Strap touches skin"
+        {...bindSetting(props, 'hasSkinContact')}
+      />
+      <Toggle
+        label="Strap in range"
+        {...bindSetting(props, 'isStrapInRange')}
+      />
       <Select
         label="Bluetooth radio"
         options={BLUETOOTH_STATES}
@@ -126,7 +158,10 @@ export function SensorSection(props: SectionProps) {
         options={HEART_RATES}
         {...bindSetting(props, 'wearableHeartRateBpm')}
       />
-      <Toggle label="Wearable in range" {...bindSetting(props, 'isWearableConnected')} />
+      <Toggle
+        label="Wearable in range"
+        {...bindSetting(props, 'isWearableConnected')}
+      />
     </Section>
   );
 }
@@ -146,7 +181,9 @@ export function PhoneSection(props: SectionProps) {
       />
       <TextAction label="Deep link" action="Open" onSubmit={handle.openLink} />
       <div className="simulator-row">
-        <button onClick={handle.runBackgroundRefresh}>Background refresh</button>
+        <button onClick={handle.runBackgroundRefresh}>
+          Background refresh
+        </button>
         <button onClick={() => location.reload()}>Kill app</button>
       </div>
     </Section>
@@ -169,7 +206,9 @@ export function PermissionSection({ handle, settings }: SectionProps) {
           label={name[0].toUpperCase() + name.slice(1)}
           options={PERMISSION_STATUSES}
           value={settings.permissions[name] ?? 'granted'}
-          onChange={status => handle.configure({ permissions: { [name]: status } })}
+          onChange={status =>
+            handle.configure({ permissions: { [name]: status } })
+          }
         />
       ))}
     </Section>

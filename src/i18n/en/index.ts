@@ -8,6 +8,7 @@ import { library } from './library';
 import { onboarding } from './onboarding';
 import { pets } from './pets';
 import { planner } from './planner';
+import { platform } from './platform';
 import { profile } from './profile';
 import { routes } from './routes';
 import { settings } from './settings';
@@ -29,6 +30,7 @@ export const en = {
   onboarding,
   pets,
   planner,
+  platform,
   profile,
   routes,
   settings,

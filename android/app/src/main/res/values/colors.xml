@@ -1,0 +1,3 @@
+<resources>
+    <color name="bootsplash_background">#2148e8</color>
+</resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#2148E8</color>
+</resources>
