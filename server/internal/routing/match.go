@@ -12,6 +12,8 @@ import (
 const (
 	// maxMatchDistanceM allows for a way that was redrawn after the route was saved.
 	maxMatchDistanceM = 20
+	// maxOverhangM is how far a leg may extend beyond the edge that it is matched to.
+	maxOverhangM = 1
 	// Where the polyline is on no way exactly, a way that the persona may use beats one that is this much nearer.
 	closedWayMatchCostM = 5
 	// A way that does not connect to the previous one must be this much nearer, which keeps a match off tunnels below it.
@@ -70,21 +72,36 @@ func (r *Router) matchPolyline(ctx context.Context, polyline []geo.LatLng, p *pr
 	}
 	legs := make([]leg, 0, len(line))
 	forEachPiece(line, maxLegLengthM+2*offsetToleranceM, func(start, end geo.Point) {
-		legs = append(legs, leg{start: start, end: end})
+		if err == nil {
+			legs, err = r.appendMatchedLegs(ctx, legs, start, end, p)
+		}
 	})
-	var previous *leg
-	for i := range legs {
-		if err := ctx.Err(); err != nil {
-			return nil, fmt.Errorf("matching stopped at leg %d: %w", i, err)
-		}
-		s, isMatched := r.matchLeg(legs[i].start, legs[i].end, previous, p)
-		if !isMatched {
-			return nil, fmt.Errorf("%w: leg %d is over %d m from any way", ErrRouteNotMatched, i, maxMatchDistanceM)
-		}
-		legs[i] = r.newLeg(legs[i].start, legs[i].end, s)
-		previous = &legs[i]
+	return legs, err
+}
+
+// appendMatchedLegs appends the leg from start to end, halving it until each part lies on a single edge.
+// Otherwise a long leg would hide short steps that were mapped after the route was saved.
+func (r *Router) appendMatchedLegs(ctx context.Context, legs []leg, start, end geo.Point, p *profile) ([]leg, error) {
+	if err := ctx.Err(); err != nil {
+		return nil, fmt.Errorf("matching stopped at leg %d: %w", len(legs), err)
 	}
-	return legs, nil
+	var previous *leg
+	if len(legs) > 0 {
+		previous = &legs[len(legs)-1]
+	}
+	s, isMatched := r.matchLeg(start, end, previous, p)
+	if !isMatched {
+		return nil, fmt.Errorf("%w: leg %d is over %d m from any way", ErrRouteNotMatched, len(legs), maxMatchDistanceM)
+	}
+	if l := r.newLeg(start, end, s); l.lengthM-s.getLengthM() <= maxOverhangM {
+		return append(legs, l), nil
+	}
+	middle := start.Interpolate(end, 0.5)
+	legs, err := r.appendMatchedLegs(ctx, legs, start, middle, p)
+	if err != nil {
+		return nil, err
+	}
+	return r.appendMatchedLegs(ctx, legs, middle, end, p)
 }
 
 // matchLeg returns the span that fits the line from start to end best. previous is nil for the first leg.

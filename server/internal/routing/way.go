@@ -56,6 +56,8 @@ func classifyWay(edge *region.Edge) WayKind {
 		return WayPlaza
 	case edge.Kind == region.WayStreet || edge.Kind == region.WayService || edge.Kind == region.WayPedestrianStreet:
 		return WayStreet
+	case edge.Has(region.FlagInPark):
+		return WayParkPath
 	default:
 		return WayPath
 	}
