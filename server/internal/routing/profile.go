@@ -73,7 +73,7 @@ var profiles = [region.PersonaCount]profile{
 			region.SurfaceDirt: 0.7, region.SurfaceGrass: 1, region.SurfaceSand: 6,
 		},
 		trafficPenalties: footTrafficPenalties, carriagewayPenalties: footCarriagewayPenalties,
-		stepsPenalty: 5, roughPenalty: 3, raisedKerbCostM: 100, seeksRestStops: true,
+		stepsPenalty: 5, roughPenalty: 3, raisedKerbCostM: 250, seeksRestStops: true,
 	},
 	region.Pet: {
 		persona: region.Pet, speedKph: 4, uphillSlowdown: 0.04, gradeCapPct: defaultGradeCapPct,
@@ -91,7 +91,7 @@ var profiles = [region.PersonaCount]profile{
 			region.SurfaceDirt: 1, region.SurfaceGrass: 2, region.SurfaceSand: 10,
 		},
 		trafficPenalties: footTrafficPenalties, carriagewayPenalties: footCarriagewayPenalties,
-		stepsPenalty: 30, roughPenalty: 4, raisedKerbCostM: 150, seeksRestStops: true,
+		stepsPenalty: 30, roughPenalty: 4, raisedKerbCostM: 400, seeksRestStops: true,
 	},
 }
 
