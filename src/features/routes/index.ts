@@ -1,4 +1,6 @@
 export { RouteBuilderScreen } from './screens/RouteBuilderScreen';
+export { RoutePreviewScreen } from './screens/RoutePreviewScreen';
+export { AMENITY_ICONS } from './components/amenityIcons';
 export { getBuilderStore, useBuilder } from './builderStore';
 export { ExposureBar, ExposureLegend } from './components/ExposureBar';
 export { buildEndpointMarkers, MapDot } from './components/mapMarkers';

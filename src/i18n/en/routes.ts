@@ -14,7 +14,6 @@ export const routes = {
     end: 'Destination',
     shadowsAt: 'Shadows at {{time}}',
     darkAt: 'After dark · {{time}}',
-    changeTime: 'Changes the departure time',
     wholeRoute: 'Show the whole route',
   },
   exposure: {
@@ -231,7 +230,7 @@ export const routes = {
         'Shade makes no difference at this time. Some paths may be unlit.',
     },
     stored: {
-      title: 'Figures from {{day}}, {{time}}',
+      title: 'Stored figures · {{day}}, {{time}}',
       unreachable:
         'Dapple can’t reach its server, so shade and weather aren’t up to date. You can still start.',
       changed:
@@ -243,6 +242,7 @@ export const routes = {
   terrain: {
     noSteps: 'No steps',
     hasSteps: 'Has steps',
+    hasRampedSteps: 'Steps with a ramp',
     maxSlope: 'Max slope {{grade}}%',
     slopesUnknown: 'Slopes unknown',
     slopesPartlyUnknown: 'Some slopes unknown',
@@ -259,7 +259,8 @@ export const routes = {
     partlyUnknown: 'Slopes are unknown for {{distance}} of this route.',
     rough: '{{distance}} is on cobbles or sand.',
     chart: 'Height along the route, from {{lowest}} to {{highest}}',
-    chartHint: 'Touch the chart to see the spot on the map.',
+    restChart: 'Where the rest stops are along the route',
+    chartHint: 'Touch the chart to see the spot on the map',
     readout: '{{distance}} along · {{elevation}} high',
   },
   flags: {
@@ -269,7 +270,8 @@ export const routes = {
     andSteps: '{{slope}}, and there are steps',
     noGentlerWay: 'There is no gentler way.',
     noStepFreeWay: 'There is no way round the steps.',
-    seeParts: 'Each part is marked in red on the map.',
+    hasRamp: 'The map shows a ramp beside the steps.',
+    seeParts: 'The map marks where.',
     section: 'Take care here',
     uphill: '{{distance}} uphill at {{grade}}%',
     downhill: '{{distance}} downhill at {{grade}}%',
@@ -281,7 +283,6 @@ export const routes = {
     atStart: 'Right at the start.',
     restAfter: 'There’s a seat just after it.',
     restBefore: 'There’s a seat just before it.',
-    showOnMap: 'Shows this part on the map',
     offerShortest: {
       title: 'The gentle way is much longer',
       message:
@@ -309,6 +310,7 @@ export const routes = {
   },
   guide: {
     title: 'Street by street',
+    sheltered: 'Out of the wind',
     steep: 'Steep',
     steps: 'Steps',
   },

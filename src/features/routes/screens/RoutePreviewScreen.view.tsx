@@ -1,0 +1,149 @@
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Maximize from 'lucide-react-native/icons/maximize';
+import Moon from 'lucide-react-native/icons/moon';
+import Sun from 'lucide-react-native/icons/sun';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StatusBarScrim } from '../../../components/BaseMap';
+import { BackButton, IconButton, MapSheet, Pill } from '../../../components/ui';
+import { useTranslation } from '../../../i18n';
+import { formatTime, type Units } from '../../../lib/format';
+import type { Span } from '../../../lib/guide';
+import { spacing, TOUCH_TARGET, useIsLargeText } from '../../../theme';
+import type { RouteChoices } from '../candidates';
+import { describeComparison } from '../comparison';
+import { CandidatePicker } from '../components/CandidatePicker';
+import { FlagNotices } from '../components/FlagNotices';
+import { PlanNotices } from '../components/PlanNotices';
+import { PreviewMap } from '../components/PreviewMap';
+import { RouteDetails } from '../components/RouteDetails';
+import { RouteSummary } from '../components/RouteSummary';
+import { listFlaggedParts } from '../flaggedParts';
+import type { Freshness } from '../hooks/usePreviewChoices';
+import type { PlannedRoute } from '../plannedRoute';
+import { styles } from './RoutePreviewScreen.styles';
+
+/** Enough map stays visible above the details to show the spot that the user touches in them. */
+const EXPANDED_MAP_SHARE = 0.3;
+const MAP_MARGIN = 32;
+
+export interface RoutePreviewViewProps {
+  choices: RouteChoices;
+  selected: PlannedRoute;
+  freshness: Freshness;
+  isRepeat: boolean;
+  isSaved: boolean;
+  isExpanded: boolean;
+  units: Units;
+  nowMs: number;
+  startAction: ReactNode;
+  shareAction?: ReactNode;
+  advisories?: ReactNode;
+  onBack: () => void;
+  onSelect: (id: string) => void;
+  onToggleSaved: () => void;
+  onExpandedChange: (isExpanded: boolean) => void;
+  onEditDeparture: () => void;
+  onRetry: () => void;
+}
+
+/** What the user last touched in the details of the route `routeId`. */
+interface Inspection {
+  routeId: string;
+  cursorM: number;
+  focus: Span | null;
+}
+
+function DeparturePill({ planned, onPress }: { planned: PlannedRoute; onPress: () => void }) {
+  const { t } = useTranslation('routes');
+  const isLargeText = useIsLargeText();
+  const isDark = planned.notices.includes('sun_down');
+  const time = formatTime(Date.parse(planned.departureAt));
+  return (
+    <Pill
+      isFloating
+      icon={isDark ? Moon : Sun}
+      iconColor={isDark ? 'primary' : 'sun'}
+      label={isLargeText ? time : t(isDark ? 'map.darkAt' : 'map.shadowsAt', { time })}
+      accessibilityHint={t('departure.hint')}
+      onPress={onPress}
+    />
+  );
+}
+
+export function RoutePreviewView(props: RoutePreviewViewProps) {
+  const { choices, selected, freshness, isSaved, isExpanded, units, onSelect, onExpandedChange } = props;
+  const { t } = useTranslation('routes');
+  const { top } = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [lastInspection, setInspection] = useState<Inspection | null>(null);
+  const inspection = isExpanded && lastInspection?.routeId === selected.id ? lastInspection : null;
+  const flaggedParts = useMemo(() => listFlaggedParts(selected), [selected]);
+  const focusSpan = useCallback((focus: Span) => setInspection({ routeId: selected.id, cursorM: focus.startM, focus }), [selected.id]);
+  const hasPicker = choices.candidates.length > 1 && selected.id !== choices.flaggedShortest?.id;
+  const topBarHeight = TOUCH_TARGET + spacing.sm;
+
+  return (
+    <View testID="route-preview" style={styles.screen}>
+      <PreviewMap
+        selected={selected}
+        candidates={choices.candidates}
+        flaggedParts={flaggedParts}
+        focus={inspection?.focus ?? null}
+        cursorM={inspection?.cursorM ?? null}
+        hasShadows={freshness.status === 'current'}
+        padding={{ top: top + topBarHeight + spacing.lg, right: MAP_MARGIN, bottom: sheetHeight + MAP_MARGIN, left: MAP_MARGIN }}
+        coveredHeight={sheetHeight}
+        onSelect={onSelect}
+      />
+      <StatusBarScrim />
+      <View style={[styles.topBar, { top: top + spacing.sm }]}>
+        <BackButton isFloating onPress={props.onBack} />
+        {inspection?.focus && <IconButton variant="floating" icon={Maximize} label={t('map.wholeRoute')} onPress={() => setInspection(null)} />}
+        {!inspection?.focus && freshness.status === 'current' && <DeparturePill planned={selected} onPress={props.onEditDeparture} />}
+      </View>
+      <MapSheet
+        isExpanded={isExpanded}
+        onExpandedChange={onExpandedChange}
+        expandedMapShare={isLargeText ? 0 : EXPANDED_MAP_SHARE}
+        onHeightChange={setSheetHeight}
+        summary={
+          <>
+            {hasPicker && !isLargeText && <CandidatePicker candidates={choices.candidates} selectedId={selected.id} onSelect={onSelect} />}
+            <RouteSummary
+              planned={selected}
+              comparison={describeComparison(selected, choices.flaggedShortest, units)}
+              units={units}
+              hasScores={!hasPicker}
+              isExpanded={isExpanded}
+              onToggleDetails={() => onExpandedChange(!isExpanded)}
+            />
+            <FlagNotices choices={choices} selected={selected} flaggedParts={flaggedParts} isRepeat={props.isRepeat} units={units} onSelect={onSelect} />
+            {props.advisories}
+            <PlanNotices notices={selected.notices} freshness={freshness} nowMs={props.nowMs} onRetry={props.onRetry} />
+            {/* Under large text the cards are tall, and must not push a warning out of sight. */}
+            {hasPicker && isLargeText && <CandidatePicker candidates={choices.candidates} selectedId={selected.id} onSelect={onSelect} />}
+          </>
+        }
+        footer={
+          <View style={styles.actions}>
+            <IconButton variant="square" icon={Bookmark} label={t(isSaved ? 'preview.unsave' : 'preview.save')} color={isSaved ? 'primary' : 'text'} isFilled={isSaved} onPress={props.onToggleSaved} />
+            {props.shareAction}
+            <View style={styles.start}>{props.startAction}</View>
+          </View>
+        }
+      >
+        <RouteDetails
+          planned={selected}
+          flaggedParts={flaggedParts}
+          units={units}
+          cursorM={inspection?.cursorM ?? null}
+          onCursorChange={cursorM => setInspection({ routeId: selected.id, cursorM, focus: null })}
+          onFocus={focusSpan}
+        />
+      </MapSheet>
+    </View>
+  );
+}
