@@ -16,6 +16,8 @@ interface RowContentProps {
   icon?: LucideIcon;
   /** Tints the icon. `danger` also colours the title. */
   tone?: Tone;
+  /** Tints only the icon. */
+  iconTone?: Tone;
   leading?: ReactNode;
 }
 
@@ -25,6 +27,7 @@ function RowContent({
   value,
   icon,
   tone,
+  iconTone = tone,
   leading,
 }: RowContentProps) {
   const isLargeText = useIsLargeText();
@@ -41,7 +44,7 @@ function RowContent({
   return (
     <>
       {leading}
-      {icon && <IconDisc icon={icon} tone={tone} />}
+      {icon && <IconDisc icon={icon} tone={iconTone} />}
       <View style={styles.texts}>
         <Text
           variant="bodyStrong"

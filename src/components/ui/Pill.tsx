@@ -23,6 +23,8 @@ interface PillProps {
   tone?: Tone;
   /** Draws the pill as a raised surface, for use on the map. */
   isFloating?: boolean;
+  /** Smaller text and padding, for a row of several pills. */
+  isCompact?: boolean;
   onPress?: () => void;
   accessibilityHint?: string;
   style?: StyleProp<ViewStyle>;
@@ -36,6 +38,7 @@ export function Pill({
   dotColor,
   tone = 'neutral',
   isFloating,
+  isCompact,
   onPress,
   accessibilityHint,
   style,
@@ -48,14 +51,25 @@ export function Pill({
         styles.pill,
         { backgroundColor: colors[isFloating ? 'card' : background] },
         isFloating && styles.floating,
+        isCompact && styles.compact,
         !onPress && style,
       ]}
     >
       {dotColor && (
         <View style={[styles.dot, { backgroundColor: colors[dotColor] }]} />
       )}
-      {icon && <Icon icon={icon} size={16} color={iconColor ?? foreground} />}
-      <Text variant="label" color={foreground} style={styles.label}>
+      {icon && (
+        <Icon
+          icon={icon}
+          size={isCompact ? 14 : 16}
+          color={iconColor ?? foreground}
+        />
+      )}
+      <Text
+        variant={isCompact ? 'captionStrong' : 'label'}
+        color={foreground}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>
@@ -87,6 +101,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sheet,
   },
   floating: { boxShadow: shadows.floating, paddingVertical: spacing.sm },
+  compact: { gap: spacing.xs, paddingHorizontal: 10 },
   dot: { width: 8, height: 8, borderRadius: radius.pill },
   label: { flexShrink: 1 },
 });

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { clamp } from '../../lib/clamp';
 import { createStyles, radius, useTheme, type ColorName } from '../../theme';
 
 interface ProgressBarProps {
@@ -11,7 +12,7 @@ interface ProgressBarProps {
 }
 
 export function clampProgress(progress: number): number {
-  return Math.min(1, Math.max(0, progress));
+  return clamp(progress, 0, 1);
 }
 
 export function getProgressAccessibilityProps(label: string, progress: number) {

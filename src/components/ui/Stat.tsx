@@ -6,18 +6,27 @@ import { Text } from './Text';
 interface StatProps {
   value: string;
   unit?: string;
+  /** What a screen reader announces when `value` is a symbol. */
+  valueLabel?: string;
   label: string;
   color?: ColorName;
   testID?: string;
 }
 
-export function Stat({ value, unit, label, color, testID }: StatProps) {
+export function Stat({
+  value,
+  unit,
+  valueLabel,
+  label,
+  color,
+  testID,
+}: StatProps) {
   const isLargeText = useIsLargeText();
   return (
     <View
       testID={testID}
       accessible
-      aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
+      aria-label={`${label}: ${valueLabel ?? value} ${unit ?? ''}`.trim()}
       style={[styles.stat, !isLargeText && styles.equalWidth]}
     >
       <Text variant="title" color={color} isTabular>

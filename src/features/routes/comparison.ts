@@ -13,29 +13,46 @@ const MIN_DELAY_S = 30;
 export type CandidateLabel = keyof typeof en.routes.candidates.labels;
 
 /** What the preview reports: sun under winter weighting, otherwise shade, and neither after dark. */
-export function getExposureMetric({ weighting, notices }: PlannedRoute): 'shade' | 'sun' | null {
+export function getExposureMetric({
+  weighting,
+  notices,
+}: PlannedRoute): 'shade' | 'sun' | null {
   if (notices.includes('sun_down')) {
     return null;
   }
   return weighting === 'winter' ? 'sun' : 'shade';
 }
 
-export function getExposurePct(shadePct: number, metric: 'shade' | 'sun'): number {
+export function getExposurePct(
+  shadePct: number,
+  metric: 'shade' | 'sun',
+): number {
   return metric === 'sun' ? 100 - Math.round(shadePct) : Math.round(shadePct);
 }
 
 /** Returns the index of the greatest value, or -1 when two values tie for it. */
 function findSoleMaximum(values: number[]): number {
   const maximum = Math.max(...values);
-  return values.indexOf(maximum) === values.lastIndexOf(maximum) ? values.indexOf(maximum) : -1;
+  return values.indexOf(maximum) === values.lastIndexOf(maximum)
+    ? values.indexOf(maximum)
+    : -1;
 }
 
 /** Gives each candidate a distinct label that is true of it. */
-export function getCandidateLabels(candidates: readonly PlannedRoute[]): CandidateLabel[] {
+export function getCandidateLabels(
+  candidates: readonly PlannedRoute[],
+): CandidateLabel[] {
   const [best] = candidates;
   const metric = best.weighting === 'neutral' ? null : getExposureMetric(best);
-  const exposureIndex = metric ? findSoleMaximum(candidates.map(({ route }) => getExposurePct(route.shadePct, metric))) : -1;
-  const directIndex = best.mode === 'ab' ? findSoleMaximum(candidates.map(({ route }) => -route.distanceM)) : -1;
+  const exposureIndex = metric
+    ? findSoleMaximum(
+        candidates.map(({ route }) => getExposurePct(route.shadePct, metric)),
+      )
+    : -1;
+  const directIndex =
+    best.mode === 'ab'
+      ? findSoleMaximum(candidates.map(({ route }) => -route.distanceM))
+      : -1;
   const remainingLabels: CandidateLabel[] = ['balanced', 'alternative'];
   return candidates.map((_candidate, index) => {
     if (index === exposureIndex) {
@@ -44,20 +61,33 @@ export function getCandidateLabels(candidates: readonly PlannedRoute[]): Candida
     if (index === 0) {
       return 'bestOverall';
     }
-    return index === directIndex ? 'mostDirect' : remainingLabels.shift() ?? 'alternative';
+    return index === directIndex
+      ? 'mostDirect'
+      : (remainingLabels.shift() ?? 'alternative');
   });
 }
 
 /** One sentence that compares `planned` with the shortest route, or null when there is none. */
-export function describeComparison(planned: PlannedRoute, flaggedShortest: PlannedRoute | null, units: Units): string | null {
+export function describeComparison(
+  planned: PlannedRoute,
+  flaggedShortest: PlannedRoute | null,
+  units: Units,
+): string | null {
   const { route, shortest } = planned;
   if (!shortest) {
     return planned.mode === 'loop' ? t('routes:comparison.loop') : null;
   }
   const detourM = route.distanceM - shortest.distanceM;
   if (flaggedShortest && detourM > MAX_DIRECT_DETOUR_M) {
-    const hasSteps = flaggedShortest.route.segments.some(segment => segment.hasSteps);
-    return t(hasSteps ? 'routes:comparison.avoidsSteps' : 'routes:comparison.avoidsSlopes', { distance: formatDistance(detourM, units) });
+    const hasSteps = flaggedShortest.route.segments.some(
+      segment => segment.hasSteps,
+    );
+    return t(
+      hasSteps
+        ? 'routes:comparison.avoidsSteps'
+        : 'routes:comparison.avoidsSlopes',
+      { distance: formatDistance(detourM, units) },
+    );
   }
   const delayS = route.durationS - shortest.durationS;
   const duration = formatDuration(delayS);
@@ -67,11 +97,15 @@ export function describeComparison(planned: PlannedRoute, flaggedShortest: Plann
     const directPct = getExposurePct(shortest.shadePct, metric);
     if (pct - directPct >= MIN_EXPOSURE_GAIN_PCT) {
       const benefit = t(`routes:comparison.${metric}`, { pct, directPct });
-      return delayS < MIN_DELAY_S ? benefit : t('routes:comparison.withDetour', { benefit, duration });
+      return delayS < MIN_DELAY_S
+        ? benefit
+        : t('routes:comparison.withDetour', { benefit, duration });
     }
   }
   if (detourM <= MAX_DIRECT_DETOUR_M) {
     return t('routes:comparison.direct');
   }
-  return delayS < MIN_DELAY_S ? t('routes:comparison.similar') : t('routes:comparison.longer', { duration });
+  return delayS < MIN_DELAY_S
+    ? t('routes:comparison.similar')
+    : t('routes:comparison.longer', { duration });
 }

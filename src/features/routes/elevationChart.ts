@@ -19,39 +19,67 @@ export interface ChartPoint {
 }
 
 /** Interpolates between samples. Returns null where the elevation is unknown. */
-export function getElevationAt(samples: readonly ElevationSample[], alongM: number): number | null {
+export function getElevationAt(
+  samples: readonly ElevationSample[],
+  alongM: number,
+): number | null {
   if (samples.length < 2) {
     return null;
   }
-  const index = clamp(findFirstIndex(samples, sample => sample.distanceAlongM >= alongM), 1, samples.length - 1);
+  const index = clamp(
+    findFirstIndex(samples, sample => sample.distanceAlongM >= alongM),
+    1,
+    samples.length - 1,
+  );
   const [before, after] = [samples[index - 1], samples[index]];
   if (before.elevationM === null || after.elevationM === null) {
     return null;
   }
-  const fraction = clamp((alongM - before.distanceAlongM) / Math.max(1, after.distanceAlongM - before.distanceAlongM), 0, 1);
+  const fraction = clamp(
+    (alongM - before.distanceAlongM) /
+      Math.max(1, after.distanceAlongM - before.distanceAlongM),
+    0,
+    1,
+  );
   return before.elevationM + fraction * (after.elevationM - before.elevationM);
 }
 
 /** Returns null when no sample has an elevation. */
-export function getElevationRange(samples: readonly ElevationSample[]): { lowestM: number; highestM: number } | null {
+export function getElevationRange(
+  samples: readonly ElevationSample[],
+): { lowestM: number; highestM: number } | null {
   const elevationsM = samples.flatMap(sample => sample.elevationM ?? []);
-  return elevationsM.length > 0 ? { lowestM: Math.min(...elevationsM), highestM: Math.max(...elevationsM) } : null;
+  return elevationsM.length > 0
+    ? { lowestM: Math.min(...elevationsM), highestM: Math.max(...elevationsM) }
+    : null;
 }
 
 /** Maps distances and elevations to positions inside `box`. */
-export function createChartScale(samples: readonly ElevationSample[], distanceM: number, box: ChartBox) {
-  const { lowestM, highestM } = getElevationRange(samples) ?? { lowestM: 0, highestM: 0 };
+export function createChartScale(
+  samples: readonly ElevationSample[],
+  distanceM: number,
+  box: ChartBox,
+) {
+  const { lowestM, highestM } = getElevationRange(samples) ?? {
+    lowestM: 0,
+    highestM: 0,
+  };
   const spanM = Math.max(highestM - lowestM, MIN_ELEVATION_SPAN_M);
   const baseM = (lowestM + highestM - spanM) / 2;
   const width = box.right - box.left;
-  const getX = (alongM: number) => box.left + width * clamp(alongM / distanceM, 0, 1);
-  const getY = (elevationM: number) => box.bottom - ((box.bottom - box.top) * (elevationM - baseM)) / spanM;
+  const getX = (alongM: number) =>
+    box.left + width * clamp(alongM / distanceM, 0, 1);
+  const getY = (elevationM: number) =>
+    box.bottom - ((box.bottom - box.top) * (elevationM - baseM)) / spanM;
 
   /** Returns one line for each run of known elevations within `span`, so that a gap stays a gap. */
   function buildLines({ startM, endM }: Span): ChartPoint[][] {
     const spanSamples = [
       { distanceAlongM: startM, elevationM: getElevationAt(samples, startM) },
-      ...samples.filter(sample => sample.distanceAlongM > startM && sample.distanceAlongM < endM),
+      ...samples.filter(
+        sample =>
+          sample.distanceAlongM > startM && sample.distanceAlongM < endM,
+      ),
       { distanceAlongM: endM, elevationM: getElevationAt(samples, endM) },
     ];
     const lines: ChartPoint[][] = [[]];
@@ -59,20 +87,35 @@ export function createChartScale(samples: readonly ElevationSample[], distanceM:
       if (elevationM === null) {
         lines.push([]);
       } else {
-        lines[lines.length - 1].push({ x: getX(distanceAlongM), y: getY(elevationM) });
+        lines[lines.length - 1].push({
+          x: getX(distanceAlongM),
+          y: getY(elevationM),
+        });
       }
     }
     return lines.filter(line => line.length > 1);
   }
 
-  return { getX, getY, buildLines, getAlongM: (x: number) => distanceM * clamp((x - box.left) / width, 0, 1) };
+  return {
+    getX,
+    getY,
+    buildLines,
+    getAlongM: (x: number) => distanceM * clamp((x - box.left) / width, 0, 1),
+  };
 }
 
 /** Keeps the first item, then each one at least `minGap` past the last one kept. `items` is sorted. */
-export function thinByGap<Item>(items: readonly Item[], getPosition: (item: Item) => number, minGap: number): Item[] {
+export function thinByGap<Item>(
+  items: readonly Item[],
+  getPosition: (item: Item) => number,
+  minGap: number,
+): Item[] {
   const kept: Item[] = [];
   for (const item of items) {
-    if (kept.length === 0 || getPosition(item) - getPosition(kept[kept.length - 1]) >= minGap) {
+    if (
+      kept.length === 0 ||
+      getPosition(item) - getPosition(kept[kept.length - 1]) >= minGap
+    ) {
       kept.push(item);
     }
   }

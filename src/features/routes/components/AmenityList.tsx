@@ -21,7 +21,13 @@ interface AmenityListProps {
   onFocus: (span: Span) => void;
 }
 
-export function AmenityList({ title, amenities, hasExposure, units, onFocus }: AmenityListProps) {
+export function AmenityList({
+  title,
+  amenities,
+  hasExposure,
+  units,
+  onFocus,
+}: AmenityListProps) {
   const { t } = useTranslation('routes');
   const [isExpanded, setIsExpanded] = useState(false);
   if (amenities.length === 0) {
@@ -30,22 +36,51 @@ export function AmenityList({ title, amenities, hasExposure, units, onFocus }: A
   return (
     <View>
       <SectionHeader title={title} />
-      {(isExpanded ? amenities : amenities.slice(0, COLLAPSED_COUNT)).map(({ kind, distanceAlongM, isShaded }, index) => {
-        const location = distanceAlongM < AT_START_M ? t('amenities.atStart') : t('amenities.along', { distance: formatDistance(distanceAlongM, units) });
-        return (
-          <ListRow
-            key={index}
-            icon={AMENITY_ICONS[kind]}
-            tone="success"
-            title={t(`amenities.kinds.${kind}`)}
-            subtitle={hasExposure ? `${location} · ${t(isShaded ? 'amenities.shaded' : 'amenities.exposed')}` : location}
-            trailing={hasExposure && <Icon icon={isShaded ? TreeDeciduous : Sun} color={isShaded ? 'primary' : 'sun'} />}
-            onPress={() => onFocus({ startM: distanceAlongM, endM: distanceAlongM })}
-          />
-        );
-      })}
+      {(isExpanded ? amenities : amenities.slice(0, COLLAPSED_COUNT)).map(
+        ({ kind, distanceAlongM, isShaded }, index) => {
+          const location =
+            distanceAlongM < AT_START_M
+              ? t('amenities.atStart')
+              : t('amenities.along', {
+                  distance: formatDistance(distanceAlongM, units),
+                });
+          return (
+            <ListRow
+              key={index}
+              icon={AMENITY_ICONS[kind]}
+              tone="success"
+              title={t(`amenities.kinds.${kind}`)}
+              subtitle={
+                hasExposure
+                  ? `${location} · ${t(isShaded ? 'amenities.shaded' : 'amenities.exposed')}`
+                  : location
+              }
+              trailing={
+                hasExposure && (
+                  <Icon
+                    icon={isShaded ? TreeDeciduous : Sun}
+                    color={isShaded ? 'primary' : 'sun'}
+                  />
+                )
+              }
+              onPress={() =>
+                onFocus({ startM: distanceAlongM, endM: distanceAlongM })
+              }
+            />
+          );
+        },
+      )}
       {amenities.length > COLLAPSED_COUNT && (
-        <Button variant="neutral" size="small" label={isExpanded ? t('amenities.showFewer') : t('amenities.showAll', { count: amenities.length })} onPress={() => setIsExpanded(!isExpanded)} />
+        <Button
+          variant="neutral"
+          size="small"
+          label={
+            isExpanded
+              ? t('amenities.showFewer')
+              : t('amenities.showAll', { count: amenities.length })
+          }
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
       )}
     </View>
   );

@@ -3,7 +3,11 @@ import { Text, Touchable } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatDuration, getDurationParts } from '../../../lib/format';
 import { createStyles, radius, spacing, useIsLargeText } from '../../../theme';
-import { getCandidateLabels, getExposureMetric, getExposurePct } from '../comparison';
+import {
+  getCandidateLabels,
+  getExposureMetric,
+  getExposurePct,
+} from '../comparison';
 import type { PlannedRoute } from '../plannedRoute';
 
 interface CandidatePickerProps {
@@ -12,18 +16,31 @@ interface CandidatePickerProps {
   onSelect: (id: string) => void;
 }
 
-export function CandidatePicker({ candidates, selectedId, onSelect }: CandidatePickerProps) {
+export function CandidatePicker({
+  candidates,
+  selectedId,
+  onSelect,
+}: CandidatePickerProps) {
   const { t } = useTranslation('routes');
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const labels = getCandidateLabels(candidates);
   return (
-    <View role="radiogroup" aria-label={t('candidates.group')} style={[styles.group, !isLargeText && styles.row]}>
+    <View
+      role="radiogroup"
+      aria-label={t('candidates.group')}
+      style={[styles.group, !isLargeText && styles.row]}
+    >
       {candidates.map((candidate, index) => {
         const { id, route } = candidate;
         const isSelected = id === selectedId;
         const metric = getExposureMetric(candidate);
-        const { value, unit } = metric ? { value: `${getExposurePct(route.shadePct, metric)}%`, unit: t(`candidates.${metric}`) } : getDurationParts(route.durationS);
+        const { value, unit } = metric
+          ? {
+              value: `${getExposurePct(route.shadePct, metric)}%`,
+              unit: t(`candidates.${metric}`),
+            }
+          : getDurationParts(route.durationS);
         const label = t(`candidates.labels.${labels[index]}`);
         const comfort = t('candidates.comfort', { score: route.comfortScore });
         return (
@@ -34,9 +51,17 @@ export function CandidatePicker({ candidates, selectedId, onSelect }: CandidateP
             aria-label={`${label}, ${value} ${unit}, ${comfort}`}
             accessibilityHint={formatDuration(route.durationS)}
             onPress={() => onSelect(id)}
-            style={[styles.card, isLargeText ? styles.wideCard : styles.equalWidth, isSelected && styles.selected]}
+            style={[
+              styles.card,
+              isLargeText ? styles.wideCard : styles.equalWidth,
+              isSelected && styles.selected,
+            ]}
           >
-            <Text variant="captionStrong" color={isSelected ? 'primary' : 'textSecondary'} style={isLargeText && styles.fullWidth}>
+            <Text
+              variant="captionStrong"
+              color={isSelected ? 'primary' : 'textSecondary'}
+              style={isLargeText && styles.fullWidth}
+            >
               {label}
             </Text>
             <Text variant="heading" isTabular>
@@ -56,9 +81,25 @@ export function CandidatePicker({ candidates, selectedId, onSelect }: CandidateP
 const useStyles = createStyles(({ colors }) => ({
   group: { gap: spacing.sm },
   row: { flexDirection: 'row' },
-  card: { paddingVertical: 10, paddingLeft: 10, borderRadius: radius.button, borderWidth: 1, borderColor: colors.border },
+  card: {
+    paddingVertical: 10,
+    paddingLeft: 10,
+    borderRadius: radius.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   equalWidth: { flex: 1 },
-  wideCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', justifyContent: 'space-between', paddingRight: 10 },
+  wideCard: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    paddingRight: 10,
+  },
   fullWidth: { width: '100%' },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint, boxShadow: `inset 0 0 0 1px ${colors.primary}` },
+  selected: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primaryTint,
+    boxShadow: `inset 0 0 0 1px ${colors.primary}`,
+  },
 }));

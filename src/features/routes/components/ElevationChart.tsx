@@ -1,12 +1,27 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Svg, { Circle, Defs, Line, LinearGradient, Polygon, Polyline, Stop, Text as SvgText } from 'react-native-svg';
+import Svg, {
+  Circle,
+  Defs,
+  Line,
+  LinearGradient,
+  Polygon,
+  Polyline,
+  Stop,
+  Text as SvgText,
+} from 'react-native-svg';
 import type { Route } from '../../../api';
 import { IconDisc } from '../../../components/ui';
 import { clamp } from '../../../lib/clamp';
 import { fonts, mapColors, useTheme } from '../../../theme';
-import { createChartScale, getElevationAt, getElevationRange, thinByGap, type ChartPoint } from '../elevationChart';
+import {
+  createChartScale,
+  getElevationAt,
+  getElevationRange,
+  thinByGap,
+  type ChartPoint,
+} from '../elevationChart';
 import { roundGradePct, type FlaggedPart } from '../flaggedParts';
 import { AMENITY_ICONS } from './amenityIcons';
 
@@ -18,7 +33,8 @@ const MIN_LABEL_GAP = 34;
 /** A drag must move this far sideways to scrub, which leaves vertical drags to the sheet. */
 const SCRUB_ACTIVATION_OFFSET = 6;
 
-const formatPoints = (points: ChartPoint[]) => points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ');
+const formatPoints = (points: ChartPoint[]) =>
+  points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ');
 
 interface ElevationChartProps {
   route: Route;
@@ -29,17 +45,33 @@ interface ElevationChartProps {
 }
 
 /** The elevation profile with its flagged parts, above a track of rest stops. Without elevation, only the track. */
-export function ElevationChart({ route, flaggedParts, cursorM, onCursorChange }: ElevationChartProps) {
+export function ElevationChart({
+  route,
+  flaggedParts,
+  cursorM,
+  onCursorChange,
+}: ElevationChartProps) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const { elevationProfile, distanceM, restStops } = route;
   const plotHeight = getElevationRange(elevationProfile) ? PLOT_HEIGHT : 0;
   const trackY = plotHeight + REST_ICON_SIZE / 2 + 2;
   const height = trackY + REST_ICON_SIZE / 2;
-  const box = { left: REST_ICON_SIZE / 2, right: width - REST_ICON_SIZE / 2, top: PLOT_TOP, bottom: PLOT_BOTTOM };
-  const { getX, getY, getAlongM, buildLines } = createChartScale(elevationProfile, distanceM, box);
+  const box = {
+    left: REST_ICON_SIZE / 2,
+    right: width - REST_ICON_SIZE / 2,
+    top: PLOT_TOP,
+    bottom: PLOT_BOTTOM,
+  };
+  const { getX, getY, getAlongM, buildLines } = createChartScale(
+    elevationProfile,
+    distanceM,
+    box,
+  );
   const lines = buildLines({ startM: 0, endM: distanceM });
-  const flaggedLines = flaggedParts.flatMap(part => buildLines(part).map(points => ({ part, points })));
+  const flaggedLines = flaggedParts.flatMap(part =>
+    buildLines(part).map(points => ({ part, points })),
+  );
   const gradeLabels = flaggedLines
     .filter(({ part }) => part.kind !== 'steps')
     .map(({ part, points }) => ({
@@ -47,24 +79,41 @@ export function ElevationChart({ route, flaggedParts, cursorM, onCursorChange }:
       x: clamp(getX((part.startM + part.endM) / 2), box.left, box.right),
       y: Math.min(...points.map(point => point.y)) - 8,
     }));
-  const cursorElevationM = cursorM === null ? null : getElevationAt(elevationProfile, cursorM);
+  const cursorElevationM =
+    cursorM === null ? null : getElevationAt(elevationProfile, cursorM);
 
   const moveCursor = ({ x }: { x: number }) => onCursorChange(getAlongM(x));
   const scrub = Gesture.Race(
-    Gesture.Pan().runOnJS(true).activeOffsetX([-SCRUB_ACTIVATION_OFFSET, SCRUB_ACTIVATION_OFFSET]).onUpdate(moveCursor),
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-SCRUB_ACTIVATION_OFFSET, SCRUB_ACTIVATION_OFFSET])
+      .onUpdate(moveCursor),
     Gesture.Tap().runOnJS(true).onStart(moveCursor).withTestId('elevation-tap'),
   );
-  const stroke = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+  const stroke = {
+    fill: 'none',
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  } as const;
 
   return (
     <GestureDetector gesture={scrub}>
-      <View testID="elevation-chart" collapsable={false} onLayout={event => setWidth(event.nativeEvent.layout.width)} style={{ height }}>
+      <View
+        testID="elevation-chart"
+        collapsable={false}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        style={{ height }}
+      >
         {width > 0 && (
           <>
             <Svg width={width} height={height}>
               <Defs>
                 <LinearGradient id="elevationFill" x1="0" y1="0" x2="0" y2="1">
-                  <Stop offset="0" stopColor={colors.shaded} stopOpacity={0.22} />
+                  <Stop
+                    offset="0"
+                    stopColor={colors.shaded}
+                    stopOpacity={0.22}
+                  />
                   <Stop offset="1" stopColor={colors.shaded} stopOpacity={0} />
                 </LinearGradient>
               </Defs>
@@ -72,32 +121,103 @@ export function ElevationChart({ route, flaggedParts, cursorM, onCursorChange }:
                 <Polygon
                   key={index}
                   fill="url(#elevationFill)"
-                  points={formatPoints([{ x: points[0].x, y: plotHeight }, ...points, { x: points[points.length - 1].x, y: plotHeight }])}
+                  points={formatPoints([
+                    { x: points[0].x, y: plotHeight },
+                    ...points,
+                    { x: points[points.length - 1].x, y: plotHeight },
+                  ])}
                 />
               ))}
               {lines.map((points, index) => (
-                <Polyline key={index} {...stroke} points={formatPoints(points)} stroke={colors.shaded} strokeWidth={2.5} />
+                <Polyline
+                  key={index}
+                  {...stroke}
+                  points={formatPoints(points)}
+                  stroke={colors.shaded}
+                  strokeWidth={2.5}
+                />
               ))}
               {flaggedLines.map(({ points }, index) => (
-                <Polyline key={index} {...stroke} points={formatPoints(points)} stroke={mapColors.flagged} strokeWidth={5} />
+                <Polyline
+                  key={index}
+                  {...stroke}
+                  points={formatPoints(points)}
+                  stroke={mapColors.flagged}
+                  strokeWidth={5}
+                />
               ))}
-              {thinByGap(gradeLabels, label => label.x, MIN_LABEL_GAP).map(({ text, x, y }) => (
-                <SvgText key={x} x={x} y={y} textAnchor="middle" fontFamily={fonts.bold} fontSize={12} fill={colors.danger}>
-                  {text}
-                </SvgText>
-              ))}
-              <Line {...stroke} x1={box.left} x2={box.right} y1={trackY} y2={trackY} stroke={colors.track} strokeWidth={3} />
+              {thinByGap(gradeLabels, label => label.x, MIN_LABEL_GAP).map(
+                ({ text, x, y }) => (
+                  <SvgText
+                    key={x}
+                    x={x}
+                    y={y}
+                    textAnchor="middle"
+                    fontFamily={fonts.bold}
+                    fontSize={12}
+                    fill={colors.danger}
+                  >
+                    {text}
+                  </SvgText>
+                ),
+              )}
+              <Line
+                {...stroke}
+                x1={box.left}
+                x2={box.right}
+                y1={trackY}
+                y2={trackY}
+                stroke={colors.track}
+                strokeWidth={3}
+              />
               {restStops.map((stop, index) => (
-                <Circle key={index} cx={getX(stop.distanceAlongM)} cy={trackY} r={2.5} fill={colors.success} />
+                <Circle
+                  key={index}
+                  cx={getX(stop.distanceAlongM)}
+                  cy={trackY}
+                  r={2.5}
+                  fill={colors.success}
+                />
               ))}
-              {cursorM !== null && <Line x1={getX(cursorM)} x2={getX(cursorM)} y1={0} y2={height} stroke={colors.text} strokeWidth={1.5} strokeDasharray="3 3" />}
+              {cursorM !== null && (
+                <Line
+                  x1={getX(cursorM)}
+                  x2={getX(cursorM)}
+                  y1={0}
+                  y2={height}
+                  stroke={colors.text}
+                  strokeWidth={1.5}
+                  strokeDasharray="3 3"
+                />
+              )}
               {cursorM !== null && cursorElevationM !== null && (
-                <Circle cx={getX(cursorM)} cy={getY(cursorElevationM)} r={6} fill={colors.text} stroke={colors.card} strokeWidth={2.5} />
+                <Circle
+                  cx={getX(cursorM)}
+                  cy={getY(cursorElevationM)}
+                  r={6}
+                  fill={colors.text}
+                  stroke={colors.card}
+                  strokeWidth={2.5}
+                />
               )}
             </Svg>
-            {thinByGap(restStops, stop => getX(stop.distanceAlongM), REST_ICON_SIZE + 4).map((stop, index) => (
-              <View key={index} style={[styles.restStop, { left: getX(stop.distanceAlongM) - REST_ICON_SIZE / 2 }]}>
-                <IconDisc icon={AMENITY_ICONS[stop.kind]} tone="success" size={REST_ICON_SIZE} />
+            {thinByGap(
+              restStops,
+              stop => getX(stop.distanceAlongM),
+              REST_ICON_SIZE + 4,
+            ).map((stop, index) => (
+              <View
+                key={index}
+                style={[
+                  styles.restStop,
+                  { left: getX(stop.distanceAlongM) - REST_ICON_SIZE / 2 },
+                ]}
+              >
+                <IconDisc
+                  icon={AMENITY_ICONS[stop.kind]}
+                  tone="success"
+                  size={REST_ICON_SIZE}
+                />
               </View>
             ))}
           </>
@@ -107,4 +227,6 @@ export function ElevationChart({ route, flaggedParts, cursorM, onCursorChange }:
   );
 }
 
-const styles = StyleSheet.create({ restStop: { position: 'absolute', bottom: 0, pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  restStop: { position: 'absolute', bottom: 0, pointerEvents: 'none' },
+});

@@ -1,6 +1,10 @@
 import { Advisory, Banner } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
-import { formatDistance, formatDuration, type Units } from '../../../lib/format';
+import {
+  formatDistance,
+  formatDuration,
+  type Units,
+} from '../../../lib/format';
 import { canChooseFlaggedShortest, type RouteChoices } from '../candidates';
 import { summarizeFlaggedParts, type FlaggedPart } from '../flaggedParts';
 import { needsGentleRoute, type PlannedRoute } from '../plannedRoute';
@@ -15,7 +19,14 @@ interface FlagNoticesProps {
 }
 
 /** For Senior and Stroller: the warning about slopes and steps, or the offer of the flagged shortest route. */
-export function FlagNotices({ choices, selected, flaggedParts, isRepeat, units, onSelect }: FlagNoticesProps) {
+export function FlagNotices({
+  choices,
+  selected,
+  flaggedParts,
+  isRepeat,
+  units,
+  onSelect,
+}: FlagNoticesProps) {
   const { t } = useTranslation('routes');
   const { candidates, flaggedShortest } = choices;
   if (!needsGentleRoute(selected.persona)) {
@@ -29,7 +40,14 @@ export function FlagNotices({ choices, selected, flaggedParts, isRepeat, units, 
       <Advisory
         testID="slope-warning"
         {...summarizeFlaggedParts(flaggedParts, selected, isUnavoidable, units)}
-        action={isShortest ? { label: t('flags.backToGentle'), onPress: () => onSelect(candidates[0].id) } : undefined}
+        action={
+          isShortest
+            ? {
+                label: t('flags.backToGentle'),
+                onPress: () => onSelect(candidates[0].id),
+              }
+            : undefined
+        }
       />
     );
   }
@@ -38,8 +56,14 @@ export function FlagNotices({ choices, selected, flaggedParts, isRepeat, units, 
     return (
       <Banner
         title={t('flags.offerShortest.title')}
-        message={t('flags.offerShortest.message', { distance: formatDistance(distanceM, units), duration: formatDuration(durationS) })}
-        action={{ label: t('flags.offerShortest.action'), onPress: () => onSelect(flaggedShortest.id) }}
+        message={t('flags.offerShortest.message', {
+          distance: formatDistance(distanceM, units),
+          duration: formatDuration(durationS),
+        })}
+        action={{
+          label: t('flags.offerShortest.action'),
+          onPress: () => onSelect(flaggedShortest.id),
+        }}
       />
     );
   }

@@ -9,7 +9,11 @@ import type { Span } from '../../../lib/guide';
 import { describeFlaggedPart, type FlaggedPart } from '../flaggedParts';
 import type { PlannedRoute } from '../plannedRoute';
 
-export const FLAG_ICONS = { uphill: TrendingUp, downhill: TrendingDown, steps: TriangleAlert };
+export const FLAG_ICONS = {
+  uphill: TrendingUp,
+  downhill: TrendingDown,
+  steps: TriangleAlert,
+};
 
 interface FlaggedPartListProps {
   planned: PlannedRoute;
@@ -18,7 +22,12 @@ interface FlaggedPartListProps {
   onFocus: (span: Span) => void;
 }
 
-export function FlaggedPartList({ planned, flaggedParts, units, onFocus }: FlaggedPartListProps) {
+export function FlaggedPartList({
+  planned,
+  flaggedParts,
+  units,
+  onFocus,
+}: FlaggedPartListProps) {
   const { t } = useTranslation('routes');
   return (
     flaggedParts.length > 0 && (
@@ -26,7 +35,18 @@ export function FlaggedPartList({ planned, flaggedParts, units, onFocus }: Flagg
         <SectionHeader title={t('flags.section')} />
         {flaggedParts.map(part => {
           const { title, message } = describeFlaggedPart(part, planned, units);
-          return <ListRow key={part.startM} testID="flagged-part" icon={FLAG_ICONS[part.kind]} iconTone="danger" title={title} subtitle={message} trailing={null} onPress={() => onFocus(part)} />;
+          return (
+            <ListRow
+              key={part.startM}
+              testID="flagged-part"
+              icon={FLAG_ICONS[part.kind]}
+              iconTone="danger"
+              title={title}
+              subtitle={message}
+              trailing={null}
+              onPress={() => onFocus(part)}
+            />
+          );
         })}
       </View>
     )

@@ -31,10 +31,17 @@ interface PlanNoticesProps {
   onRetry: () => void;
 }
 
-export function PlanNotices({ notices, freshness, nowMs, onRetry }: PlanNoticesProps) {
+export function PlanNotices({
+  notices,
+  freshness,
+  nowMs,
+  onRetry,
+}: PlanNoticesProps) {
   const { t } = useTranslation(['routes', 'common']);
   if (freshness.status === 'updating') {
-    return <Banner tone="neutral" icon={RefreshCw} message={t('preview.updating')} />;
+    return (
+      <Banner tone="neutral" icon={RefreshCw} message={t('preview.updating')} />
+    );
   }
   if (freshness.status === 'stored') {
     const { storedAtMs, errorCode } = freshness;
@@ -43,13 +50,28 @@ export function PlanNotices({ notices, freshness, nowMs, onRetry }: PlanNoticesP
       <Banner
         tone={cause === 'changed' ? 'warning' : 'neutral'}
         icon={cause === 'unreachable' ? WifiOff : undefined}
-        title={t('notices.stored.title', { day: formatDay(storedAtMs, nowMs), time: formatTime(storedAtMs) })}
+        title={t('notices.stored.title', {
+          day: formatDay(storedAtMs, nowMs),
+          time: formatTime(storedAtMs),
+        })}
         message={t(`notices.stored.${cause}`)}
-        action={cause === 'changed' ? undefined : { label: t('common:tryAgain'), onPress: onRetry }}
+        action={
+          cause === 'changed'
+            ? undefined
+            : { label: t('common:tryAgain'), onPress: onRetry }
+        }
       />
     );
   }
-  return BANNER_NOTICES.filter(({ notice }) => notices.includes(notice)).map(({ notice, icon }) => (
-    <Banner key={notice} tone="neutral" icon={icon} title={t(`notices.${notice}.title`)} message={t(`notices.${notice}.message`)} />
-  ));
+  return BANNER_NOTICES.filter(({ notice }) => notices.includes(notice)).map(
+    ({ notice, icon }) => (
+      <Banner
+        key={notice}
+        tone="neutral"
+        icon={icon}
+        title={t(`notices.${notice}.title`)}
+        message={t(`notices.${notice}.message`)}
+      />
+    ),
+  );
 }

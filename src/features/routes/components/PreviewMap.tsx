@@ -1,7 +1,18 @@
 import { useMemo } from 'react';
-import { decodePolyline, getPointAt, measureLine, sliceLine, type MeasuredLine } from '../../../lib/geo';
+import {
+  decodePolyline,
+  getPointAt,
+  measureLine,
+  sliceLine,
+  type MeasuredLine,
+} from '../../../lib/geo';
 import type { Span } from '../../../lib/guide';
-import type { MapCamera, MapMarker, MapPadding, MapPolyline } from '../../../platform';
+import type {
+  MapCamera,
+  MapMarker,
+  MapPadding,
+  MapPolyline,
+} from '../../../platform';
 import { mapColors } from '../../../theme';
 import { thinByGap } from '../elevationChart';
 import type { FlaggedPart } from '../flaggedParts';
@@ -16,20 +27,30 @@ const MAX_MARKER_COUNT = 10;
 /** A focused part is framed with this much of the route before and after it. */
 const FOCUS_CONTEXT_M = 40;
 
-function buildRouteMarkers({ route, persona }: PlannedRoute, line: MeasuredLine, flaggedParts: readonly FlaggedPart[]): MapMarker[] {
+function buildRouteMarkers(
+  { route, persona }: PlannedRoute,
+  line: MeasuredLine,
+  flaggedParts: readonly FlaggedPart[],
+): MapMarker[] {
   const minGapM = route.distanceM / MAX_MARKER_COUNT;
-  const restStops = needsGentleRoute(persona) ? thinByGap(route.restStops, stop => stop.distanceAlongM, minGapM) : [];
+  const restStops = needsGentleRoute(persona)
+    ? thinByGap(route.restStops, stop => stop.distanceAlongM, minGapM)
+    : [];
   return [
     ...restStops.map(({ kind, lat, lng, distanceAlongM }) => ({
       id: `${kind}-${distanceAlongM}`,
       position: { lat, lng },
       content: <MapDot color={mapColors.restStop} icon={AMENITY_ICONS[kind]} />,
     })),
-    ...thinByGap(flaggedParts, part => part.startM, minGapM).map(({ kind, startM, endM }) => ({
-      id: `${kind}-${startM}`,
-      position: getPointAt(line, (startM + endM) / 2),
-      content: <MapDot color={mapColors.flagged} size={24} icon={FLAG_ICONS[kind]} />,
-    })),
+    ...thinByGap(flaggedParts, part => part.startM, minGapM).map(
+      ({ kind, startM, endM }) => ({
+        id: `${kind}-${startM}`,
+        position: getPointAt(line, (startM + endM) / 2),
+        content: (
+          <MapDot color={mapColors.flagged} size={24} icon={FLAG_ICONS[kind]} />
+        ),
+      }),
+    ),
   ];
 }
 
@@ -47,23 +68,67 @@ interface PreviewMapProps {
   onSelect: (id: string) => void;
 }
 
-export function PreviewMap({ selected, candidates, flaggedParts, focus, cursorM, hasShadows, onSelect, ...props }: PreviewMapProps) {
-  const line = useMemo(() => measureLine(decodePolyline(selected.route.polyline)), [selected]);
+export function PreviewMap({
+  selected,
+  candidates,
+  flaggedParts,
+  focus,
+  cursorM,
+  hasShadows,
+  onSelect,
+  ...props
+}: PreviewMapProps) {
+  const line = useMemo(
+    () => measureLine(decodePolyline(selected.route.polyline)),
+    [selected],
+  );
   const underlays = useMemo(
     (): MapPolyline[] => [
       ...candidates
         .filter(({ id }) => id !== selected.id)
-        .map(({ id, route }) => ({ id, points: decodePolyline(route.polyline), color: mapColors.alternative, width: 5, onPress: () => onSelect(id) })),
-      ...flaggedParts.map(({ startM, endM }) => ({ id: `flagged-${startM}`, points: sliceLine(line, startM, endM), color: mapColors.flagged, width: 15 })),
+        .map(({ id, route }) => ({
+          id,
+          points: decodePolyline(route.polyline),
+          color: mapColors.alternative,
+          width: 5,
+          onPress: () => onSelect(id),
+        })),
+      ...flaggedParts.map(({ startM, endM }) => ({
+        id: `flagged-${startM}`,
+        points: sliceLine(line, startM, endM),
+        color: mapColors.flagged,
+        width: 15,
+      })),
     ],
     [candidates, flaggedParts, line, onSelect, selected.id],
   );
-  const routeMarkers = useMemo(() => buildRouteMarkers(selected, line, flaggedParts), [selected, line, flaggedParts]);
+  const routeMarkers = useMemo(
+    () => buildRouteMarkers(selected, line, flaggedParts),
+    [selected, line, flaggedParts],
+  );
   const camera = useMemo(
-    (): MapCamera => ({ mode: 'fit', points: focus ? sliceLine(line, focus.startM - FOCUS_CONTEXT_M, focus.endM + FOCUS_CONTEXT_M) : line.points }),
+    (): MapCamera => ({
+      mode: 'fit',
+      points: focus
+        ? sliceLine(
+            line,
+            focus.startM - FOCUS_CONTEXT_M,
+            focus.endM + FOCUS_CONTEXT_M,
+          )
+        : line.points,
+    }),
     [focus, line],
   );
-  const cursorMarkers = cursorM === null ? [] : [{ id: 'cursor', position: getPointAt(line, cursorM), content: <MapDot color={mapColors.ink} size={18} /> }];
+  const cursorMarkers =
+    cursorM === null
+      ? []
+      : [
+          {
+            id: 'cursor',
+            position: getPointAt(line, cursorM),
+            content: <MapDot color={mapColors.ink} size={18} />,
+          },
+        ];
   return (
     <RouteMap
       {...props}

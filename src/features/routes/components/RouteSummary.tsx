@@ -9,7 +9,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Route } from '../../../api';
 import { Pill, Text } from '../../../components/ui';
 import { t as translate, useTranslation } from '../../../i18n';
-import { formatDistance, formatDuration, type Units } from '../../../lib/format';
+import {
+  formatDistance,
+  formatDuration,
+  type Units,
+} from '../../../lib/format';
 import { spacing } from '../../../theme';
 import { getExposureMetric, getExposurePct } from '../comparison';
 import { roundGradePct } from '../flaggedParts';
@@ -18,13 +22,21 @@ import { ExposureBar, ExposureLegend } from './ExposureBar';
 
 function describeSlope({ maxGradePct, segments }: Route): string {
   if (maxGradePct !== null) {
-    return translate('routes:terrain.maxSlope', { grade: roundGradePct(maxGradePct) });
+    return translate('routes:terrain.maxSlope', {
+      grade: roundGradePct(maxGradePct),
+    });
   }
-  return translate(segments.some(segment => segment.gradePct !== null) ? 'routes:terrain.slopesPartlyUnknown' : 'routes:terrain.slopesUnknown');
+  return translate(
+    segments.some(segment => segment.gradePct !== null)
+      ? 'routes:terrain.slopesPartlyUnknown'
+      : 'routes:terrain.slopesUnknown',
+  );
 }
 
 function describeRestStops({ restStops }: Route): string {
-  return restStops.length > 0 ? translate('routes:terrain.restStopCount', { count: restStops.length }) : translate('routes:terrain.noRestStops');
+  return restStops.length > 0
+    ? translate('routes:terrain.restStopCount', { count: restStops.length })
+    : translate('routes:terrain.noRestStops');
 }
 
 /** "Stroller · 71% shade · Comfort 84". */
@@ -33,23 +45,45 @@ function describeScores(planned: PlannedRoute): string {
   const metric = getExposureMetric(planned);
   return [
     translate(`profile:personas.${persona}`),
-    metric && `${getExposurePct(route.shadePct, metric)}% ${translate(`routes:candidates.${metric}`)}`,
+    metric &&
+      `${getExposurePct(route.shadePct, metric)}% ${translate(`routes:candidates.${metric}`)}`,
     translate('routes:candidates.comfort', { score: route.comfortScore }),
   ]
     .filter(Boolean)
     .join(' · ');
 }
 
-function AccessMarks({ planned: { route, persona, gradeCapPct } }: { planned: PlannedRoute }) {
+function AccessMarks({
+  planned: { route, persona, gradeCapPct },
+}: {
+  planned: PlannedRoute;
+}) {
   const { t } = useTranslation('routes');
   const hasSteps = route.segments.some(segment => segment.hasSteps);
-  const stepsLabel = t(persona === 'stroller' ? 'terrain.hasRampedSteps' : 'terrain.hasSteps');
+  const stepsLabel = t(
+    persona === 'stroller' ? 'terrain.hasRampedSteps' : 'terrain.hasSteps',
+  );
   const isSlopeUnknown = route.maxGradePct === null;
-  const needsCare = route.maxGradePct === null || route.maxGradePct > gradeCapPct;
+  const needsCare =
+    route.maxGradePct === null || route.maxGradePct > gradeCapPct;
   return (
     <View style={styles.marks}>
-      {hasSteps ? <Pill isCompact tone="danger" icon={TriangleAlert} label={stepsLabel} /> : <Pill isCompact tone="success" icon={Check} label={t('terrain.noSteps')} />}
-      <Pill isCompact tone={needsCare ? 'warning' : 'neutral'} icon={isSlopeUnknown ? CircleQuestionMark : TriangleRight} label={describeSlope(route)} />
+      {hasSteps ? (
+        <Pill isCompact tone="danger" icon={TriangleAlert} label={stepsLabel} />
+      ) : (
+        <Pill
+          isCompact
+          tone="success"
+          icon={Check}
+          label={t('terrain.noSteps')}
+        />
+      )}
+      <Pill
+        isCompact
+        tone={needsCare ? 'warning' : 'neutral'}
+        icon={isSlopeUnknown ? CircleQuestionMark : TriangleRight}
+        label={describeSlope(route)}
+      />
       <Pill isCompact icon={Armchair} label={describeRestStops(route)} />
     </View>
   );
@@ -65,7 +99,14 @@ interface RouteSummaryProps {
   onToggleDetails: () => void;
 }
 
-export function RouteSummary({ planned, comparison, units, hasScores, isExpanded, onToggleDetails }: RouteSummaryProps) {
+export function RouteSummary({
+  planned,
+  comparison,
+  units,
+  hasScores,
+  isExpanded,
+  onToggleDetails,
+}: RouteSummaryProps) {
   const { t } = useTranslation('routes');
   const { route } = planned;
   const isGentle = needsGentleRoute(planned.persona);
@@ -74,10 +115,21 @@ export function RouteSummary({ planned, comparison, units, hasScores, isExpanded
     <View style={styles.summary}>
       <View>
         <View style={styles.wrappingRow}>
-          <Text role="heading" variant="heading" isTabular aria-live="polite" style={styles.headline}>
+          <Text
+            role="heading"
+            variant="heading"
+            isTabular
+            aria-live="polite"
+            style={styles.headline}
+          >
             {`${formatDuration(route.durationS)} · ${formatDistance(route.distanceM, units)}`}
           </Text>
-          <Pill tone="primary" icon={isExpanded ? ChevronDown : ChevronUp} label={t(isExpanded ? 'preview.lessDetail' : 'preview.details')} onPress={onToggleDetails} />
+          <Pill
+            tone="primary"
+            icon={isExpanded ? ChevronDown : ChevronUp}
+            label={t(isExpanded ? 'preview.lessDetail' : 'preview.details')}
+            onPress={onToggleDetails}
+          />
         </View>
         {hasScores && (
           <Text variant="detail" color="textSecondary">
@@ -106,7 +158,14 @@ export function RouteSummary({ planned, comparison, units, hasScores, isExpanded
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm, marginTop: -spacing.sm },
-  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: spacing.sm, rowGap: spacing.xxs },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: spacing.xxs,
+  },
   headline: { flexShrink: 1 },
   marks: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -17,19 +17,38 @@ export function usePreviewChoices(source: PreviewSource) {
   const [first] = source.choices.candidates;
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['routeChoices', first.id, refreshAtMs],
-    queryFn: refreshAtMs === null ? skipToken : ({ signal }) => fetchChoices(services, source, refreshAtMs, signal),
+    queryFn:
+      refreshAtMs === null
+        ? skipToken
+        : ({ signal }) => fetchChoices(services, source, refreshAtMs, signal),
     // The candidates must not change while the user compares them, nor outlive the screen.
     staleTime: Infinity,
     gcTime: 0,
   });
-  const storedChoices = useMemo(() => (refreshAtMs === null ? source.choices : removeWeather(source.choices, refreshAtMs)), [source.choices, refreshAtMs]);
+  const storedChoices = useMemo(
+    () =>
+      refreshAtMs === null
+        ? source.choices
+        : removeWeather(source.choices, refreshAtMs),
+    [source.choices, refreshAtMs],
+  );
 
   function getFreshness(): Freshness {
     if (data || refreshAtMs === null) {
       return { status: 'current' };
     }
-    return error && !isFetching ? { status: 'stored', storedAtMs: Date.parse(first.departureAt), errorCode: getApiErrorCode(error) } : { status: 'updating' };
+    return error && !isFetching
+      ? {
+          status: 'stored',
+          storedAtMs: Date.parse(first.departureAt),
+          errorCode: getApiErrorCode(error),
+        }
+      : { status: 'updating' };
   }
 
-  return { choices: data ?? storedChoices, freshness: getFreshness(), retry: refetch };
+  return {
+    choices: data ?? storedChoices,
+    freshness: getFreshness(),
+    retry: refetch,
+  };
 }

@@ -20,23 +20,40 @@ interface RoutePreviewScreenProps {
   renderStart: (planned: PlannedRoute) => ReactNode;
   renderShare?: (planned: PlannedRoute) => ReactNode;
   /** `changeDeparture` shows the preview for another time. */
-  renderAdvisories?: (planned: PlannedRoute, changeDeparture: (departureAtMs: number) => void) => ReactNode;
+  renderAdvisories?: (
+    planned: PlannedRoute,
+    changeDeparture: (departureAtMs: number) => void,
+  ) => ReactNode;
 }
 
 export function RoutePreviewScreen(props: RoutePreviewScreenProps) {
   const { t } = useTranslation(['routes', 'ui']);
-  const source = useStore(getPreviewStore(useServices()), state => state.source);
+  const source = useStore(
+    getPreviewStore(useServices()),
+    state => state.source,
+  );
   if (!source) {
     return (
       <Screen>
-        <EmptyState icon={RouteOff} title={t('preview.missing.title')} message={t('preview.missing.message')} action={{ label: t('ui:back'), onPress: props.onBack }} />
+        <EmptyState
+          icon={RouteOff}
+          title={t('preview.missing.title')}
+          message={t('preview.missing.message')}
+          action={{ label: t('ui:back'), onPress: props.onBack }}
+        />
       </Screen>
     );
   }
   return <RoutePreview {...props} source={source} />;
 }
 
-function RoutePreview({ source, onBack, renderStart, renderShare, renderAdvisories }: RoutePreviewScreenProps & { source: PreviewSource }) {
+function RoutePreview({
+  source,
+  onBack,
+  renderStart,
+  renderShare,
+  renderAdvisories,
+}: RoutePreviewScreenProps & { source: PreviewSource }) {
   const { t } = useTranslation('routes');
   const services = useServices();
   const units = useUnits();
@@ -45,17 +62,26 @@ function RoutePreview({ source, onBack, renderStart, renderShare, renderAdvisori
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const [isChoosingDeparture, setIsChoosingDeparture] = useState(false);
-  const selected = [...choices.candidates, choices.flaggedShortest].find(choice => choice?.id === selectedId) ?? choices.candidates[0];
+  const selected =
+    [...choices.candidates, choices.flaggedShortest].find(
+      choice => choice?.id === selectedId,
+    ) ?? choices.candidates[0];
   const saved = useSavedRoutes().find(route => route.id === selected.id);
   const departureAtMs = Date.parse(selected.departureAt);
 
-  useEffect(() => getBuilderStore(services).setState({ lastPlanned: selected }), [services, selected]);
+  useEffect(
+    () => getBuilderStore(services).setState({ lastPlanned: selected }),
+    [services, selected],
+  );
 
   function changeDeparture(chosenAtMs: number | null) {
     // Only current choices replace those in hand, so that stored figures keep their own date.
-    const latestChoices = freshness.status === 'current' ? choices : source.choices;
+    const latestChoices =
+      freshness.status === 'current' ? choices : source.choices;
     const refreshAtMs = resolveDepartureMs(chosenAtMs, services.clock.now());
-    getPreviewStore(services).setState({ source: { ...source, choices: latestChoices, refreshAtMs } });
+    getPreviewStore(services).setState({
+      source: { ...source, choices: latestChoices, refreshAtMs },
+    });
     if (source.origin) {
       getBuilderStore(services).getState().setDepartureAt(chosenAtMs);
     }
@@ -67,12 +93,21 @@ function RoutePreview({ source, onBack, renderStart, renderShare, renderAdvisori
     // A failed write raises the app-wide banner, so only success needs a toast.
     if (saved) {
       if (await remove(saved.id)) {
-        showToast({ message: t('preview.removed'), onUndo: () => restore(saved) });
+        showToast({
+          message: t('preview.removed'),
+          onUndo: () => restore(saved),
+        });
       }
       return;
     }
-    const asCalculated = source.choices.candidates.find(({ id }) => id === selected.id);
-    if (await save(freshness.status === 'current' ? selected : asCalculated ?? selected)) {
+    const asCalculated = source.choices.candidates.find(
+      ({ id }) => id === selected.id,
+    );
+    if (
+      await save(
+        freshness.status === 'current' ? selected : (asCalculated ?? selected),
+      )
+    ) {
       showToast({ message: t('preview.saved') });
     }
   }

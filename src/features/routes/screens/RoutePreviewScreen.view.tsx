@@ -55,7 +55,13 @@ interface Inspection {
   focus: Span | null;
 }
 
-function DeparturePill({ planned, onPress }: { planned: PlannedRoute; onPress: () => void }) {
+function DeparturePill({
+  planned,
+  onPress,
+}: {
+  planned: PlannedRoute;
+  onPress: () => void;
+}) {
   const { t } = useTranslation('routes');
   const isLargeText = useIsLargeText();
   const isDark = planned.notices.includes('sun_down');
@@ -65,7 +71,11 @@ function DeparturePill({ planned, onPress }: { planned: PlannedRoute; onPress: (
       isFloating
       icon={isDark ? Moon : Sun}
       iconColor={isDark ? 'primary' : 'sun'}
-      label={isLargeText ? time : t(isDark ? 'map.darkAt' : 'map.shadowsAt', { time })}
+      label={
+        isLargeText
+          ? time
+          : t(isDark ? 'map.darkAt' : 'map.shadowsAt', { time })
+      }
       accessibilityHint={t('departure.hint')}
       onPress={onPress}
     />
@@ -73,16 +83,34 @@ function DeparturePill({ planned, onPress }: { planned: PlannedRoute; onPress: (
 }
 
 export function RoutePreviewView(props: RoutePreviewViewProps) {
-  const { choices, selected, freshness, isSaved, isExpanded, units, onSelect, onExpandedChange } = props;
+  const {
+    choices,
+    selected,
+    freshness,
+    isSaved,
+    isExpanded,
+    units,
+    onSelect,
+    onExpandedChange,
+  } = props;
   const { t } = useTranslation('routes');
   const { top } = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
   const [sheetHeight, setSheetHeight] = useState(0);
   const [lastInspection, setInspection] = useState<Inspection | null>(null);
-  const inspection = isExpanded && lastInspection?.routeId === selected.id ? lastInspection : null;
+  const inspection =
+    isExpanded && lastInspection?.routeId === selected.id
+      ? lastInspection
+      : null;
   const flaggedParts = useMemo(() => listFlaggedParts(selected), [selected]);
-  const focusSpan = useCallback((focus: Span) => setInspection({ routeId: selected.id, cursorM: focus.startM, focus }), [selected.id]);
-  const hasPicker = choices.candidates.length > 1 && selected.id !== choices.flaggedShortest?.id;
+  const focusSpan = useCallback(
+    (focus: Span) =>
+      setInspection({ routeId: selected.id, cursorM: focus.startM, focus }),
+    [selected.id],
+  );
+  const hasPicker =
+    choices.candidates.length > 1 &&
+    selected.id !== choices.flaggedShortest?.id;
   const topBarHeight = TOUCH_TARGET + spacing.sm;
 
   return (
@@ -94,15 +122,29 @@ export function RoutePreviewView(props: RoutePreviewViewProps) {
         focus={inspection?.focus ?? null}
         cursorM={inspection?.cursorM ?? null}
         hasShadows={freshness.status === 'current'}
-        padding={{ top: top + topBarHeight + spacing.lg, right: MAP_MARGIN, bottom: sheetHeight + MAP_MARGIN, left: MAP_MARGIN }}
+        padding={{
+          top: top + topBarHeight + spacing.lg,
+          right: MAP_MARGIN,
+          bottom: sheetHeight + MAP_MARGIN,
+          left: MAP_MARGIN,
+        }}
         coveredHeight={sheetHeight}
         onSelect={onSelect}
       />
       <StatusBarScrim />
       <View style={[styles.topBar, { top: top + spacing.sm }]}>
         <BackButton isFloating onPress={props.onBack} />
-        {inspection?.focus && <IconButton variant="floating" icon={Maximize} label={t('map.wholeRoute')} onPress={() => setInspection(null)} />}
-        {!inspection?.focus && freshness.status === 'current' && <DeparturePill planned={selected} onPress={props.onEditDeparture} />}
+        {inspection?.focus && (
+          <IconButton
+            variant="floating"
+            icon={Maximize}
+            label={t('map.wholeRoute')}
+            onPress={() => setInspection(null)}
+          />
+        )}
+        {!inspection?.focus && freshness.status === 'current' && (
+          <DeparturePill planned={selected} onPress={props.onEditDeparture} />
+        )}
       </View>
       <MapSheet
         isExpanded={isExpanded}
@@ -111,25 +153,60 @@ export function RoutePreviewView(props: RoutePreviewViewProps) {
         onHeightChange={setSheetHeight}
         summary={
           <>
-            {hasPicker && !isLargeText && <CandidatePicker candidates={choices.candidates} selectedId={selected.id} onSelect={onSelect} />}
+            {hasPicker && !isLargeText && (
+              <CandidatePicker
+                candidates={choices.candidates}
+                selectedId={selected.id}
+                onSelect={onSelect}
+              />
+            )}
             <RouteSummary
               planned={selected}
-              comparison={describeComparison(selected, choices.flaggedShortest, units)}
+              comparison={describeComparison(
+                selected,
+                choices.flaggedShortest,
+                units,
+              )}
               units={units}
               hasScores={!hasPicker}
               isExpanded={isExpanded}
               onToggleDetails={() => onExpandedChange(!isExpanded)}
             />
-            <FlagNotices choices={choices} selected={selected} flaggedParts={flaggedParts} isRepeat={props.isRepeat} units={units} onSelect={onSelect} />
+            <FlagNotices
+              choices={choices}
+              selected={selected}
+              flaggedParts={flaggedParts}
+              isRepeat={props.isRepeat}
+              units={units}
+              onSelect={onSelect}
+            />
             {props.advisories}
-            <PlanNotices notices={selected.notices} freshness={freshness} nowMs={props.nowMs} onRetry={props.onRetry} />
+            <PlanNotices
+              notices={selected.notices}
+              freshness={freshness}
+              nowMs={props.nowMs}
+              onRetry={props.onRetry}
+            />
             {/* Under large text the cards are tall, and must not push a warning out of sight. */}
-            {hasPicker && isLargeText && <CandidatePicker candidates={choices.candidates} selectedId={selected.id} onSelect={onSelect} />}
+            {hasPicker && isLargeText && (
+              <CandidatePicker
+                candidates={choices.candidates}
+                selectedId={selected.id}
+                onSelect={onSelect}
+              />
+            )}
           </>
         }
         footer={
           <View style={styles.actions}>
-            <IconButton variant="square" icon={Bookmark} label={t(isSaved ? 'preview.unsave' : 'preview.save')} color={isSaved ? 'primary' : 'text'} isFilled={isSaved} onPress={props.onToggleSaved} />
+            <IconButton
+              variant="square"
+              icon={Bookmark}
+              label={t(isSaved ? 'preview.unsave' : 'preview.save')}
+              color={isSaved ? 'primary' : 'text'}
+              isFilled={isSaved}
+              onPress={props.onToggleSaved}
+            />
             {props.shareAction}
             <View style={styles.start}>{props.startAction}</View>
           </View>
@@ -140,7 +217,9 @@ export function RoutePreviewView(props: RoutePreviewViewProps) {
           flaggedParts={flaggedParts}
           units={units}
           cursorM={inspection?.cursorM ?? null}
-          onCursorChange={cursorM => setInspection({ routeId: selected.id, cursorM, focus: null })}
+          onCursorChange={cursorM =>
+            setInspection({ routeId: selected.id, cursorM, focus: null })
+          }
           onFocus={focusSpan}
         />
       </MapSheet>
