@@ -6,16 +6,14 @@ export const common = {
   tryAgain: 'Try again',
   openSettings: 'Open settings',
   tabs: {
-    home: 'Home',
-    plan: 'Plan',
-    library: 'Library',
-    progress: 'Progress',
-    settings: 'Settings',
+    Home: 'Home',
+    Plan: 'Plan',
+    Library: 'Library',
+    Progress: 'Progress',
+    Settings: 'Settings',
   },
-  failedWrite: {
-    title: 'Your latest changes aren’t saved',
-    body: 'Your phone may be out of space. Free some up, then try again.',
-  },
+  failedWrite:
+ 'Your latest changes aren’t saved. Your phone may be out of space.',
   crash: {
     title: 'Something went wrong',
     body: 'Dapple couldn’t show this screen. Your routes and walks are still on your phone.',

@@ -1,0 +1,30 @@
+import './device/emulation';
+
+import { App } from '../../src/app/App';
+import { startApp } from '../../src/app/startApp';
+import { createApiServices } from '../../src/services';
+import { startSimulator } from '../simulator/startSimulator';
+import { Device } from './device/Device';
+import { createPageRoot, SERVER_URL } from './environment';
+import { createPreviewPlatform } from './platform';
+
+const platform = createPreviewPlatform();
+const services = { ...platform, ...createApiServices(SERVER_URL) };
+
+startSimulator(platform, {
+  getActiveRoute: () => null,
+  async setForecast(forecast) {
+    await fetch(`${SERVER_URL}/dev/weather`, {
+      method: 'PUT',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify({ setting: forecast === 'default' ? 'hot' : String(forecast) }),
+    });
+  },
+});
+startApp(services);
+
+createPageRoot().render(
+  <Device>
+    <App services={services} />
+  </Device>,
+);

@@ -1,0 +1,17 @@
+import concurrently from 'concurrently';
+import { describeDevServer, describePreview, getPort } from './environment';
+
+const server = describeDevServer(getPort('SERVER_PORT', 8080), 'dapple_dev');
+const preview = describePreview(getPort('PREVIEW_PORT', 5173), server.url);
+const metroPort = getPort('METRO_PORT', 8081);
+
+concurrently(
+  [
+    { name: 'server', ...server },
+    { name: 'metro', command: `react-native start --port ${metroPort} --no-interactive` },
+    { name: 'preview', ...preview },
+  ],
+  { killOthersOn: ['failure', 'success'], prefixColors: ['blue', 'magenta', 'green'] },
+).result.catch(() => {
+  process.exitCode = 1;
+});

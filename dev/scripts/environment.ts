@@ -1,0 +1,45 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+export const PREVIEW_CONFIG_PATH = 'dev/preview/vite.config.mts';
+
+/** The first start compiles the server and imports the sample town. */
+export const SERVER_START_TIMEOUT_MS = 600_000;
+
+export function getPort(variableName: string, defaultPort: number): number {
+  return Number(process.env[variableName] ?? defaultPort);
+}
+
+/** The command and variables that run the dev server on `port`, with a database of its own. */
+export function describeDevServer(port: number, defaultDatabaseName: string) {
+  return {
+    url: `http://localhost:${port}`,
+    command: 'go -C server run ./dev',
+    env: {
+      LISTEN_ADDRESS: `127.0.0.1:${port}`,
+      DEV_DATABASE_NAME: process.env.DEV_DATABASE_NAME ?? defaultDatabaseName,
+    },
+  };
+}
+
+/** The command and variables that serve the browser preview on `port`. */
+export function describePreview(port: number, serverUrl: string) {
+  return {
+    url: `http://localhost:${port}`,
+    command: `vite --config ${PREVIEW_CONFIG_PATH} --port ${port}`,
+    env: { VITE_SERVER_URL: serverUrl },
+  };
+}
+
+export function findChromium(): string {
+  const directories = (process.env.PATH ?? '').split(delimiter);
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    ['chromium', 'chromium-browser', 'google-chrome']
+      .flatMap(name => directories.map(directory => join(directory, name)))
+      .find(existsSync);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+  return executablePath;
+}

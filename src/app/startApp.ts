@@ -1,0 +1,49 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { createStore } from 'zustand';
+import { loadProfile } from '../features/profile';
+import { startDeepLinks } from '../navigation/deepLinks';
+import { memoizePerServices, type Services } from '../services';
+import { startFailedWriteAlerts } from './failedWriteAlerts';
+
+type StartupStep = (services: Services) => void | Promise<void>;
+
+function startQueryRefetching({ appVisibility, connectivity }: Services): void {
+  appVisibility.subscribe(isVisible => focusManager.setFocused(isVisible));
+  connectivity.subscribe(isOnline => onlineManager.setOnline(isOnline));
+}
+
+/** Run in order before the first screen. A step may wait for the device's storage, never for the network. */
+const STARTUP_STEPS: StartupStep[] = [
+  startFailedWriteAlerts,
+  startQueryRefetching,
+  loadProfile,
+  startDeepLinks,
+];
+
+export type StartupStatus = 'idle' | 'starting' | 'ready' | 'failed';
+
+export const getStartupStore = memoizePerServices(() =>
+  createStore(() => ({ status: 'idle' as StartupStatus, completedStepCount: 0 })),
+);
+
+/**
+ * Loads the stored data and starts the background work, with or without a mounted screen.
+ * After a failure, a further call resumes at the step that failed.
+ */
+export async function startApp(services: Services): Promise<void> {
+  const store = getStartupStore(services);
+  if (store.getState().status === 'starting') {
+    return;
+  }
+  store.setState({ status: 'starting' });
+  try {
+    for (const runStep of STARTUP_STEPS.slice(store.getState().completedStepCount)) {
+      await runStep(services);
+      store.setState(state => ({ completedStepCount: state.completedStepCount + 1 }));
+    }
+    store.setState({ status: 'ready' });
+  } catch (error) {
+    console.error('A start-up step failed', error);
+    store.setState({ status: 'failed' });
+  }
+}

@@ -1,0 +1,29 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabParamList = {
+  Home: undefined;
+  Plan: undefined;
+  Library: undefined;
+  Progress: undefined;
+  Settings: undefined;
+};
+
+export type TabName = keyof TabParamList;
+
+export type RootStackParamList = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  RoutePreview: undefined;
+  HourPlanner: undefined;
+  Navigation: undefined;
+  WalkSummary: { walkId: string };
+  SignIn: { token?: string } | undefined;
+  ShareViewer: { shareId: string };
+};
+
+declare global {
+  namespace ReactNavigation {
+    /** Types `useNavigation()` in every screen. */
+    interface RootParamList extends RootStackParamList {}
+  }
+}
