@@ -1,9 +1,13 @@
-import { getProfileStore, type ProfileChanges } from '../../src/features/profile';
+import {
+  getProfileStore,
+  type ProfileChanges,
+} from '../../src/features/profile';
 import type { Services } from '../../src/services';
 import { createFakeApiServices } from './api';
 import { createFakePlatform, type FakePlatform } from './platform';
 
-export type FakeServices = FakePlatform & ReturnType<typeof createFakeApiServices>;
+export type FakeServices = FakePlatform &
+  ReturnType<typeof createFakeApiServices>;
 
 export interface FakeServicesOptions extends Partial<FakeServices> {
   /** Changes to the default profile of a user who has completed onboarding. */
@@ -11,12 +15,18 @@ export interface FakeServicesOptions extends Partial<FakeServices> {
 }
 
 /** Fakes for every service. Pass an earlier object's `storage` and `files` to simulate a restart. */
-export function createFakeServices({ profile, ...overrides }: FakeServicesOptions = {}): FakeServices {
+export function createFakeServices({
+  profile,
+  ...overrides
+}: FakeServicesOptions = {}): FakeServices {
   const services = {
     ...createFakePlatform({ clock: overrides.clock }),
     ...createFakeApiServices(),
     ...overrides,
   } satisfies Services;
-  getProfileStore(services).setState({ hasCompletedOnboarding: true, ...profile });
+  getProfileStore(services).setState({
+    hasCompletedOnboarding: true,
+    ...profile,
+  });
   return services;
 }

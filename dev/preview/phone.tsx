@@ -17,7 +17,9 @@ startSimulator(platform, {
     await fetch(`${SERVER_URL}/dev/weather`, {
       method: 'PUT',
       headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ setting: forecast === 'default' ? 'hot' : String(forecast) }),
+      body: JSON.stringify({
+        setting: forecast === 'default' ? 'hot' : String(forecast),
+      }),
     });
   },
 });

@@ -7,9 +7,21 @@ const BUILD_DIRECTORY = resolve(ROOT_DIRECTORY, '../../build');
 const PAGES = ['index.html', 'phone.html', 'stories.html'];
 
 // Libraries ship their browser implementations as `.web.*` files. The app has none.
-const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.mjs', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
+const EXTENSIONS = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.mjs',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.jsx',
+  '.json',
+];
 
-const WORKLET_PACKAGES = /node_modules\/(react-native-(reanimated|worklets|gesture-handler)|@gorhom\/bottom-sheet)\//;
+const WORKLET_PACKAGES =
+  /node_modules\/(react-native-(reanimated|worklets|gesture-handler)|@gorhom\/bottom-sheet)\//;
 
 /** Runs the Babel plugin that Reanimated needs, on the files that can contain a worklet. */
 function createWorkletsPlugin(): Plugin {
@@ -17,17 +29,25 @@ function createWorkletsPlugin(): Plugin {
     name: 'worklets',
     enforce: 'pre',
     transform: {
-      filter: { id: /^[^\0].*\.[jt]sx?(\?|$)/, code: /worklet|reanimated|gesture-handler/ },
+      filter: {
+        id: /^[^\0].*\.[jt]sx?(\?|$)/,
+        code: /worklet|reanimated|gesture-handler/,
+      },
       async handler(code, id) {
         const [filename] = id.split('?');
-        if (/node_modules|\/build\/vite\//.test(filename) && !WORKLET_PACKAGES.test(filename)) {
+        if (
+          /node_modules|\/build\/vite\//.test(filename) &&
+          !WORKLET_PACKAGES.test(filename)
+        ) {
           return null;
         }
         const result = await transformAsync(code, {
           filename,
           babelrc: false,
           configFile: false,
-          parserOpts: { plugins: /\.tsx?$/.test(filename) ? ['jsx', 'typescript'] : ['jsx'] },
+          parserOpts: {
+            plugins: /\.tsx?$/.test(filename) ? ['jsx', 'typescript'] : ['jsx'],
+          },
           plugins: ['react-native-worklets/plugin'],
           retainLines: true,
         });

@@ -8,10 +8,16 @@ const metroPort = getPort('METRO_PORT', 8081);
 concurrently(
   [
     { name: 'server', ...server },
-    { name: 'metro', command: `react-native start --port ${metroPort} --no-interactive` },
+    {
+      name: 'metro',
+      command: `react-native start --port ${metroPort} --no-interactive`,
+    },
     { name: 'preview', ...preview },
   ],
-  { killOthersOn: ['failure', 'success'], prefixColors: ['blue', 'magenta', 'green'] },
+  {
+    killOthersOn: ['failure', 'success'],
+    prefixColors: ['blue', 'magenta', 'green'],
+  },
 ).result.catch(() => {
   process.exitCode = 1;
 });

@@ -39,7 +39,9 @@ export function findChromium(): string {
       .flatMap(name => directories.map(directory => join(directory, name)))
       .find(existsSync);
   if (!executablePath) {
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+    throw new Error(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.',
+    );
   }
   return executablePath;
 }

@@ -5,7 +5,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { createServer } from 'vite';
 import type {} from '../preview/stories/handle';
-import { describeDevServer, findChromium, getPort, PREVIEW_CONFIG_PATH, SERVER_START_TIMEOUT_MS } from './environment';
+import {
+  describeDevServer,
+  findChromium,
+  getPort,
+  PREVIEW_CONFIG_PATH,
+  SERVER_START_TIMEOUT_MS,
+} from './environment';
 
 const USAGE = `Usage: npm run screenshots -- DIRECTORY [options]
   --files PATTERN    only story files whose path matches this regular expression
@@ -39,8 +45,13 @@ async function isHealthy(serverUrl: string): Promise<boolean> {
 }
 
 async function startDevServer() {
-  const server = describeDevServer(getPort('SERVER_PORT', 8280), 'dapple_screenshots');
-  const { commands, result } = concurrently([{ name: 'server', ...server }], { hide: ['server'] });
+  const server = describeDevServer(
+    getPort('SERVER_PORT', 8280),
+    'dapple_screenshots',
+  );
+  const { commands, result } = concurrently([{ name: 'server', ...server }], {
+    hide: ['server'],
+  });
   const [command] = commands;
   const output: string[] = [];
   command.stderr.subscribe(chunk => output.push(chunk.toString()));
@@ -56,10 +67,18 @@ async function startDevServer() {
   return { url: server.url, stop: () => command.kill() };
 }
 
-async function captureStory(page: Page, storyId: string, outputDirectory: string) {
+async function captureStory(
+  page: Page,
+  storyId: string,
+  outputDirectory: string,
+) {
   await page.evaluate(id => window.stories.showStory(id), storyId);
   await sleep(SETTLE_DELAY_MS);
-  await page.waitForFunction(() => document.fonts.status === 'loaded' && [...document.images].every(image => image.complete));
+  await page.waitForFunction(
+    () =>
+      document.fonts.status === 'loaded' &&
+      [...document.images].every(image => image.complete),
+  );
   await sleep(SETTLE_DELAY_MS);
   const path = join(outputDirectory, `${storyId}.png`);
   await page.screenshot({ path });
@@ -68,10 +87,16 @@ async function captureStory(page: Page, storyId: string, outputDirectory: string
 
 async function captureStories(previewUrl: string, outputDirectory: string) {
   const width = Number(options.width);
-  const browser = await chromium.launch({ executablePath: findChromium() });
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: ['--font-render-hinting=none'],
+  });
   try {
     const page = await browser.newPage({
-      viewport: { width, height: Number(options.height ?? (width <= 320 ? 640 : 844)) },
+      viewport: {
+        width,
+        height: Number(options.height ?? (width <= 320 ? 640 : 844)),
+      },
       deviceScaleFactor: 2,
       colorScheme: options.dark ? 'dark' : 'light',
       reducedMotion: 'reduce',
@@ -83,10 +108,15 @@ async function captureStories(previewUrl: string, outputDirectory: string) {
       console.error(error);
       process.exitCode = 1;
     });
-    const query = new URLSearchParams({ files: options.files, fontScale: options['font-scale'] });
+    const query = new URLSearchParams({
+      files: options.files,
+      fontScale: options['font-scale'],
+    });
     await page.goto(`${previewUrl}stories.html?${query}`);
     const storyIds = await page.evaluate(() => window.stories.listIds());
-    for (const storyId of storyIds.filter(id => new RegExp(options.stories).test(id))) {
+    for (const storyId of storyIds.filter(id =>
+      new RegExp(options.stories).test(id),
+    )) {
       await captureStory(page, storyId, outputDirectory);
     }
   } finally {
@@ -98,12 +128,18 @@ async function main() {
   if (positionals.length !== 1) {
     throw new Error(USAGE);
   }
-  const server = options['server-url'] ? { url: options['server-url'], stop: () => {} } : await startDevServer();
+  const server = options['server-url']
+    ? { url: options['server-url'], stop: () => {} }
+    : await startDevServer();
   process.env.VITE_SERVER_URL = server.url;
   const preview = await createServer({
     configFile: PREVIEW_CONFIG_PATH,
     logLevel: 'warn',
-    server: { port: getPort('PREVIEW_PORT', 5373), strictPort: false, watch: null },
+    server: {
+      port: getPort('PREVIEW_PORT', 5373),
+      strictPort: false,
+      watch: null,
+    },
   });
   try {
     await preview.listen();

@@ -19,7 +19,9 @@ export interface StoryParameters {
 }
 
 /** The services that differ between the browser, the phone and Jest. */
-export type StoryEnvironment = Partial<Pick<FakeServices, 'serverUrl' | 'MapView'>>;
+export type StoryEnvironment = Partial<
+  Pick<FakeServices, 'serverUrl' | 'MapView'>
+>;
 
 interface StoryFrameProps {
   environment: StoryEnvironment;
@@ -29,7 +31,11 @@ interface StoryFrameProps {
 
 const TAB_BAR_HEIGHT = 56;
 
-export function StoryFrame({ environment, parameters, children }: StoryFrameProps) {
+export function StoryFrame({
+  environment,
+  parameters,
+  children,
+}: StoryFrameProps) {
   const { layout, tab, profile, prepareServices } = parameters;
   const [services] = useState(() => {
     const fakes = createFakeServices({ ...environment, profile });

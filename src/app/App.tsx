@@ -36,7 +36,9 @@ export function App({ services, onFirstScreen }: AppProps) {
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <AppProviders services={services}>
         {status === 'ready' && <RootNavigator />}
-        {status === 'failed' && <ErrorScreen onRetry={() => startApp(services)} />}
+        {status === 'failed' && (
+          <ErrorScreen onRetry={() => startApp(services)} />
+        )}
       </AppProviders>
     </ErrorBoundary>
   );

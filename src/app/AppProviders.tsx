@@ -17,9 +17,14 @@ interface AppProvidersProps {
 export function AppProviders({ services, children }: AppProvidersProps) {
   const theme = useTheme();
   return (
-    <GestureHandlerRootView style={[styles.root, { backgroundColor: theme.colors.background }]}>
+    <GestureHandlerRootView
+      style={[styles.root, { backgroundColor: theme.colors.background }]}
+    >
       <ServicesProvider services={services}>
-        <NavigationContainer ref={getNavigationRef(services)} theme={getNavigationTheme(theme)}>
+        <NavigationContainer
+          ref={getNavigationRef(services)}
+          theme={getNavigationTheme(theme)}
+        >
           <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
         </NavigationContainer>
         <ToastHost />

@@ -8,7 +8,11 @@ export function startFailedWriteAlerts(services: Services): void {
   const { status, retryFailedWrites } = getRecordStorage(services);
 
   function showAlert() {
-    showToast({ message: t('failedWrite'), isError: true, action: { label: t('tryAgain'), onPress: retryWrites } });
+    showToast({
+      message: t('failedWrite'),
+      isError: true,
+      action: { label: t('tryAgain'), onPress: retryWrites },
+    });
   }
 
   async function retryWrites() {

@@ -1,6 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import { loadProfile } from '../features/profile';
+import { loadSavedRoutes } from '../features/routes';
 import { startDeepLinks } from '../navigation/deepLinks';
 import { memoizePerServices, type Services } from '../services';
 import { startFailedWriteAlerts } from './failedWriteAlerts';
@@ -17,13 +18,17 @@ const STARTUP_STEPS: StartupStep[] = [
   startFailedWriteAlerts,
   startQueryRefetching,
   loadProfile,
+  loadSavedRoutes,
   startDeepLinks,
 ];
 
 export type StartupStatus = 'idle' | 'starting' | 'ready' | 'failed';
 
 export const getStartupStore = memoizePerServices(() =>
-  createStore(() => ({ status: 'idle' as StartupStatus, completedStepCount: 0 })),
+  createStore(() => ({
+    status: 'idle' as StartupStatus,
+    completedStepCount: 0,
+  })),
 );
 
 /**
@@ -37,9 +42,13 @@ export async function startApp(services: Services): Promise<void> {
   }
   store.setState({ status: 'starting' });
   try {
-    for (const runStep of STARTUP_STEPS.slice(store.getState().completedStepCount)) {
+    for (const runStep of STARTUP_STEPS.slice(
+      store.getState().completedStepCount,
+    )) {
       await runStep(services);
-      store.setState(state => ({ completedStepCount: state.completedStepCount + 1 }));
+      store.setState(state => ({
+        completedStepCount: state.completedStepCount + 1,
+      }));
     }
     store.setState({ status: 'ready' });
   } catch (error) {

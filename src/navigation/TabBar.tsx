@@ -34,7 +34,13 @@ export function TabBar({ selectedTab, onSelect }: TabBarProps) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(bottom - spacing.sm, spacing.xs) }]}>
+    <View
+      role="tablist"
+      style={[
+        styles.bar,
+        { paddingBottom: Math.max(bottom - spacing.sm, spacing.xs) },
+      ]}
+    >
       {TAB_NAMES.map(tab => {
         const isSelected = tab === selectedTab;
         const color = isSelected ? 'primary' : 'textSecondary';
@@ -48,10 +54,16 @@ export function TabBar({ selectedTab, onSelect }: TabBarProps) {
             onPress={() => onSelect(tab)}
             style={styles.tab}
           >
-            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+            <View
+              style={[styles.indicator, isSelected && styles.selectedIndicator]}
+            >
               <Icon icon={TAB_ICONS[tab]} size={22} color={color} />
             </View>
-            <Text variant="captionStrong" color={color} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+            <Text
+              variant="captionStrong"
+              color={color}
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            >
               {t(`tabs.${tab}`)}
             </Text>
           </Touchable>
@@ -62,8 +74,23 @@ export function TabBar({ selectedTab, onSelect }: TabBarProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
-  tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingTop: 6, paddingBottom: spacing.xs },
-  indicator: { paddingHorizontal: spacing.lg, paddingVertical: 3, borderRadius: radius.pill },
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingTop: 6,
+    paddingBottom: spacing.xs,
+  },
+  indicator: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 3,
+    borderRadius: radius.pill,
+  },
   selectedIndicator: { backgroundColor: colors.primaryTint },
 }));

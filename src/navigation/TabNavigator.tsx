@@ -1,17 +1,30 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import { LibraryScreen } from '../features/library';
+import { PlanTab } from './screens/PlanTab';
 import { TabBar } from './TabBar';
 import type { TabName, TabParamList } from './types';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 function renderTabBar({ state, navigation }: BottomTabBarProps) {
-  return <TabBar selectedTab={state.routes[state.index].name as TabName} onSelect={tab => navigation.navigate(tab)} />;
+  return (
+    <TabBar
+      selectedTab={state.routes[state.index].name as TabName}
+      onSelect={tab => navigation.navigate(tab)}
+    />
+  );
 }
 
 export function TabNavigator() {
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator
+      tabBar={renderTabBar}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="Plan" component={PlanTab} />
       <Tabs.Screen name="Library" component={LibraryScreen} />
     </Tabs.Navigator>
   );

@@ -12,11 +12,19 @@ const SCREEN_PATHS = {
 };
 
 type LinkedScreen = keyof typeof SCREEN_PATHS;
-type LinkedRoute = Omit<Route<LinkedScreen, RootStackParamList[LinkedScreen]>, 'key'>;
+type LinkedRoute = Omit<
+  Route<LinkedScreen, RootStackParamList[LinkedScreen]>,
+  'key'
+>;
 
 /** Returns null for a link of another origin, an unknown path or a malformed escape sequence. */
-export function parseDeepLink(url: string, serverUrl: string): LinkedRoute | null {
-  const prefix = [APP_SCHEME_PREFIX, `${serverUrl}/`].find(candidate => url.startsWith(candidate));
+export function parseDeepLink(
+  url: string,
+  serverUrl: string,
+): LinkedRoute | null {
+  const prefix = [APP_SCHEME_PREFIX, `${serverUrl}/`].find(candidate =>
+    url.startsWith(candidate),
+  );
   if (!prefix) {
     return null;
   }

@@ -1,22 +1,48 @@
-import { ApiError, type Geocoder, type PlaceSearch, type RoutePlan, type Router, type WeatherHour, type WeatherSource } from '../../../src/api';
+import {
+  ApiError,
+  type Geocoder,
+  type PlaceSearch,
+  type RoutePlan,
+  type Router,
+  type WeatherHour,
+  type WeatherSource,
+} from '../../../src/api';
 import type { ApiServices } from '../../../src/services';
-import { createWeatherHour, FIXED_PLACES, FIXED_PLAN, FIXED_REGION } from './records';
+import {
+  createWeatherHour,
+  FIXED_PLACES,
+  FIXED_PLAN,
+  FIXED_REGION,
+} from './records';
 
-export { createWeatherHour, FIXED_PLACES, FIXED_PLAN, FIXED_REGION } from './records';
+export {
+  createWeatherHour,
+  FIXED_PLACES,
+  FIXED_PLAN,
+  FIXED_REGION,
+} from './records';
 
 const HOUR_MS = 3_600_000;
 
 function createWeatherHours(startAt: string, hourCount: number): WeatherHour[] {
   const firstHourMs = Math.floor(Date.parse(startAt) / HOUR_MS) * HOUR_MS;
-  return Array.from({ length: hourCount }, (_, index) => createWeatherHour(firstHourMs + index * HOUR_MS));
+  return Array.from({ length: hourCount }, (_, index) =>
+    createWeatherHour(firstHourMs + index * HOUR_MS),
+  );
 }
 
-async function getFixedPlan({ departureAt }: { departureAt: string }): Promise<RoutePlan> {
+async function getFixedPlan({
+  departureAt,
+}: {
+  departureAt: string;
+}): Promise<RoutePlan> {
   return { ...FIXED_PLAN, weatherHours: createWeatherHours(departureAt, 2) };
 }
 
 function findPlacesByText(text: string) {
-  return FIXED_PLACES.filter(place => place.name.toLowerCase().includes(text.trim().toLowerCase()));
+  return FIXED_PLACES.filter(place =>
+    place.name.toLowerCase().includes(text.trim().toLowerCase()),
+  );
 }
 
 /** It has no corridor, so a walk behaves as it does when that download fails. */
@@ -39,7 +65,9 @@ export function createFakeGeocoder(): Geocoder {
 export function createFakePlaceSearch(): PlaceSearch {
   return {
     findNearbyPlaces: async ({ category, text = '' }) =>
-      category ? FIXED_PLACES.filter(place => place.category === category) : findPlacesByText(text),
+      category
+        ? FIXED_PLACES.filter(place => place.category === category)
+        : findPlacesByText(text),
   };
 }
 

@@ -1,4 +1,10 @@
-import type { Place, Region, RoutePlan, Segment, WeatherHour } from '../../../src/api';
+import type {
+  Place,
+  Region,
+  RoutePlan,
+  Segment,
+  WeatherHour,
+} from '../../../src/api';
 import { encodePolyline } from '../../../src/lib/geo';
 
 // Fixed records around Market Square in the dev server's sample town.
@@ -11,10 +17,40 @@ export const FIXED_REGION: Region = {
 };
 
 export const FIXED_PLACES: Place[] = [
-  { name: '12 Main Street', detail: 'Alderford', kind: 'address', lat: 50.9, lng: -0.9957 },
-  { name: 'Linden Park', detail: 'Alderford', kind: 'place', category: 'park', lat: 50.9036, lng: -1.0071, walkingDistanceM: 900 },
-  { name: 'Corner Café', detail: 'Market Square', kind: 'place', category: 'coffee', lat: 50.9009, lng: -0.9986, walkingDistanceM: 200 },
-  { name: '', detail: 'Market Square', kind: 'place', category: 'water', lat: 50.9004, lng: -1.0003, walkingDistanceM: 60 },
+  {
+    name: '12 Main Street',
+    detail: 'Alderford',
+    kind: 'address',
+    lat: 50.9,
+    lng: -0.9957,
+  },
+  {
+    name: 'Linden Park',
+    detail: 'Alderford',
+    kind: 'place',
+    category: 'park',
+    lat: 50.9036,
+    lng: -1.0071,
+    walkingDistanceM: 900,
+  },
+  {
+    name: 'Corner Café',
+    detail: 'Market Square',
+    kind: 'place',
+    category: 'coffee',
+    lat: 50.9009,
+    lng: -0.9986,
+    walkingDistanceM: 200,
+  },
+  {
+    name: '',
+    detail: 'Market Square',
+    kind: 'place',
+    category: 'water',
+    lat: 50.9004,
+    lng: -1.0003,
+    walkingDistanceM: 60,
+  },
 ];
 
 function createSegment(index: number, fields: Partial<Segment>): Segment {
@@ -38,7 +74,10 @@ function createSegment(index: number, fields: Partial<Segment>): Segment {
   };
 }
 
-export function createWeatherHour(timeMs: number, fields: Partial<WeatherHour> = {}): WeatherHour {
+export function createWeatherHour(
+  timeMs: number,
+  fields: Partial<WeatherHour> = {},
+): WeatherHour {
   return {
     time: new Date(timeMs).toISOString(),
     tempC: 22,
@@ -70,14 +109,32 @@ export const FIXED_PLAN: Omit<RoutePlan, 'weatherHours'> = {
       maxGradePct: 1,
       longestRestGapM: 1000,
       sunlitAsphaltM: 400,
-      restStops: [{ kind: 'bench', lat: 50.9018, lng: -1, distanceAlongM: 200, isShaded: true }],
+      restStops: [
+        {
+          kind: 'bench',
+          lat: 50.9018,
+          lng: -1,
+          distanceAlongM: 200,
+          isShaded: true,
+        },
+      ],
       amenities: [],
       elevationProfile: [],
       junctionIndexes: [1, 2],
       segments: [
         createSegment(0, { streetName: 'North Street', streetSide: 'left' }),
-        createSegment(1, { streetName: 'Park Road', exposure: 'exposed', shadePct: 0, surface: 'asphalt' }),
-        createSegment(2, { wayKind: 'park_path', exposure: 'partial', shadePct: 50, surface: 'dirt' }),
+        createSegment(1, {
+          streetName: 'Park Road',
+          exposure: 'exposed',
+          shadePct: 0,
+          surface: 'asphalt',
+        }),
+        createSegment(2, {
+          wayKind: 'park_path',
+          exposure: 'partial',
+          shadePct: 50,
+          surface: 'dirt',
+        }),
       ],
     },
   ],

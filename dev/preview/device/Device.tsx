@@ -2,7 +2,10 @@ import './device.css';
 
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import {
+  SafeAreaFrameContext,
+  SafeAreaInsetsContext,
+} from 'react-native-safe-area-context';
 
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 

@@ -1,4 +1,11 @@
-import { BackHandler, Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
+import {
+  BackHandler,
+  Dimensions,
+  StyleSheet,
+  Text,
+  TextInput,
+  type TextProps,
+} from 'react-native';
 
 // Fills the gaps between react-native-web and a phone. Import this module before the app.
 
@@ -14,7 +21,10 @@ function emulateFontScale(fontScale: number): void {
   for (const component of [Text, TextInput] as unknown as TextComponent[]) {
     const { render } = component;
     component.render = (props, ref) => {
-      const scale = props.allowFontScaling === false ? 1 : Math.min(fontScale, props.maxFontSizeMultiplier || Infinity);
+      const scale =
+        props.allowFontScaling === false
+          ? 1
+          : Math.min(fontScale, props.maxFontSizeMultiplier || Infinity);
       const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
       const scaledStyle = {
         ...(fontSize && { fontSize: fontSize * scale }),
@@ -35,15 +45,21 @@ function emulateBackButton(): void {
   };
   window.addEventListener('keydown', ({ key, timeStamp }) => {
     if (key === 'Escape') {
-      [...listeners].reverse().some(listener => listener({ type: 'hardwareBackPress', timeStamp }));
+      [...listeners]
+        .reverse()
+        .some(listener => listener({ type: 'hardwareBackPress', timeStamp }));
     }
   });
 }
 
-const fontScale = Number(new URLSearchParams(location.search).get('fontScale') ?? 1);
+const fontScale = Number(
+  new URLSearchParams(location.search).get('fontScale') ?? 1,
+);
 if (fontScale !== 1) {
   emulateFontScale(fontScale);
 }
 emulateBackButton();
 // The bottom sheet's text input calls this method, which react-native-web has under its former name.
-Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: TextInput.State.currentlyFocusedField,
+});

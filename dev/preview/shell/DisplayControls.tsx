@@ -9,7 +9,12 @@ const DISPLAY_OPTIONS = {
 
 export type Display = Record<keyof typeof DISPLAY_OPTIONS, string>;
 
-export const DEFAULT_DISPLAY: Display = { page: 'app', width: '390', fontScale: '1', colorScheme: 'light' };
+export const DEFAULT_DISPLAY: Display = {
+  page: 'app',
+  width: '390',
+  fontScale: '1',
+  colorScheme: 'light',
+};
 
 interface SelectRowProps {
   label: string;

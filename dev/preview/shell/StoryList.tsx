@@ -12,7 +12,12 @@ export function StoryList({ handle }: { handle: StoriesHandle }) {
     });
   }, [handle]);
   return (
-    <select aria-label="Story" className="story-list" size={VISIBLE_ROW_COUNT} onChange={event => handle.showStory(event.target.value)}>
+    <select
+      aria-label="Story"
+      className="story-list"
+      size={VISIBLE_ROW_COUNT}
+      onChange={event => handle.showStory(event.target.value)}
+    >
       {storyIds.map(id => (
         <option key={id}>{id}</option>
       ))}

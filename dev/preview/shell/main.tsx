@@ -9,7 +9,9 @@ import { StoryList } from './StoryList';
 /** The phone is an iframe, so that the app's window size and its modals are the phone's. */
 function Shell() {
   const [display, setDisplay] = useState(DEFAULT_DISPLAY);
-  const [handles, setHandles] = useState<Partial<Pick<Window, 'simulator' | 'stories'>>>({});
+  const [handles, setHandles] = useState<
+    Partial<Pick<Window, 'simulator' | 'stories'>>
+  >({});
   return (
     <main className="shell">
       <iframe
@@ -17,9 +19,15 @@ function Shell() {
         className="phone"
         src={`${display.page === 'app' ? 'phone' : 'stories'}.html?fontScale=${display.fontScale}`}
         key={display.width}
-        style={{ width: Number(display.width), colorScheme: display.colorScheme }}
+        style={{
+          width: Number(display.width),
+          colorScheme: display.colorScheme,
+        }}
         onLoad={({ currentTarget: { contentWindow } }) =>
-          setHandles({ simulator: contentWindow?.simulator, stories: contentWindow?.stories })
+          setHandles({
+            simulator: contentWindow?.simulator,
+            stories: contentWindow?.stories,
+          })
         }
       />
       <div className="side-panel">

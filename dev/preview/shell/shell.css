@@ -10,7 +10,9 @@ body,
 body {
   background: #dde1e8;
   color: #151a23;
-  font: 13px/1.35 Pretendard-Medium, sans-serif;
+  font:
+    13px/1.35 Pretendard-Medium,
+    sans-serif;
 }
 
 .shell {

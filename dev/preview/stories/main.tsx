@@ -10,7 +10,9 @@ import { loadStories } from './loadStories';
 const ENVIRONMENT = { serverUrl: SERVER_URL, MapView: LeafletMapView };
 
 const root = createPageRoot();
-const loadedStories = loadStories(new URLSearchParams(location.search).get('files') ?? '');
+const loadedStories = loadStories(
+  new URLSearchParams(location.search).get('files') ?? '',
+);
 
 window.stories = {
   listIds: async () => (await loadedStories).map(story => story.id),

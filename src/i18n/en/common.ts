@@ -13,7 +13,7 @@ export const common = {
     Settings: 'Settings',
   },
   failedWrite:
- 'Your latest changes aren’t saved. Your phone may be out of space.',
+    'Your latest changes aren’t saved. Your phone may be out of space.',
   crash: {
     title: 'Something went wrong',
     body: 'Dapple couldn’t show this screen. Your routes and walks are still on your phone.',

@@ -1,1 +1,4 @@
-export const library = { title: 'Library', empty: { title: 'No walks yet — plan your first route.' } } as const;
+export const library = {
+  title: 'Library',
+  empty: { title: 'No walks yet — plan your first route.' },
+} as const;
