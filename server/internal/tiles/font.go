@@ -11,7 +11,7 @@ import (
 	"golang.org/x/image/math/fixed"
 )
 
-//go:embed fonts/Pretendard-SemiBold.otf
+//go:embed data/Pretendard-SemiBold.otf
 var fontData []byte
 
 const (

@@ -32,6 +32,7 @@ type Renderer struct {
 type cacheKey struct {
 	tile     Coordinate
 	isShadow bool
+	isEmpty  bool
 	unixTime int64
 	// revisionHash changes when a region that the tile shows is imported again.
 	revisionHash uint64
@@ -47,7 +48,8 @@ func NewRenderer() *Renderer {
 	return &Renderer{cache: cache, canvases: canvases, seed: maphash.MakeSeed()}
 }
 
-// RenderBase returns the base map at tile. Outside regions it is plain land. The caller must not modify the result.
+// RenderBase returns the base map at tile. Outside regions it is plain land, or the world map when zoomed out.
+// The caller must not modify the result.
 func (r *Renderer) RenderBase(ctx context.Context, regions []*region.Region, tile Coordinate) ([]byte, error) {
 	return r.render(ctx, regions, cacheKey{tile: tile}, getBlendTable().palette, (*canvas).drawBase)
 }
@@ -74,8 +76,9 @@ func (r *Renderer) render(
 			key.revisionHash = maphash.Comparable(r.seed, [2]uint64{key.revisionHash, uint64(candidate.Revision)}) //nolint:gosec // Hashed only.
 		}
 	}
-	if len(visible) == 0 {
-		key = cacheKey{isShadow: key.isShadow} // All empty tiles share one entry.
+	hasWorld := !key.isShadow && tile.Z <= maxWorldZoom
+	if len(visible) == 0 && !hasWorld {
+		key = cacheKey{isShadow: key.isShadow, isEmpty: true} // All empty tiles share one entry.
 	}
 	if encoded, isCached := r.cache.Get(key); isCached {
 		return encoded, nil
@@ -89,6 +92,9 @@ func (r *Renderer) render(
 		return nil, ctx.Err()
 	}
 	clear(c.pixels)
+	if hasWorld {
+		c.drawWorld(tile)
+	}
 	for _, source := range visible {
 		view, _ := newViewport(source, tile)
 		draw(c, source, view)
