@@ -12,6 +12,8 @@ import (
 const (
 	// maxStopDistanceM is the straight-line radius of a category search: about 40 minutes on foot.
 	maxStopDistanceM = 2500
+	// maxNamedStopDistanceM is larger, because the walker chose the place. It still excludes a namesake in another town.
+	maxNamedStopDistanceM = 10_000
 	// maxCandidateCount leaves room for the nearest places all being across a river or a railway.
 	maxCandidateCount = 30
 	maxStopCount      = 5
@@ -51,7 +53,7 @@ func (s *Store) FindStopsByText(ctx context.Context, origin geo.LatLng, text str
 	ranked := rankMatches(matches, &origin, maxSuggestionCount)
 	var candidates []Place
 	for _, candidate := range ranked {
-		if candidate.textPenalty <= ranked[0].textPenalty+maxTextPenaltyGap {
+		if candidate.textPenalty <= ranked[0].textPenalty+maxTextPenaltyGap && origin.DistanceM(candidate.Position) <= maxNamedStopDistanceM {
 			candidates = append(candidates, candidate.Place)
 		}
 	}

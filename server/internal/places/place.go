@@ -101,11 +101,17 @@ func (p Place) formatStreetAddress() string {
 
 // projectToMercator returns the value of the position column.
 func projectToMercator(position geo.LatLng) pgtype.Point {
-	y := math.Asinh(math.Tan(position.Lat * geo.RadiansPerDegree))
+	y := math.Asinh(math.Tan(getMercatorLatitude(position)))
 	return pgtype.Point{P: pgtype.Vec2{X: position.Lng * geo.RadiansPerDegree, Y: y}, Valid: true}
 }
 
 // getMercatorUnitM returns the ground length of one unit of the position column near position.
 func getMercatorUnitM(position geo.LatLng) float64 {
-	return geo.MetersPerDegree / geo.RadiansPerDegree * math.Cos(position.Lat*geo.RadiansPerDegree)
+	return geo.MetersPerDegree / geo.RadiansPerDegree * math.Cos(getMercatorLatitude(position))
+}
+
+// getMercatorLatitude returns radians, clamped because the scale of the projection is unbounded at the poles.
+func getMercatorLatitude(position geo.LatLng) float64 {
+	const maxLatitudeDeg = 85
+	return min(max(position.Lat, -maxLatitudeDeg), maxLatitudeDeg) * geo.RadiansPerDegree
 }
