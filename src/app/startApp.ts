@@ -1,7 +1,9 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand';
+import { startGuardian, startPromptActions } from '../features/guardian';
 import { loadProfile } from '../features/profile';
 import { loadSavedRoutes } from '../features/routes';
+import { loadWalks } from '../features/walk';
 import { startDeepLinks } from '../navigation/deepLinks';
 import { memoizePerServices, type Services } from '../services';
 import { startFailedWriteAlerts } from './failedWriteAlerts';
@@ -19,6 +21,9 @@ const STARTUP_STEPS: StartupStep[] = [
   startQueryRefetching,
   loadProfile,
   loadSavedRoutes,
+  startGuardian,
+  loadWalks,
+  startPromptActions,
   startDeepLinks,
 ];
 

@@ -1,4 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  GuardianProfileScreen,
+  SensorPairingScreen,
+} from '../features/guardian';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -8,6 +12,8 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="SensorPairing" component={SensorPairingScreen} />
+      <Stack.Screen name="GuardianProfile" component={GuardianProfileScreen} />
     </Stack.Navigator>
   );
 }

@@ -17,6 +17,8 @@ export type RootStackParamList = {
   HourPlanner: undefined;
   Navigation: undefined;
   WalkSummary: { walkId: string };
+  SensorPairing: undefined;
+  GuardianProfile: undefined;
   SignIn: { token?: string } | undefined;
   ShareViewer: { shareId: string };
 };

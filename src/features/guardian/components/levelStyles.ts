@@ -1,0 +1,17 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldHalf from 'lucide-react-native/icons/shield-half';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import type { ColorName, Tone } from '../../../theme';
+import type { GuardianLevel } from '../strain/strain';
+
+export const LEVEL_STYLES: Record<
+  GuardianLevel,
+  { icon: LucideIcon; tone: Tone; accent: ColorName }
+> = {
+  easy: { icon: ShieldCheck, tone: 'success', accent: 'distance' },
+  building: { icon: ShieldHalf, tone: 'warning', accent: 'exposed' },
+  high: { icon: ShieldAlert, tone: 'danger', accent: 'heat' },
+  unavailable: { icon: ShieldOff, tone: 'neutral', accent: 'borderStrong' },
+};
