@@ -31,7 +31,6 @@ export default defineConfig({
     {
       ...server,
       url: `${server.url}/healthz`,
-      env: { ...server.env, PLANNING_RATE_LIMIT_PER_MINUTE: '10000' },
       timeout: SERVER_START_TIMEOUT_MS,
       reuseExistingServer,
     },

@@ -1,7 +1,7 @@
 import concurrently from 'concurrently';
 import { describeDevServer, describePreview, getPort } from './environment';
 
-const server = describeDevServer(getPort('SERVER_PORT', 8080), 'dapple_dev');
+const server = describeDevServer(getPort('SERVER_PORT', 8080));
 const preview = describePreview(getPort('PREVIEW_PORT', 5173), server.url);
 const metroPort = getPort('METRO_PORT', 8081);
 

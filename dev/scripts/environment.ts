@@ -10,14 +10,14 @@ export function getPort(variableName: string, defaultPort: number): number {
   return Number(process.env[variableName] ?? defaultPort);
 }
 
-/** The command and variables that run the dev server on `port`, with a database of its own. */
-export function describeDevServer(port: number, defaultDatabaseName: string) {
+/** The command and variables that run the dev server on `port`. With `databaseName`, it creates that database. */
+export function describeDevServer(port: number, databaseName = '') {
   return {
     url: `http://localhost:${port}`,
     command: 'go -C server run ./dev',
     env: {
       LISTEN_ADDRESS: `127.0.0.1:${port}`,
-      DEV_DATABASE_NAME: process.env.DEV_DATABASE_NAME ?? defaultDatabaseName,
+      DEV_DATABASE_NAME: process.env.DEV_DATABASE_NAME ?? databaseName,
     },
   };
 }
