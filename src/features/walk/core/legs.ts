@@ -65,12 +65,12 @@ export function getPosition({ lastFix, legs, match }: NavigationState): LatLng {
   return { lat, lng };
 }
 
-export function getGoal({
-  legs: [{ plan }],
-  stops,
-  returnTarget,
-  planned,
-}: NavigationState): Goal {
+/** What a leg leads to. Defaults to the current leg. */
+export function getGoal(
+  state: NavigationState,
+  { plan }: Leg = state.legs[0],
+): Goal {
+  const { stops, returnTarget, planned } = state;
   const stop =
     plan.kind === 'stop' && stops.find(({ id }) => id === plan.stopId);
   if (stop) {

@@ -15,7 +15,7 @@ import {
 } from '../../../lib/guide';
 import { getRemainingDurationS, type Hazard } from './course';
 import { ON_ROUTE_M } from './deviation';
-import { getPosition } from './legs';
+import { getGoal, getPosition } from './legs';
 import type { Leg, NavigationState } from './types';
 
 // A maneuver stays current until the walker is this far past it.
@@ -29,6 +29,17 @@ export interface UpcomingManeuver {
   /** The stretch after the maneuver. Null for an arrival. */
   stretch: Stretch | null;
   following: Maneuver | null;
+}
+
+/** Each leg, with where its unwalked part begins and the distance from the walker to there. */
+function listLegsAhead({ legs, match }: NavigationState) {
+  let nextDistanceM = 0;
+  return legs.map((leg, index) => {
+    const fromM = index === 0 ? match.furthestM : leg.startM;
+    const distanceM = nextDistanceM;
+    nextDistanceM += leg.course.line.lengthM - fromM;
+    return { leg, fromM, distanceM };
+  });
 }
 
 function findManeuverIndex(
@@ -70,41 +81,46 @@ export function getUpcomingManeuver({
   };
 }
 
-/** Length and expected duration of `legs`, with the first one walked up to `alongM`. */
-export function measureLegs(legs: Leg[], alongM = legs[0].startM) {
-  let distanceM = 0;
-  let durationS = 0;
-  legs.forEach(({ course, startM }, index) => {
-    const fromM = index === 0 ? alongM : startM;
-    distanceM += course.line.lengthM - fromM;
-    durationS += getRemainingDurationS(course, fromM);
-  });
-  return { distanceM, durationS };
+/** The next `count` maneuvers across all legs, with the distance from the walker to each. */
+export function listManeuversAhead(state: NavigationState, count: number) {
+  return listLegsAhead(state)
+    .flatMap(({ leg, fromM, distanceM }) => {
+      const index = findManeuverIndex(leg, fromM);
+      return leg.course.maneuvers.slice(index, index + count).map(maneuver => ({
+        maneuver,
+        goal: getGoal(state, leg),
+        distanceM: distanceM + Math.max(0, maneuver.startM - fromM),
+      }));
+    })
+    .slice(0, count);
 }
 
-export function getRemaining({ legs, match }: NavigationState) {
-  return measureLegs(legs, match.furthestM);
+export function getRemaining(state: NavigationState) {
+  let distanceM = 0;
+  let durationS = 0;
+  for (const { leg, fromM } of listLegsAhead(state)) {
+    distanceM += leg.course.line.lengthM - fromM;
+    durationS += getRemainingDurationS(leg.course, fromM);
+  }
+  return { distanceM, durationS };
 }
 
 /** Returns the first item that `findInLeg` finds on the way ahead, with the distance to it. */
 function findAhead<Item>(
-  { legs, match }: NavigationState,
+  state: NavigationState,
   findInLeg: (
     leg: Leg,
     fromM: number,
   ) => { item: Item; alongM: number } | undefined,
 ): (Item & { distanceM: number }) | null {
-  let legDistanceM = 0;
-  for (const leg of legs) {
-    const fromM = leg === legs[0] ? match.furthestM : leg.startM;
+  for (const { leg, fromM, distanceM } of listLegsAhead(state)) {
     const found = findInLeg(leg, fromM);
     if (found) {
       return {
         ...found.item,
-        distanceM: legDistanceM + Math.max(0, found.alongM - fromM),
+        distanceM: distanceM + Math.max(0, found.alongM - fromM),
       };
     }
-    legDistanceM += leg.course.line.lengthM - fromM;
   }
   return null;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { decodePolyline, encodePolyline } from '../../../lib/geo';
+import { decodePolyline, encodePolyline, getDistanceM } from '../../../lib/geo';
 import type { TrackPoint } from '../core/types';
 
 const EXPOSURE_CODES = [null, 'shaded', 'partial', 'exposed'] as const;
@@ -41,4 +41,25 @@ export function decodeTrack({
     timestampMs: startMs + 1000 * (offsetsS[index] ?? 0),
     exposure: EXPOSURE_CODES[Number(exposures[index])] ?? null,
   }));
+}
+
+/** A part of a track with one exposure. It shares its first point with the run before it. */
+export interface TrackRun {
+  exposure: TrackPoint['exposure'];
+  points: TrackPoint[];
+  lengthM: number;
+}
+
+export function listTrackRuns(track: readonly TrackPoint[]): TrackRun[] {
+  const runs: TrackRun[] = [];
+  track.slice(1).forEach((point, index) => {
+    const previous = track[index];
+    if (runs[runs.length - 1]?.exposure !== point.exposure) {
+      runs.push({ exposure: point.exposure, points: [previous], lengthM: 0 });
+    }
+    const run = runs[runs.length - 1];
+    run.points.push(point);
+    run.lengthM += getDistanceM(previous, point);
+  });
+  return runs;
 }

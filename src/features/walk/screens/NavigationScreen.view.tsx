@@ -1,0 +1,224 @@
+import Locate from 'lucide-react-native/icons/locate';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeOff from 'lucide-react-native/icons/volume-off';
+import { useMemo, useState, type ReactNode } from 'react';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { StatusBarScrim } from '../../../components/BaseMap';
+import {
+  Button,
+  ConfirmDialog,
+  IconButton,
+  MapSheet,
+} from '../../../components/ui';
+import { useTranslation } from '../../../i18n';
+import {
+  formatDistance,
+  formatDuration,
+  type Units,
+} from '../../../lib/format';
+import { spacing, TOUCH_TARGET, useIsLargeText } from '../../../theme';
+import { needsGentleRoute } from '../../routes';
+import { GuidanceCard } from '../components/GuidanceCard';
+import { NavigationMap } from '../components/NavigationMap';
+import { ProgressSummary } from '../components/ProgressSummary';
+import { RestStopRow } from '../components/RestStopRow';
+import { StatusPills, type ConnectionStatus } from '../components/StatusPills';
+import { WayAhead } from '../components/WayAhead';
+import { getGuidance } from '../components/guidance';
+import { listExposureRuns } from '../components/legLines';
+import type { ActiveWalk } from '../controller/activeWalk';
+import { useStyles } from './NavigationScreen.styles';
+
+const EXPANDED_MAP_SHARE = 0.34;
+// Under large text the card and pills scroll, so that a strip of map with its buttons stays free.
+const MIN_MAP_HEIGHT = TOUCH_TARGET + spacing.xl;
+
+/** Components of later features. */
+export interface NavigationSlots {
+  /** Floating `Pill`s under the turn card. */
+  statusChips?: ReactNode;
+  /** `Banner`s under the pills. */
+  banners?: ReactNode;
+  /** A `Stat` that takes the third column. Without it, the column shows the distance walked. */
+  heartRateStat?: ReactNode;
+  /** A tinted `Button`. */
+  addStopAction?: ReactNode;
+  /** Rows in the expanded sheet. */
+  details?: ReactNode;
+  /** Sheets and dialogs. */
+  overlays?: ReactNode;
+}
+
+export interface NavigationViewProps extends NavigationSlots {
+  walk: ActiveWalk;
+  units: Units;
+  isVoiceOn: boolean;
+  connectionStatus: ConnectionStatus | null;
+  shadowTimeMs?: number;
+  isConfirmingEnd: boolean;
+  isSheetExpanded: boolean;
+  onSheetExpandedChange: (isExpanded: boolean) => void;
+  onRepeatCue: () => void;
+  onOpenSettings: () => void;
+  onToggleVoice: () => void;
+  onPause: () => void;
+  onResume: () => void;
+  onRequestEnd: () => void;
+  onCancelEnd: () => void;
+  onEnd: () => void;
+  onGoToBench: () => void;
+  onRemoveStop: (stopId: string) => void;
+}
+
+export function NavigationView(props: NavigationViewProps) {
+  const { walk, units, isVoiceOn } = props;
+  const { t } = useTranslation('walk');
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const [isFollowing, setIsFollowing] = useState(true);
+  const [topHeight, setTopHeight] = useState(0);
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const { legs, earlyReturn } = walk.navigation;
+  const runs = useMemo(() => listExposureRuns(legs), [legs]);
+
+  const isPaused = walk.state === 'paused';
+  const guidance = getGuidance(walk, units);
+  const repeatAction = {
+    hint: t('card.repeatHint'),
+    onPress: props.onRepeatCue,
+  };
+  const settingsAction = {
+    hint: t('card.settingsHint'),
+    onPress: props.onOpenSettings,
+  };
+  const cardAction =
+    walk.gpsStatus === 'denied' ? settingsAction : repeatAction;
+  const restStopRow = (
+    <RestStopRow walk={walk} units={units} onGoToBench={props.onGoToBench} />
+  );
+  const isRestProminent = needsGentleRoute(walk.persona) && !isLargeText;
+  const isEarlyReturn = earlyReturn === 'asking';
+
+  return (
+    <View testID="navigation-screen" style={styles.screen}>
+      <NavigationMap
+        walk={walk}
+        runs={runs}
+        isFollowing={isFollowing}
+        padding={{ top: topHeight, bottom: sheetHeight, left: 0, right: 0 }}
+        shadowTimeMs={props.shadowTimeMs}
+        onUserPan={() => setIsFollowing(false)}
+      />
+      <StatusBarScrim />
+      <ScrollView
+        bounces={false}
+        showsVerticalScrollIndicator={isLargeText}
+        onLayout={event =>
+          setTopHeight(Math.round(event.nativeEvent.layout.height))
+        }
+        style={[
+          styles.top,
+          { maxHeight: height - sheetHeight - MIN_MAP_HEIGHT },
+        ]}
+        contentContainerStyle={[
+          styles.topContent,
+          { paddingTop: insets.top + spacing.xs },
+        ]}
+      >
+        <GuidanceCard
+          guidance={guidance}
+          action={guidance.kind === 'status' ? undefined : cardAction}
+        />
+        <View style={styles.pills}>
+          {props.statusChips}
+          <StatusPills walk={walk} connectionStatus={props.connectionStatus} />
+        </View>
+        {props.banners}
+      </ScrollView>
+      <View
+        style={[
+          styles.mapButtons,
+          (isLargeText || props.isSheetExpanded) && styles.mapButtonRow,
+          { bottom: sheetHeight + spacing.md },
+        ]}
+      >
+        <IconButton
+          variant="floating"
+          icon={isVoiceOn ? Volume2 : VolumeOff}
+          color={isVoiceOn ? 'text' : 'danger'}
+          label={t(isVoiceOn ? 'actions.mute' : 'actions.unmute')}
+          onPress={props.onToggleVoice}
+        />
+        <IconButton
+          variant="floating"
+          icon={isFollowing ? LocateFixed : Locate}
+          color={isFollowing ? 'primary' : 'text'}
+          label={t('actions.recentre')}
+          onPress={() => setIsFollowing(true)}
+        />
+      </View>
+      <MapSheet
+        isExpanded={props.isSheetExpanded}
+        onExpandedChange={props.onSheetExpandedChange}
+        expandedMapShare={EXPANDED_MAP_SHARE}
+        onHeightChange={setSheetHeight}
+        summary={
+          <>
+            <ProgressSummary
+              walk={walk}
+              runs={runs}
+              units={units}
+              heartRateStat={props.heartRateStat}
+            />
+            {isRestProminent && restStopRow}
+          </>
+        }
+        footer={
+          <View style={styles.actions}>
+            {props.addStopAction && (
+              <View style={styles.wideAction}>{props.addStopAction}</View>
+            )}
+            <Button
+              variant={isPaused ? 'primary' : 'neutral'}
+              icon={isPaused ? Play : Pause}
+              label={t(isPaused ? 'actions.resume' : 'actions.pause')}
+              onPress={isPaused ? props.onResume : props.onPause}
+              style={styles.action}
+            />
+            <Button
+              variant="danger"
+              label={t('actions.end')}
+              onPress={props.onRequestEnd}
+              style={styles.action}
+            />
+          </View>
+        }
+      >
+        {!isRestProminent && restStopRow}
+        {props.details}
+        <WayAhead walk={walk} units={units} onRemoveStop={props.onRemoveStop} />
+      </MapSheet>
+      <ConfirmDialog
+        isVisible={props.isConfirmingEnd || isEarlyReturn}
+        title={t(isEarlyReturn ? 'end.earlyReturnTitle' : 'end.title')}
+        message={t('end.message', {
+          distance: formatDistance(walk.distanceM, units),
+          duration: formatDuration(walk.durationS),
+        })}
+        confirmLabel={t(isEarlyReturn ? 'end.finish' : 'end.confirm')}
+        cancelLabel={t('end.cancel')}
+        isDestructive={!isEarlyReturn}
+        onConfirm={props.onEnd}
+        onCancel={props.onCancelEnd}
+      />
+      {props.overlays}
+    </View>
+  );
+}
