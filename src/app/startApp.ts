@@ -5,6 +5,7 @@ import { loadProfile } from '../features/profile';
 import { loadSavedRoutes } from '../features/routes';
 import { loadWalks } from '../features/walk';
 import { startDeepLinks } from '../navigation/deepLinks';
+import { startWalkNavigation } from '../navigation/walkNavigation';
 import { memoizePerServices, type Services } from '../services';
 import { startFailedWriteAlerts } from './failedWriteAlerts';
 
@@ -21,6 +22,7 @@ const STARTUP_STEPS: StartupStep[] = [
   startQueryRefetching,
   loadProfile,
   loadSavedRoutes,
+  startWalkNavigation,
   startGuardian,
   loadWalks,
   startPromptActions,

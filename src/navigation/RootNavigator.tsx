@@ -3,6 +3,8 @@ import {
   GuardianProfileScreen,
   SensorPairingScreen,
 } from '../features/guardian';
+import { NavigationRoute } from './screens/NavigationRoute';
+import { WalkSummaryRoute } from './screens/WalkSummaryRoute';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -14,6 +16,12 @@ export function RootNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="SensorPairing" component={SensorPairingScreen} />
       <Stack.Screen name="GuardianProfile" component={GuardianProfileScreen} />
+      <Stack.Screen
+        name="Navigation"
+        component={NavigationRoute}
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen name="WalkSummary" component={WalkSummaryRoute} />
     </Stack.Navigator>
   );
 }

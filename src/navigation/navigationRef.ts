@@ -9,21 +9,40 @@ export const getNavigationRef = memoizePerServices(() =>
   createNavigationContainerRef<RootStackParamList>(),
 );
 
+function runWhenReady(services: Services, action: () => void): void {
+  const navigationRef = getNavigationRef(services);
+  if (navigationRef.isReady()) {
+    action();
+    return;
+  }
+  const unsubscribe = navigationRef.addListener('ready', () => {
+    unsubscribe();
+    action();
+  });
+}
+
 /** Opens a screen from outside React, such as from a notification. Waits for the navigator to mount. */
 export function navigateWhenReady<Name extends keyof RootStackParamList>(
   services: Services,
   name: Name,
   params?: RootStackParamList[Name],
 ): void {
-  const navigationRef = getNavigationRef(services);
-  const openScreen = () =>
-    navigationRef.dispatch(CommonActions.navigate(name, params, { pop: true }));
-  if (navigationRef.isReady()) {
-    openScreen();
-    return;
-  }
-  const unsubscribe = navigationRef.addListener('ready', () => {
-    unsubscribe();
-    openScreen();
-  });
+  runWhenReady(services, () =>
+    getNavigationRef(services).dispatch(
+      CommonActions.navigate(name, params, { pop: true }),
+    ),
+  );
+}
+
+/** Like `navigateWhenReady`, but closes every screen above the first one. */
+export function replaceStackWhenReady<Name extends keyof RootStackParamList>(
+  services: Services,
+  name: Name,
+  params?: RootStackParamList[Name],
+): void {
+  runWhenReady(services, () =>
+    getNavigationRef(services).dispatch(({ routes }) =>
+      CommonActions.reset({ index: 1, routes: [routes[0], { name, params }] }),
+    ),
+  );
 }

@@ -21,6 +21,7 @@ const FOREGROUNDS = {
   tinted: 'primary',
   danger: 'danger',
   dangerFilled: 'onFill',
+  dangerOutlined: 'danger',
   plain: 'primary',
 } as const satisfies Record<string, ColorName>;
 
@@ -29,6 +30,7 @@ export type ButtonVariant = keyof typeof FOREGROUNDS;
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   icon?: LucideIcon;
+  isIconFilled?: boolean;
   variant?: ButtonVariant;
   size?: 'regular' | 'small';
   /** Shows a spinner and ignores presses. */
@@ -44,6 +46,7 @@ export interface Action {
 export function Button({
   label,
   icon,
+  isIconFilled,
   variant = 'primary',
   size = 'regular',
   isLoading = false,
@@ -67,6 +70,7 @@ export function Button({
         <Icon
           icon={icon}
           color={foreground}
+          isFilled={isIconFilled}
           size={size === 'small' ? 18 : 20}
         />
       )}
@@ -108,5 +112,10 @@ const useStyles = createStyles(({ colors }) => ({
   tinted: { backgroundColor: colors.primaryTint },
   danger: { backgroundColor: colors.dangerTint },
   dangerFilled: { backgroundColor: colors.dangerFill },
+  dangerOutlined: {
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   plain: {},
 }));

@@ -1,0 +1,5 @@
+import { NavigationScreen } from '../../features/walk';
+
+export function NavigationRoute() {
+  return <NavigationScreen />;
+}

@@ -1,0 +1,16 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import { WalkSummaryScreen } from '../../features/walk';
+import type { RootStackParamList } from '../types';
+
+export function WalkSummaryRoute({
+  navigation,
+  route,
+}: NativeStackScreenProps<RootStackParamList, 'WalkSummary'>) {
+  return (
+    <WalkSummaryScreen
+      walkId={route.params.walkId}
+      onDone={navigation.goBack}
+    />
+  );
+}
