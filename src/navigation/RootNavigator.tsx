@@ -5,6 +5,7 @@ import {
 } from '../features/guardian';
 import { NavigationRoute } from './screens/NavigationRoute';
 import { WalkSummaryRoute } from './screens/WalkSummaryRoute';
+import { RoutePreview } from './screens/RoutePreview';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -14,6 +15,7 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="RoutePreview" component={RoutePreview} />
       <Stack.Screen name="SensorPairing" component={SensorPairingScreen} />
       <Stack.Screen name="GuardianProfile" component={GuardianProfileScreen} />
       <Stack.Screen
