@@ -98,7 +98,7 @@ func Build(ctx context.Context, input Input) (*Result, error) {
 
 	probes := placeProbes(r, edgeWays, features.isAmenityCovered)
 	progress.StartStage("Computing shade", len(probes))
-	r.Profiles, err = shade.ComputeProfiles(ctx, probes, func(scene *shade.Scene) { populateScene(scene, r) }, progress.Advance)
+	r.Profiles, err = shade.ComputeProfiles(ctx, probes, r.Origin.Lat, func(scene *shade.Scene) { populateScene(scene, r) }, progress.Advance)
 	if err != nil {
 		return nil, err
 	}
@@ -108,6 +108,6 @@ func Build(ctx context.Context, input Input) (*Result, error) {
 	for _, way := range edgeWays {
 		result.EdgeWayIDs = append(result.EdgeWayIDs, way.id)
 	}
-	result.Report = newReport(r, result.Places, missingNodeCount, nodes.DistantNodeCount)
+	result.Report = newReport(result, missingNodeCount, nodes.DistantNodeCount)
 	return result, ctx.Err()
 }

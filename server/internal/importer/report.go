@@ -29,7 +29,8 @@ type Report struct {
 	MissingNodeCount, DistantNodeCount int
 }
 
-func newReport(r *region.Region, places []region.Place, missingNodeCount, distantNodeCount int) Report {
+func newReport(result *Result, missingNodeCount, distantNodeCount int) Report {
+	r, places := result.Region, result.Places
 	measureKm := func(flags region.EdgeFlags) (matchingKm, totalKm float64) {
 		for i := range r.Edges {
 			lengthKm := float64(r.Edges[i].LengthM) / 1000
@@ -59,7 +60,7 @@ func newReport(r *region.Region, places []region.Place, missingNodeCount, distan
 		HeightEstimatedPct:   100 * float64(estimatedHeightCount) / float64(max(len(r.Buildings), 1)),
 		TreeCount:            len(r.Trees),
 		WoodCount:            countMatches(r.Areas, func(area region.Area) bool { return area.Kind == region.AreaWood }),
-		ShadeSampleCount:     r.Profiles.SampleCount(),
+		ShadeSampleCount:     len(result.Probes),
 		RestStopCount:        countMatches(r.Amenities, func(amenity region.Amenity) bool { return amenity.Kind.IsRestStop() }),
 		DrinkingWaterCount:   countAmenities(region.AmenityDrinkingWater),
 		ToiletCount:          countAmenities(region.AmenityToilets),

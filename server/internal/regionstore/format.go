@@ -25,10 +25,17 @@ type table struct {
 }
 
 func listTables(tables *region.Tables) []table {
-	value := reflect.ValueOf(tables).Elem()
-	list := make([]table, value.NumField())
-	for i := range list {
-		list[i] = table{name: value.Type().Field(i).Name, rows: value.Field(i)}
+	return appendTables(nil, "", reflect.ValueOf(tables).Elem())
+}
+
+// appendTables appends the slices of a struct and of the structs that it contains.
+func appendTables(list []table, namePrefix string, parent reflect.Value) []table {
+	for field, value := range parent.Fields() {
+		if value.Kind() == reflect.Struct {
+			list = appendTables(list, namePrefix+field.Name+".", value)
+		} else {
+			list = append(list, table{name: namePrefix + field.Name, rows: value})
+		}
 	}
 	return list
 }

@@ -22,8 +22,9 @@ type Probe struct {
 
 // ComputeProfiles returns the profile of each probe. populateScene adds the obstacles within the bounds of the scene
 // that it is given, and onProgress receives the number of probes just finished. Both are called concurrently.
-func ComputeProfiles(ctx context.Context, probes []Probe, populateScene func(*Scene), onProgress func(probeCount int)) (Profiles, error) {
-	profiles := make(Profiles, len(probes)*BinCount)
+func ComputeProfiles(ctx context.Context, probes []Probe, latitudeDeg float64, populateScene func(*Scene), onProgress func(probeCount int)) (Profiles, error) {
+	bins := selectBins(latitudeDeg)
+	profiles := Profiles{BinStarts: locateBins(bins, len(probes)), Horizons: make([]Horizon, len(bins)*len(probes))}
 	var group errgroup.Group
 	group.SetLimit(runtime.GOMAXPROCS(0))
 	for tile, probeIndexes := range groupByTile(probes) {
@@ -34,8 +35,9 @@ func ComputeProfiles(ctx context.Context, probes []Probe, populateScene func(*Sc
 			scene := newScene(tile.Expand(BuildingRangeM + sceneCellSizeM))
 			populateScene(scene)
 			for _, probeIndex := range probeIndexes {
-				for bin, horizon := range scene.computeProfile(probes[probeIndex]) {
-					profiles[bin*len(probes)+int(probeIndex)] = horizon
+				profile := scene.computeProfile(probes[probeIndex], bins)
+				for _, bin := range bins {
+					profiles.Horizons[profiles.BinStarts[bin]+uint64(probeIndex)] = profile[bin]
 				}
 			}
 			onProgress(len(probeIndexes))
@@ -56,17 +58,16 @@ func groupByTile(probes []Probe) map[geo.Rect][]uint32 {
 	return tiles
 }
 
-func (s *Scene) computeProfile(probe Probe) (profile [BinCount]Horizon) {
+func (s *Scene) computeProfile(probe Probe, bins []int) (profile [BinCount]Horizon) {
 	x, y := s.toLocal(probe.Position)
 	isInside := s.findEnclosingMaterials(x, y)
 	isCovered := probe.IsCovered || isInside[materialBuilding] || isInside[materialRoof]
-	for bin := range profile {
+	for _, bin := range bins {
 		if isCovered {
-			profile[bin] = Horizon{Building: zenithDeg * unitsPerDegree}
+			profile[bin] = Horizon{Building: math.MaxUint8}
 			continue
 		}
-		dx, dy := math.Sincos(float64(bin) * degreesPerBin * geo.RadiansPerDegree)
-		r := ray{x: x, y: y, dx: float32(dx), dy: float32(dy)}
+		r := ray{x: x, y: y, dx: binDirections[bin].X, dy: binDirections[bin].Y}
 		if isInside[materialDeciduousWood] || isInside[materialEvergreenWood] {
 			r.markFoliage(0, zenithDeg, getFoliage(isInside[materialEvergreenWood]))
 		}

@@ -5,12 +5,14 @@ package shade
 import "math"
 
 // BinCount is the number of azimuth bins in a profile. Bin b looks towards b × 360° / BinCount, clockwise from north.
-const BinCount = 32
+// With 32 bins, agreement with exact ray casting over a whole year stays below 98% in a dense city.
+const BinCount = 64
 
 const (
 	degreesPerBin = 360.0 / BinCount
-	// Building angles and crown tops are stored in half degrees.
-	unitsPerDegree = 2
+	zenithDeg     = 90
+	// Building angles use the whole range of a byte.
+	unitsPerDegree = math.MaxUint8 / float64(zenithDeg)
 	// evergreenBit is set in Horizon.CrownBottom when the crowns keep their leaves all year.
 	evergreenBit = 0x80
 
@@ -28,11 +30,11 @@ const (
 
 // Horizon is what obstructs the sky in one azimuth bin of one sample.
 type Horizon struct {
-	// Building is the highest building angle, in half degrees.
+	// Building is the highest building angle, in units of 90°/255.
 	Building uint8
 	// CrownBottom is the lower edge of the crown band in whole degrees, combined with evergreenBit.
 	CrownBottom uint8
-	// CrownTop is the upper edge of the crown band in half degrees, or 0 with no crown.
+	// CrownTop is the upper edge of the crown band in whole degrees, or 0 with no crown.
 	CrownTop uint8
 }
 
@@ -41,21 +43,22 @@ type Samples struct {
 	First, Count uint32
 }
 
-// Profiles holds the horizon profiles of a region in bin-major order: the horizon of sample s in bin b
-// is at b × SampleCount + s. One sun position therefore reads two contiguous runs per edge.
-type Profiles []Horizon
+// Profiles holds the horizon profiles of a region in bin-major order, so one sun position reads two contiguous runs per edge.
+type Profiles struct {
+	// BinStarts has the start of each bin's run in Horizons. A bin that is not stored shares the run of a nearby bin.
+	BinStarts []uint64
+	// Horizons[BinStarts[b]+s] is the horizon of sample s in bin b.
+	Horizons []Horizon
+}
 
-// SampleCount returns the number of samples.
-func (p Profiles) SampleCount() int { return len(p) / BinCount }
-
-func (p Profiles) sliceBin(bin int, samples Samples) []Horizon {
-	first := bin*p.SampleCount() + int(samples.First)
-	return p[first : first+int(samples.Count)]
+func (p *Profiles) sliceBin(bin int, samples Samples) []Horizon {
+	first := p.BinStarts[bin] + uint64(samples.First)
+	return p.Horizons[first : first+uint64(samples.Count)]
 }
 
 // MeasureShade returns the mean share of direct sunlight (0 to 1) that is blocked at samples.
 // It is 1 when the sun is down. samples.Count must be positive.
-func (p Profiles) MeasureShade(samples Samples, sun Sun) float32 {
+func (p *Profiles) MeasureShade(samples Samples, sun Sun) float32 {
 	if sun.IsDown() {
 		return 1
 	}
@@ -66,7 +69,7 @@ func (p Profiles) MeasureShade(samples Samples, sun Sun) float32 {
 		switch {
 		case int32(horizon.Building)*sun.nearWeight+int32(far[i].Building)*sun.farWeight > sun.weightedElevation:
 			total++
-		case horizon.CrownTop <= sun.elevationUnits || horizon.CrownBottom&^evergreenBit > sun.elevationDeg:
+		case horizon.CrownTop <= sun.elevationDeg || horizon.CrownBottom&^evergreenBit > sun.elevationDeg:
 			// The sun is above or below the crown band.
 		case horizon.CrownBottom&evergreenBit != 0:
 			total += leafCrownShade
@@ -78,23 +81,22 @@ func (p Profiles) MeasureShade(samples Samples, sun Sun) float32 {
 }
 
 // MeasureSampleShade is MeasureShade for the single sample with sampleIndex.
-func (p Profiles) MeasureSampleShade(sampleIndex uint32, sun Sun) float32 {
+func (p *Profiles) MeasureSampleShade(sampleIndex uint32, sun Sun) float32 {
 	return p.MeasureShade(Samples{First: sampleIndex, Count: 1}, sun)
 }
 
 // MeasureShelter returns the mean shelter at samples from 0 (open to the wind) to 1 (fully sheltered).
 // samples.Count must be positive.
-func (p Profiles) MeasureShelter(samples Samples, wind Wind) float32 {
-	const fullShelterUnits = fullShelterAngleDeg * unitsPerDegree
-	var total float32
+func (p *Profiles) MeasureShelter(samples Samples, wind Wind) float32 {
+	var totalDeg float32
 	for _, horizon := range p.sliceBin(wind.bin, samples) {
-		shelter := float32(min(horizon.Building, fullShelterUnits))
+		shelterDeg := min(float32(horizon.Building)*float32(1/unitsPerDegree), fullShelterAngleDeg)
 		if horizon.CrownBottom&^evergreenBit <= maxShelteringCrownBottomDeg {
-			shelter = max(shelter, crownShelterFactor*float32(min(horizon.CrownTop, fullShelterUnits)))
+			shelterDeg = max(shelterDeg, crownShelterFactor*float32(min(horizon.CrownTop, fullShelterAngleDeg)))
 		}
-		total += shelter
+		totalDeg += shelterDeg
 	}
-	return total / float32(samples.Count*fullShelterUnits)
+	return totalDeg / float32(samples.Count*fullShelterAngleDeg)
 }
 
 // Wind is a wind direction prepared for lookups.

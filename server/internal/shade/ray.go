@@ -11,8 +11,8 @@ const (
 	BuildingRangeM = 600
 	// CrownRangeM is the shadow length of a 20 m tree when the sun is at 9.5°.
 	CrownRangeM = 120
-
-	zenithDeg = 90
+	// Obstacles under 2° are ignored: the sun is weak there, and testing their walls would take much of the time.
+	minSlope = 0.035
 )
 
 // foliage is what a ray meets at one whole degree of elevation.
@@ -46,21 +46,17 @@ func (r *ray) cast(scene *Scene) {
 	column, columnStep, nextColumnM, columnIntervalM := startTraversal(r.x, r.dx)
 	row, rowStep, nextRowM, rowIntervalM := startTraversal(r.y, r.dy)
 	for distanceM := float32(0); distanceM < BuildingRangeM; {
-		// Whatever is lower than this at the current distance is hidden behind a building.
-		hiddenHeightM := r.buildingSlope * distanceM
+		// Whatever is lower than this at the current distance is hidden behind a building, or too low to matter.
+		hiddenHeightM := max(r.buildingSlope, minSlope) * distanceM
 		if distanceM >= CrownRangeM && hiddenHeightM >= scene.maxWallHeightM {
 			return
 		}
-		cell := &scene.cells[row*scene.columnCount+column]
-		if cell.maxWallHeightM > hiddenHeightM {
-			for i := range cell.walls {
-				r.intersectWall(&cell.walls[i])
-			}
+		cell := row*scene.columnCount + column
+		if scene.cellHeightsM[cell] > hiddenHeightM {
+			r.intersectWalls(scene.cells[cell].walls)
 		}
 		if distanceM < CrownRangeM {
-			for i := range cell.crowns {
-				r.intersectCrown(&cell.crowns[i])
-			}
+			r.intersectCrowns(scene.cells[cell].crowns)
 		}
 		if nextColumnM < nextRowM {
 			column, distanceM, nextColumnM = column+columnStep, nextColumnM, nextColumnM+columnIntervalM
@@ -85,34 +81,40 @@ func startTraversal(originM, direction float32) (cell, step int, nextBorderM, in
 	}
 }
 
-func (r *ray) intersectWall(side *wall) {
-	// A ray from outside enters a polygon only through a wall that starts on its left and ends on its right.
-	startX, startY, endX, endY := side.x-r.x, side.y-r.y, side.endX-r.x, side.endY-r.y
-	startAcross, endAcross := startX*r.dy-startY*r.dx, endX*r.dy-endY*r.dx
-	if startAcross > 0 || endAcross <= 0 {
-		return
-	}
-	distanceM := (endX*startY - startX*endY) / (endAcross - startAcross)
-	switch {
-	case distanceM <= 0:
-	case side.material == materialBuilding:
-		r.buildingSlope = max(r.buildingSlope, side.heightM/distanceM)
-	case distanceM < CrownRangeM:
-		r.markFoliage(0, computeAngleDeg(side.heightM, distanceM), getFoliage(side.material == materialEvergreenWood))
+func (r *ray) intersectWalls(walls []wall) {
+	for i := range walls {
+		side := &walls[i]
+		// A ray from outside enters a polygon only through a wall that starts on its left and ends on its right.
+		startX, startY, endX, endY := side.x-r.x, side.y-r.y, side.endX-r.x, side.endY-r.y
+		startAcross, endAcross := startX*r.dy-startY*r.dx, endX*r.dy-endY*r.dx
+		if startAcross*endAcross > 0 || endAcross <= 0 {
+			continue
+		}
+		switch distanceM := (endX*startY - startX*endY) / (endAcross - startAcross); {
+		case distanceM <= 0:
+			// The wall is behind the ray.
+		case side.material == materialBuilding:
+			r.buildingSlope = max(r.buildingSlope, side.heightM/distanceM)
+		case distanceM < CrownRangeM:
+			r.markFoliage(0, computeAngleDeg(side.heightM, distanceM), getFoliage(side.material == materialEvergreenWood))
+		}
 	}
 }
 
-func (r *ray) intersectCrown(tree *crown) {
-	offsetX, offsetY := tree.x-r.x, tree.y-r.y
-	across := offsetX*r.dy - offsetY*r.dx
-	squaredHalfChord := tree.radiusM*tree.radiusM - across*across
-	if squaredHalfChord <= 0 {
-		return
-	}
-	centerM, halfChordM := offsetX*r.dx+offsetY*r.dy, float32(math.Sqrt(float64(squaredHalfChord)))
-	entryM, exitM := max(centerM-halfChordM, 0), centerM+halfChordM
-	if exitM > 0 && tree.heightM > r.buildingSlope*entryM {
-		r.markFoliage(computeAngleDeg(CrownBottomRatio*tree.heightM, exitM), computeAngleDeg(tree.heightM, entryM), getFoliage(tree.isEvergreen))
+func (r *ray) intersectCrowns(crowns []crown) {
+	for i := range crowns {
+		tree := &crowns[i]
+		offsetX, offsetY := tree.x-r.x, tree.y-r.y
+		across := offsetX*r.dy - offsetY*r.dx
+		squaredHalfChord := tree.radiusM*tree.radiusM - across*across
+		if squaredHalfChord <= 0 {
+			continue
+		}
+		centerM, halfChordM := offsetX*r.dx+offsetY*r.dy, float32(math.Sqrt(float64(squaredHalfChord)))
+		entryM, exitM := max(centerM-halfChordM, 0), centerM+halfChordM
+		if exitM > 0 && tree.heightM > r.buildingSlope*entryM {
+			r.markFoliage(computeAngleDeg(CrownBottomRatio*tree.heightM, exitM), computeAngleDeg(tree.heightM, entryM), getFoliage(tree.isEvergreen))
+		}
 	}
 }
 
@@ -153,7 +155,7 @@ func (r *ray) toHorizon() Horizon {
 	for bottomDeg > 0 && r.foliageByDegree[bottomDeg-1] != foliageNone {
 		bottomDeg--
 	}
-	horizon.CrownBottom, horizon.CrownTop = uint8(bottomDeg), uint8(topDeg*unitsPerDegree)
+	horizon.CrownBottom, horizon.CrownTop = uint8(bottomDeg), uint8(topDeg)
 	if isEvergreen {
 		horizon.CrownBottom |= evergreenBit
 	}

@@ -36,8 +36,6 @@ type crown struct {
 type sceneCell struct {
 	walls  []wall
 	crowns []crown
-	// maxWallHeightM lets a ray skip a cell that cannot raise its horizon.
-	maxWallHeightM float32
 }
 
 // Scene holds the obstacles around a group of probes, on flat ground. Outer rings must run
@@ -46,6 +44,8 @@ type Scene struct {
 	bounds                geo.Rect
 	columnCount, rowCount int
 	cells                 []sceneCell
+	// cellHeightsM holds the highest wall of each cell, so that a ray can skip the cell without loading it.
+	cellHeightsM []float32
 	// rowWalls lists the walls that cross each row of cells, for point-in-polygon tests.
 	rowWalls       [][]wall
 	maxWallHeightM float32
@@ -55,11 +55,12 @@ func newScene(bounds geo.Rect) *Scene {
 	columnCount := int((bounds.Max.X-bounds.Min.X)/sceneCellSizeM) + 1
 	rowCount := int((bounds.Max.Y-bounds.Min.Y)/sceneCellSizeM) + 1
 	return &Scene{
-		bounds:      bounds,
-		columnCount: columnCount,
-		rowCount:    rowCount,
-		cells:       make([]sceneCell, columnCount*rowCount),
-		rowWalls:    make([][]wall, rowCount),
+		bounds:       bounds,
+		columnCount:  columnCount,
+		rowCount:     rowCount,
+		cells:        make([]sceneCell, columnCount*rowCount),
+		cellHeightsM: make([]float32, columnCount*rowCount),
+		rowWalls:     make([][]wall, rowCount),
 	}
 }
 
@@ -112,9 +113,9 @@ func (s *Scene) addRing(ring []geo.Point, heightM float32, material material) {
 		for row := firstRow; row <= lastRow; row++ {
 			s.rowWalls[row] = append(s.rowWalls[row], side)
 			for column := firstColumn; column <= lastColumn && heightM > 0; column++ {
-				cell := &s.cells[row*s.columnCount+column]
-				cell.walls = append(cell.walls, side)
-				cell.maxWallHeightM = max(cell.maxWallHeightM, heightM)
+				cell := row*s.columnCount + column
+				s.cells[cell].walls = append(s.cells[cell].walls, side)
+				s.cellHeightsM[cell] = max(s.cellHeightsM[cell], heightM)
 			}
 		}
 	}

@@ -21,10 +21,9 @@ const (
 type Sun struct {
 	nearBin, farBin       int
 	nearWeight, farWeight int32
-	// weightedElevation is the elevation in half degrees, multiplied by interpolationScale.
+	// weightedElevation is the elevation in the units of Horizon.Building, multiplied by interpolationScale.
 	weightedElevation int32
 	deciduousShade    float32
-	elevationUnits    uint8
 	elevationDeg      uint8
 	isUp              bool
 }
@@ -47,7 +46,6 @@ func NewSun(azimuthDeg, elevationDeg float64, isInLeaf bool) Sun {
 		farWeight:         farWeight,
 		weightedElevation: int32(elevationDeg * unitsPerDegree * interpolationScale),
 		deciduousShade:    GetCrownShade(isInLeaf),
-		elevationUnits:    uint8(elevationDeg * unitsPerDegree),
 		elevationDeg:      uint8(elevationDeg),
 		isUp:              true,
 	}
