@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -15,7 +16,14 @@ import (
 	"dapple.app/server/internal/postgres"
 )
 
+// Regions make up most of the heap and hold no pointers, so collecting often is cheap,
+// while Go's default of 100 would reserve their size a second time.
+const defaultGCPercent = 25
+
 func main() {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	// A second signal ends the process at once.
 	context.AfterFunc(ctx, stop)
@@ -31,7 +39,7 @@ func newRootCommand() *cli.Command {
 		Usage:       "the server of the Dapple walking app",
 		Description: "Every command reads DATABASE_URL.",
 		Suggest:     true,
-		Commands:    []*cli.Command{newMigrateCommand(), newServeCommand()},
+		Commands:    []*cli.Command{newMigrateCommand(), newImportCommand(), newServeCommand()},
 	}
 }
 
