@@ -1,0 +1,109 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+import type { MapCamera, MapViewProps } from '../../mapView';
+import { NativeMapView } from '../map/NativeMapView';
+
+const mockAnimateCamera = jest.fn();
+
+jest.mock('@dr.pogodin/react-native-fs', () =>
+  require('../../../../test/native/fileSystem'),
+);
+jest.mock('react-native-maps', () => {
+  const { createElement, useImperativeHandle } = require('react');
+  const { View: HostView } = require('react-native');
+  const createComponent = (testID: string) => (props: object) =>
+    createElement(HostView, { ...props, testID });
+  return {
+    __esModule: true,
+    default: function MapView({ ref, ...props }: { ref: unknown }) {
+      useImperativeHandle(ref, () => ({ animateCamera: mockAnimateCamera }));
+      return createComponent('native-map')(props);
+    },
+    Marker: createComponent('marker'),
+    Polyline: createComponent('line'),
+    UrlTile: createComponent('tiles'),
+  };
+});
+
+const CENTER = { lat: 0, lng: 0 };
+const createCamera = (): MapCamera => ({
+  mode: 'center',
+  center: { ...CENTER },
+  zoom: 16,
+});
+
+function createMap(props: Partial<MapViewProps>) {
+  return (
+    <NativeMapView
+      baseTiles={{ cacheKey: 'base', urlTemplate: 'base' }}
+      camera={createCamera()}
+      {...props}
+    />
+  );
+}
+
+function renderMap(props: Partial<MapViewProps> = {}) {
+  mockAnimateCamera.mockClear();
+  render(createMap(props));
+  fireEvent(screen.getByTestId('map'), 'layout', {
+    nativeEvent: { layout: { width: 400, height: 800 } },
+  });
+  fireEvent(screen.getByTestId('native-map'), 'mapReady');
+}
+
+test('gives each layer its own cache directory, and only the base replaces the system map', () => {
+  renderMap({
+    shadowTiles: { cacheKey: 'shadow-900', urlTemplate: 'shadow' },
+    isOffline: true,
+  });
+  expect(
+    screen.getAllByTestId('tiles').map(layer => layer.props),
+  ).toMatchObject([
+    {
+      tileCachePath: '/documents/tiles/base',
+      offlineMode: true,
+      shouldReplaceMapContent: true,
+    },
+    {
+      tileCachePath: '/documents/tiles/shadow-900',
+      offlineMode: true,
+      shouldReplaceMapContent: false,
+    },
+  ]);
+});
+
+test('sets a zoom for Google Maps and the matching altitude for Apple Maps', () => {
+  renderMap();
+  expect(mockAnimateCamera.mock.lastCall[0]).toMatchObject({
+    zoom: 16,
+    altitude: expect.closeTo(3562, 0),
+  });
+});
+
+test('leaves the map where the user put it while the camera is unchanged', () => {
+  renderMap();
+  screen.rerender(createMap({ camera: createCamera() }));
+  expect(mockAnimateCamera).toHaveBeenCalledTimes(1);
+});
+
+test('recentres after the camera was free', () => {
+  renderMap();
+  screen.rerender(createMap({ camera: { mode: 'free' } }));
+  screen.rerender(createMap({}));
+  expect(mockAnimateCamera).toHaveBeenCalledTimes(2);
+});
+
+test('raises a bottom-anchored marker by half its height for Apple Maps', () => {
+  const content = <View testID="pin" />;
+  renderMap({
+    markers: [{ id: 'pin', position: CENTER, anchor: 'bottom', content }],
+  });
+  fireEvent(screen.getByTestId('pin'), 'layout', {
+    nativeEvent: { layout: { height: 40 } },
+  });
+  expect(screen.getByTestId('marker').props.centerOffset).toEqual({
+    x: 0,
+    y: -20,
+  });
+});
