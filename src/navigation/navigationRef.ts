@@ -41,8 +41,8 @@ export function replaceStackWhenReady<Name extends keyof RootStackParamList>(
   params?: RootStackParamList[Name],
 ): void {
   runWhenReady(services, () =>
-    getNavigationRef(services).dispatch(({ routes }) =>
-      CommonActions.reset({ index: 1, routes: [routes[0], { name, params }] }),
+    getNavigationRef(services).dispatch(({ routes: [firstRoute] }) =>
+      CommonActions.reset({ index: 1, routes: [{ key: firstRoute.key, name: firstRoute.name }, { name, params }] }),
     ),
   );
 }

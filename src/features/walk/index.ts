@@ -1,6 +1,6 @@
 export {
   encodeWayAhead,
-  findWeatherHour,
+  
   type ActiveWalk,
   type GpsStatus,
 } from './controller/activeWalk';

@@ -14,7 +14,7 @@ import { mapColors } from '../../../theme';
 import { MapDot, buildEndpointMarkers } from '../../routes';
 import type { ActiveWalk } from '../controller/activeWalk';
 import { getEndPoint, getStartPoint } from '../core/legs';
-import { getNextRestStop, getWayBack } from '../core/progress';
+import { getNextRestStop, getWayBack, isAwayFromLeg } from '../core/progress';
 import { WalkerMarker } from './WalkerMarker';
 import {
   buildLegUnderlays,
@@ -78,12 +78,8 @@ function listMarkers(walk: ActiveWalk): MapMarker[] {
   return markers;
 }
 
-function listWayBackLines({
-  isOffRoute,
-  position,
-  navigation,
-}: ActiveWalk): MapPolyline[] {
-  if (!isOffRoute || position === null) {
+function listWayBackLines({ position, navigation }: ActiveWalk): MapPolyline[] {
+  if (!(isAwayFromLeg(navigation)) || position === null) {
     return [];
   }
   const points = [position, getWayBack(navigation).point];

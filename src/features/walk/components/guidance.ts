@@ -22,8 +22,7 @@ import {
   getNextHazard,
   getStretchAhead,
   getUpcomingManeuver,
-  getWayBack,
-} from '../core/progress';
+  getWayBack, isAwayFromLeg } from '../core/progress';
 
 // A hazard this near takes the place of the comfort line.
 const HAZARD_NOTICE_M = 120;
@@ -116,7 +115,7 @@ export function getGuidance(walk: ActiveWalk, units: Units): Guidance {
   if (walk.isOffRoute && navigation.reroute.status === 'pending') {
     return { kind: 'status', icon: Route, ...getStatusText('rerouting') };
   }
-  if (walk.isOffRoute) {
+  if (isAwayFromLeg(navigation)) {
     const { distanceM, direction } = getWayBack(navigation);
     return {
       kind: 'alert',

@@ -1,4 +1,5 @@
 import type { Persona, Segment, WeatherHour } from '../../../api';
+import { findWeatherHour } from '../../../lib/findWeatherHour';
 import { encodePolyline, sliceLine, type LatLng } from '../../../lib/geo';
 import type { Units } from '../../../lib/format';
 import type { LocationErrorCode, LocationFix } from '../../../platform';
@@ -18,8 +19,7 @@ import type {
 import type { Conditions } from './cueText';
 import type { WalkData, WalkDetails } from './walkData';
 
-const HOUR_MS = 3_600_000;
-const MAX_FORECAST_AGE_MS = 6 * HOUR_MS;
+const MAX_FORECAST_AGE_MS = 6 * 3_600_000;
 const MAX_GOOD_FIX_AGE_MS = 15_000;
 const MAX_GOOD_ACCURACY_M = 30;
 const NO_HOURS: WeatherHour[] = [];
@@ -64,18 +64,6 @@ export interface ActiveWalk extends Pick<WalkDetails, 'vitals' | 'shareId'> {
   legProgressM: number;
   /** `navigation.legs` changes identity exactly when the way ahead changes. */
   navigation: NavigationState;
-}
-
-export function findWeatherHour(
-  hours: WeatherHour[],
-  timeMs: number,
-): WeatherHour | null {
-  return (
-    hours.find(({ time }) => {
-      const elapsedMs = timeMs - Date.parse(time);
-      return elapsedMs >= 0 && elapsedMs < HOUR_MS;
-    }) ?? null
-  );
 }
 
 function getGpsStatus(

@@ -1,13 +1,12 @@
 import type { Route } from '../../../api';
 import { createId } from '../../../lib/createId';
-import { getDistanceM, type LatLng } from '../../../lib/geo';
+import type { LatLng } from '../../../lib/geo';
 import type { Services } from '../../../services';
 import { getProfile } from '../../profile';
 import { getPosition, isLoop } from '../core/legs';
 import { getRemaining } from '../core/progress';
 import type {
-  NavigationState,
-  ReturnTarget,
+  Itinerary, NavigationState, ReturnTarget,
   Stop,
   StopTarget,
 } from '../core/types';
@@ -18,16 +17,11 @@ import {
 } from '../corridor/corridorRouter';
 import {
   connectPoints,
-  getReturnPoint,
-  planItinerary,
-  type ItineraryRequest,
+  listReturnLegs, planItinerary, planReturn,
   type RoutingContext,
 } from '../corridor/itinerary';
 import { getOfflineCache } from '../offline/offlineCache';
 import type { WalkSession } from './walkSession';
-
-// With no route to the start, this tells "already there" from "no way".
-const AT_START_M = 25;
 
 export interface AddedStop {
   stop: Stop;
@@ -38,7 +32,7 @@ export interface AddedStop {
 }
 
 export interface ReturnPreview {
-  /** Null when there is no way, or when the walker is already there. */
+  /** Null when the walker is already there. */
   toStart: Route | null;
   /** Set only when the destination is nearer than the start. */
   toDestination: Route | null;
@@ -55,7 +49,7 @@ export interface WalkRouting {
   ): Promise<AddedStop | null>;
   /** Undoes `addStop`. Resolves to false when there is no way on without the stop. */
   removeStop(stopId: string): Promise<boolean>;
-  /** Drops the pending stops and moves the walk to `returning`. Resolves to false when there is no way. */
+  /** Drops the pending stops and moves the walk to `returning`. It works with no corridor and no network. */
   returnTo(target: ReturnTarget): Promise<boolean>;
   /** Plans a way without following it. Null when there is none, or when the walker is already there. */
   previewRouteTo(point: LatLng): Promise<Route | null>;
@@ -64,10 +58,14 @@ export interface WalkRouting {
   findNearest(need: AmenityNeed): NearestAmenity | null;
 }
 
+/** Resolves to null when there is no way, or when the change is no longer needed. */
+type ItineraryPlanner = (state: NavigationState, context: RoutingContext) => Promise<Itinerary | null>;
+
 export function createWalkRouting(services: Services, session: WalkSession) {
   const { clock, connectivity, router } = services;
   const getState = () => session.getData().navigation;
-  let lastChange: Promise<unknown> = Promise.resolve();
+  const offlineCache = getOfflineCache(services);
+ let lastChange: Promise<unknown> = Promise.resolve();
 
   async function fetchRoute(
     from: LatLng,
@@ -91,58 +89,50 @@ export function createWalkRouting(services: Services, session: WalkSession) {
     );
   }
 
-  function getContext(): RoutingContext {
-    const { graph } = getOfflineCache(services).store.getState();
-    return { graph, fetchRoute, nowMs: clock.now() };
+  async function getContext(): Promise<RoutingContext> {
+    return { graph: await offlineCache.getGraph(), fetchRoute, nowMs: clock.now() };
   }
 
-  /** `getRequest` returns null when the change is no longer needed. */
-  async function applyChange(
-    getRequest: (state: NavigationState) => ItineraryRequest | null,
-  ) {
+  async function applyChange(plan: ItineraryPlanner) {
+    const context = await getContext();
     const before = getState();
-    const request = getRequest(before);
-    const itinerary =
-      request && (await planItinerary(before, request, getContext()));
-    if (!itinerary || !session.isRunning() || getRequest(getState()) === null) {
+    const itinerary = await plan(before, context);
+    if (itinerary === null || !session.isRunning()) {
       return null;
     }
     // A stop was reached while the server was planning, so the plan would lead back to it.
     if (getState().stops !== before.stops) {
-      return applyChange(getRequest);
+      return applyChange(plan);
     }
     session.dispatch({ type: 'itinerary', itinerary });
     return { before, itinerary };
   }
 
   /** Changes run one at a time, so that a slow reroute cannot overwrite a newer stop. */
-  function changeItinerary(
-    getRequest: (state: NavigationState) => ItineraryRequest | null,
-  ) {
-    const change = lastChange.then(() => applyChange(getRequest));
+  function changeItinerary(plan: ItineraryPlanner) {
+    const change = lastChange.then(() => applyChange(plan));
     lastChange = change.catch(() => null);
     return change;
   }
 
-  async function previewRouteTo(point: LatLng): Promise<Route | null> {
-    const connection = await connectPoints(
-      getContext(),
-      getPosition(getState()),
-      point,
+  function changeStops(getStops: (stops: Stop[]) => Stop[]) {
+    return changeItinerary((state, context) =>
+      planItinerary(state, { stops: getStops(state.stops), returnTarget: state.returnTarget }, context),
     );
-    return connection?.route ?? null;
   }
 
   function findNearest(need: AmenityNeed): NearestAmenity | null {
-    const { graph, nowMs } = getContext();
-    return (
-      graph && findNearestAmenity(graph, getPosition(getState()), need, nowMs)
-    );
+    const { graph } = offlineCache.store.getState();
+    return graph && findNearestAmenity(graph, getPosition(getState()), need, clock.now());
   }
 
   const routing: WalkRouting = {
-    previewRouteTo,
     findNearest,
+
+    async previewRouteTo(point) {
+      const connection = await connectPoints(await getContext(), getPosition(getState()), point);
+      return connection?.route ?? null;
+    },
 
     async addStop({ name, kind, lat, lng }, { replacedStopId } = {}) {
       const stop: Stop = {
@@ -153,10 +143,7 @@ export function createWalkRouting(services: Services, session: WalkSession) {
         lng,
         reachedAtMs: null,
       };
-      const change = await changeItinerary(({ stops, returnTarget }) => ({
-        stops: [stop, ...stops.filter(({ id }) => id !== replacedStopId)],
-        returnTarget,
-      }));
+      const change = await changeStops(stops => [stop, ...stops.filter(({ id }) => id !== replacedStopId)]);
       if (change === null) {
         return null;
       }
@@ -175,46 +162,45 @@ export function createWalkRouting(services: Services, session: WalkSession) {
     },
 
     async removeStop(stopId) {
-      const change = await changeItinerary(({ stops, returnTarget }) => ({
-        stops: stops.filter(({ id }) => id !== stopId),
-        returnTarget,
-      }));
-      return change !== null;
+      return (await changeStops(stops => stops.filter(({ id }) => id !== stopId))) !== null;
     },
 
     async returnTo(returnTarget) {
-      const change = await changeItinerary(({ stops }) => ({
-        stops: stops.filter(({ reachedAtMs }) => reachedAtMs !== null),
+      const change = await changeItinerary(async (state, context) => ({
+        legs: listReturnLegs(await planReturn(state, returnTarget, context)),
+        stops: state.stops.filter(({ reachedAtMs }) => reachedAtMs !== null),
         returnTarget,
       }));
       return change !== null;
     },
 
     async previewReturn() {
+      const context = await getContext();
       const state = getState();
       const [toStart, toEnd] = await Promise.all([
-        previewRouteTo(getReturnPoint(state, 'start')),
-        isLoop(state.planned)
-          ? null
-          : previewRouteTo(getReturnPoint(state, 'destination')),
+        planReturn(state, 'start', context),
+        isLoop(state.planned) ? null : planReturn(state, 'destination', context),
       ]);
-      const isAtStart =
-        getDistanceM(getPosition(state), getReturnPoint(state, 'start')) <
-        AT_START_M;
-      const startM = toStart?.distanceM ?? (isAtStart ? 0 : Infinity);
+      const isEndNearer = toEnd?.route && toEnd.route.distanceM < (toStart.route?.distanceM ?? 0);
       return {
-        toStart,
-        toDestination: toEnd && toEnd.distanceM < startM ? toEnd : null,
+        toStart: toStart.route,
+        toDestination: isEndNearer ? toEnd.route : null,
         shadedBench: findNearest('shadedBench'),
         water: findNearest('water'),
       };
     },
   };
 
+  function isRerouteNeeded(): boolean {
+    const { deviation, walkState } = getState();
+    return deviation.isOffRoute && walkState !== 'paused';
+  }
+
   async function reroute(): Promise<void> {
-    const change = await changeItinerary(state =>
-      state.deviation.isOffRoute && state.walkState !== 'paused' ? state : null,
-    );
+    const change = await changeItinerary(async (state, context) => {
+      const itinerary = isRerouteNeeded() ? await planItinerary(state, state, context) : null;
+      return isRerouteNeeded() ? itinerary : null;
+    });
     if (change === null) {
       session.dispatch({ type: 'rerouteFailed' });
     }

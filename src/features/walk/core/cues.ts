@@ -3,7 +3,7 @@ import { getChordBearingDeg, getCompassDirection } from '../../../lib/geo';
 import { getWay, type Maneuver } from '../../../lib/guide';
 import { getExpectedSpeedMps } from './course';
 import { getGoal } from './legs';
-import { getStretchAhead, getUpcomingManeuver, getWayBack } from './progress';
+import { getStretchAhead, getUpcomingManeuver, getWayBack, isAwayFromLeg } from './progress';
 import { createTransition, runSteps } from './transition';
 import type { Cue, NavigationState, Transition } from './types';
 
@@ -41,8 +41,7 @@ function createManeuverCue(state: NavigationState, isDue: boolean): Cue {
 
 /** The cue that describes the present situation, for a user who asks to hear it again. */
 export function getCurrentCue(state: NavigationState): Cue {
-  if (state.deviation.isOffRoute) {
-    const { direction, distanceM } = getWayBack(state);
+  if (isAwayFromLeg(state)) { const { direction, distanceM } = getWayBack(state);
     return { type: 'offRoute', direction, distanceM };
   }
   const isDue =
@@ -154,7 +153,7 @@ function announceHazard(state: NavigationState): Transition {
 
 /** Emits each cue that has become due, once. Says nothing while the walker is, or may be, off route. */
 export function announceDueCues(state: NavigationState): Transition {
-  if (state.deviation.isOffRoute || state.deviation.farSinceMs !== null) {
+  if (isAwayFromLeg(state) || state.deviation.farSinceMs !== null) {
     return createTransition(state);
   }
   return runSteps(state, [announceDeparture, announceManeuver, announceHazard]);

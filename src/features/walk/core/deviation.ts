@@ -1,7 +1,7 @@
 /** Under this offset the walker is on the route again. */
 export const ON_ROUTE_M = 20;
 // Noise among tall buildings reaches the lower offset for some seconds, but rarely the higher one.
-const FAR_M = 35;
+export const FAR_M = 35;
 const FAR_DURATION_MS = 30_000;
 const VERY_FAR_M = 50;
 const VERY_FAR_DURATION_MS = 8_000;

@@ -7,7 +7,7 @@ import { judgeFix } from './fixFilter';
 import { updateMatch } from './matching';
 import { createMotion, updateMotion, type Motion } from './motion';
 import { countOffRoute, countOnRoute, detachOdometer } from './odometer';
-import { getSnappedPosition } from './progress';
+import { getSnappedPosition, isAwayFromLeg } from './progress';
 import { createTransition, runSteps } from './transition';
 import type { NavigationState, Transition } from './types';
 
@@ -76,11 +76,11 @@ function countDistance(
   state: NavigationState,
   { motion, elapsedS }: FixContext,
 ): Transition {
-  const { legs, match, deviation } = state;
+  const { legs, match } = state;
   if (!motion.isMoving && state.odometer.countedPosition !== null) {
     return createTransition(state);
   }
-  const odometer = deviation.isOffRoute
+  const odometer = isAwayFromLeg(state)
     ? countOffRoute(state.odometer, motion.position)
     : countOnRoute(state.odometer, legs[0].course, match.furthestM);
   const addedM = odometer.distanceM - state.odometer.distanceM;
@@ -111,7 +111,7 @@ function recordTrack(
   if (!isDue && state.lastTrackPointAtMs > 0) {
     return createTransition(state);
   }
-  const exposure = state.deviation.isOffRoute
+  const exposure = isAwayFromLeg(state)
     ? null
     : getSegmentAt(state.legs[0].course, state.match.alongM).exposure;
   const position = getSnappedPosition(state) ?? motion.position;

@@ -85,15 +85,10 @@ export function enterLegs(
   legs: Leg[],
 ): NavigationState {
   const [{ course, startM }] = legs;
-  return {
-    ...state,
-    legs,
-    match: createMatch(startM),
+  const offsetM = getDistanceM(getPosition(state), getPointAt(course.line, startM));
+ return { ...state, legs, match: { ...createMatch(startM), offsetM },
     deviation: NO_DEVIATION,
-    approachM: getDistanceM(
-      getPosition(state),
-      getPointAt(course.line, startM),
-    ),
+    approachM: offsetM,
     odometer: { ...state.odometer, countedAlongM: null },
     announced: NOTHING_ANNOUNCED,
     reroute: { ...state.reroute, status: 'idle' },

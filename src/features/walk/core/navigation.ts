@@ -6,6 +6,7 @@ import { handleFix } from './handleFix';
 import { NOTHING_ANNOUNCED, buildLeg, enterLegs } from './legs';
 import { createMatch } from './matching';
 import { ZERO_ODOMETER, detachOdometer } from './odometer';
+import { isAwayFromLeg } from './progress';
 import { createTransition, runSteps } from './transition';
 import type {
   Itinerary,
@@ -98,7 +99,10 @@ function followItinerary(
             cue: { type: 'rerouted' },
           })
         : createTransition(current),
-    announceDueCues,
+    current =>
+      isAwayFromLeg(current)
+        ? createTransition(current, { type: 'speak', cue: getCurrentCue(current) })
+        : announceDueCues(current),
   ]);
 }
 

@@ -14,7 +14,7 @@ import {
   type Stretch,
 } from '../../../lib/guide';
 import { getRemainingDurationS, type Hazard } from './course';
-import { ON_ROUTE_M } from './deviation';
+import { FAR_M, ON_ROUTE_M } from './deviation';
 import { getGoal, getPosition } from './legs';
 import type { Leg, NavigationState } from './types';
 
@@ -150,6 +150,11 @@ export interface WayBack {
   direction: CompassDirection;
   bearingDeg: number;
   distanceM: number;
+}
+
+/** True off the route, and while the walker has still to reach a leg that begins some way off. */
+export function isAwayFromLeg({ deviation, approachM, match }: NavigationState): boolean {
+  return deviation.isOffRoute || (approachM > FAR_M && match.offsetM > FAR_M);
 }
 
 /** The straight line from the walker to the route. */

@@ -1,16 +1,14 @@
 import type {
   Exposure,
   Route,
-  RouteAmenity,
-  Segment,
-} from '../../../api/types';
+  Segment } from '../../../api/types';
 import {
-  encodePolyline,
   measureLine,
   sliceLine,
   type LatLng,
 } from '../../../lib/geo';
 import { listAmenitiesAlong } from './amenities';
+import { assembleRoute } from './assembleRoute';
 import { getSlot, type CorridorGraph } from './graph';
 import type { Traversal } from './search';
 
@@ -92,19 +90,6 @@ function getTraversalPoints(
   return toM < fromM ? points.reverse() : points;
 }
 
-function getLongestGapM(restStops: RouteAmenity[], lengthM: number): number {
-  const distancesM = [
-    0,
-    ...restStops.map(stop => stop.distanceAlongM),
-    lengthM,
-  ];
-  return Math.max(
-    ...distancesM
-      .slice(1)
-      .map((distanceM, index) => distanceM - distancesM[index]),
-  );
-}
-
 /** Turns a non-empty path into a route of the same shape as the server's, one segment per edge. */
 export function buildRoute(
   graph: CorridorGraph,
@@ -133,32 +118,10 @@ export function buildRoute(
   }
 
   const line = measureLine(points);
-  const sumLengthM = (getShare: (segment: Segment) => number) =>
-    segments.reduce(
-      (sum, segment) => sum + segment.lengthM * getShare(segment),
-      0,
-    );
-  const gradesPct = segments.flatMap(({ gradePct }) =>
-    gradePct === null ? [] : Math.abs(gradePct),
-  );
-  const { restStops, amenities } = listAmenitiesAlong(graph, line, departureMs);
-  return {
-    polyline: encodePolyline(points),
-    distanceM: Math.round(line.lengthM),
-    durationS: Math.round(durationS),
-    shadePct: sumLengthM(segment => segment.shadePct) / line.lengthM,
-    comfortScore: Math.min(100, Math.round((100 * line.lengthM) / totalCost)),
-    maxGradePct: gradesPct.length > 0 ? Math.max(...gradesPct) : null,
-    longestRestGapM: Math.round(getLongestGapM(restStops, line.lengthM)),
-    sunlitAsphaltM: Math.round(
-      sumLengthM(({ surface, shadePct }) =>
-        surface === 'asphalt' ? 1 - shadePct / 100 : 0,
-      ),
-    ),
-    restStops,
-    amenities,
-    elevationProfile: [],
-    junctionIndexes,
+  return assembleRoute(line, {
     segments,
-  };
+    junctionIndexes,
+    ...listAmenitiesAlong(graph, line, departureMs),
+    comfortScore: Math.min(100, Math.round((100 * line.lengthM) / totalCost)),
+  });
 }

@@ -21,6 +21,7 @@ import {
   type RejoinWindow,
 } from './corridorRouter';
 import type { CorridorGraph } from './graph';
+import { sliceRoute } from './sliceRoute';
 
 // A way this short needs no guidance of its own.
 const MIN_LEG_M = 10;
@@ -43,7 +44,7 @@ export interface RoutingContext {
   nowMs: number;
 }
 
-export type ItineraryRequest = Pick<Itinerary, 'stops' | 'returnTarget'>;
+type ItineraryRequest = Pick<Itinerary, 'stops' | 'returnTarget'>;
 
 function dropShortRoute({ route }: Connection): Connection {
   return { route: route && route.distanceM >= MIN_LEG_M ? route : null };
@@ -66,11 +67,31 @@ export async function connectPoints(
   return route && { route };
 }
 
-export function getReturnPoint(
+function getReturnPoint(
   { planned }: NavigationState,
   target: ReturnTarget,
 ): LatLng {
   return target === 'start' ? getStartPoint(planned) : getEndPoint(planned);
+}
+
+/** Follows the planned route backward, or forward when that reaches `target` sooner. */
+function retracePlannedRoute({ planned, plannedProgress: { alongM } }: NavigationState, target: ReturnTarget): Connection {
+  const { lengthM } = planned.line;
+  const isForward = target === 'destination' || (isLoop(planned) && alongM > lengthM / 2);
+  const toM = isForward ? lengthM : 0;
+  // A walker who is off the route needs a leg to be led to, however near its end they left it.
+  const fromM = isForward ? Math.min(alongM, lengthM - MIN_LEG_M) : Math.max(alongM, MIN_LEG_M);
+  return { route: sliceRoute(planned, fromM, toM) };
+}
+
+/** The way from the walker to `target`. It never fails: the planned route is the last resort. */
+export async function planReturn(state: NavigationState, target: ReturnTarget, context: RoutingContext): Promise<Connection> {
+  const connection = await connectPoints(context, getPosition(state), getReturnPoint(state, target));
+  return connection ?? retracePlannedRoute(state, target);
+}
+
+export function listReturnLegs({ route }: Connection): LegPlan[] {
+  return route ? [{ kind: 'return', route }] : [];
 }
 
 /** `detourM` is the length of the legs between the walker and `from`. */
@@ -181,9 +202,7 @@ export async function planItinerary(
       from,
       getReturnPoint(state, returnTarget),
     );
-    finalLegs =
-      connection &&
-      (connection.route ? [{ kind: 'return', route: connection.route }] : []);
+    finalLegs = connection && listReturnLegs(connection);
   }
   return finalLegs && { ...itinerary, legs: [...itinerary.legs, ...finalLegs] };
 }

@@ -45,6 +45,7 @@ function createOfflineCache(services: Services) {
   const store = createStore(() => IDLE_STATE);
   let routeKey: string | null = null;
   let download = new AbortController();
+  let storedRead = Promise.resolve();
 
   async function loadGraph(
     planned: PlannedRoute,
@@ -52,11 +53,13 @@ function createOfflineCache(services: Services) {
     signal: AbortSignal,
   ) {
     const key = getRouteKey(planned);
-    const stored = store.getState().graph
-      ? null
-      : await readCorridor(files, key);
-    if (stored && !signal.aborted) {
-      store.setState(stored);
+    if (store.getState().graph === null) {
+      storedRead = readCorridor(files, key).then(stored => {
+        if (stored && !signal.aborted) {
+          store.setState(stored);
+        }
+      });
+      await storedRead;
     }
     if (
       signal.aborted ||
@@ -147,8 +150,14 @@ function createOfflineCache(services: Services) {
     }
   }
 
+  /** Waits for the stored corridor to be read, but never for the network. */
+  async function getGraph(): Promise<CorridorGraph | null> {
+    await storedRead;
+    return store.getState().graph;
+  }
+
   subscribeToLocalDataDeletion(services, release);
-  return { store, prepare, release };
+  return { store, prepare, release, getGraph };
 }
 
 export const getOfflineCache = memoizePerServices(createOfflineCache);
