@@ -2,6 +2,7 @@ import './device/emulation';
 
 import { App } from '../../src/app/App';
 import { startApp } from '../../src/app/startApp';
+import { getActiveWalk, getWalkController } from '../../src/features/walk';
 import { createApiServices } from '../../src/services';
 import { startSimulator } from '../simulator/startSimulator';
 import { Device } from './device/Device';
@@ -12,7 +13,10 @@ const platform = createPreviewPlatform();
 const services = { ...platform, ...createApiServices(SERVER_URL) };
 
 startSimulator(platform, {
-  getActiveRoute: () => null,
+  getActiveRoute() {
+    const walk = getActiveWalk(services);
+    return walk && { points: walk.legPoints, progressM: walk.legProgressM };
+  },
   async setForecast(forecast) {
     await fetch(`${SERVER_URL}/dev/weather`, {
       method: 'PUT',
@@ -21,6 +25,7 @@ startSimulator(platform, {
         setting: forecast === 'default' ? 'hot' : String(forecast),
       }),
     });
+    await getWalkController(services).refreshForecast();
   },
 });
 startApp(services);

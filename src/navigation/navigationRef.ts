@@ -42,7 +42,13 @@ export function replaceStackWhenReady<Name extends keyof RootStackParamList>(
 ): void {
   runWhenReady(services, () =>
     getNavigationRef(services).dispatch(({ routes: [firstRoute] }) =>
-      CommonActions.reset({ index: 1, routes: [{ key: firstRoute.key, name: firstRoute.name }, { name, params }] }),
+      CommonActions.reset({
+        index: 1,
+        routes: [
+          { key: firstRoute.key, name: firstRoute.name },
+          { name, params },
+        ],
+      }),
     ),
   );
 }

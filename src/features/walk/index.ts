@@ -1,6 +1,5 @@
 export {
   encodeWayAhead,
-  
   type ActiveWalk,
   type GpsStatus,
 } from './controller/activeWalk';

@@ -1,5 +1,24 @@
+import { useStore } from 'zustand';
+
+import {
+  GuardianChip,
+  HeartRateStat,
+  ReturnPrompt,
+  getHeartRateStore,
+} from '../../features/guardian';
 import { NavigationScreen } from '../../features/walk';
+import { useServices } from '../../services';
 
 export function NavigationRoute() {
-  return <NavigationScreen />;
+  const hasHeartRateSource = useStore(
+    getHeartRateStore(useServices()),
+    ({ bpm, device }) => bpm !== null || device !== null,
+  );
+  return (
+    <NavigationScreen
+      statusChips={<GuardianChip />}
+      heartRateStat={hasHeartRateSource ? <HeartRateStat /> : undefined}
+      overlays={<ReturnPrompt />}
+    />
+  );
 }

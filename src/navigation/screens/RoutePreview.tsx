@@ -1,9 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { RoutePreviewScreen } from '../../features/routes';
+import { StartWalkButton } from '../../features/walk';
 
 export function RoutePreview() {
   const navigation = useNavigation();
   return (
-    <RoutePreviewScreen onBack={navigation.goBack} renderStart={() => null} />
+    <RoutePreviewScreen
+      onBack={navigation.goBack}
+      renderStart={planned => <StartWalkButton planned={planned} />}
+    />
   );
 }

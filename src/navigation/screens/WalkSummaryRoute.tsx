@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import { StrainSummary } from '../../features/guardian';
 import { WalkSummaryScreen } from '../../features/walk';
 import type { RootStackParamList } from '../types';
 
@@ -10,6 +11,7 @@ export function WalkSummaryRoute({
   return (
     <WalkSummaryScreen
       walkId={route.params.walkId}
+      renderExtras={record => <StrainSummary walk={record} />}
       onDone={navigation.goBack}
     />
   );

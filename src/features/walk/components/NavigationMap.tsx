@@ -79,7 +79,7 @@ function listMarkers(walk: ActiveWalk): MapMarker[] {
 }
 
 function listWayBackLines({ position, navigation }: ActiveWalk): MapPolyline[] {
-  if (!(isAwayFromLeg(navigation)) || position === null) {
+  if (!isAwayFromLeg(navigation) || position === null) {
     return [];
   }
   const points = [position, getWayBack(navigation).point];

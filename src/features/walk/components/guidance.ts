@@ -22,7 +22,9 @@ import {
   getNextHazard,
   getStretchAhead,
   getUpcomingManeuver,
-  getWayBack, isAwayFromLeg } from '../core/progress';
+  getWayBack,
+  isAwayFromLeg,
+} from '../core/progress';
 
 // A hazard this near takes the place of the comfort line.
 const HAZARD_NOTICE_M = 120;

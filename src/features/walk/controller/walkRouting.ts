@@ -6,7 +6,9 @@ import { getProfile } from '../../profile';
 import { getPosition, isLoop } from '../core/legs';
 import { getRemaining } from '../core/progress';
 import type {
-  Itinerary, NavigationState, ReturnTarget,
+  Itinerary,
+  NavigationState,
+  ReturnTarget,
   Stop,
   StopTarget,
 } from '../core/types';
@@ -17,7 +19,9 @@ import {
 } from '../corridor/corridorRouter';
 import {
   connectPoints,
-  listReturnLegs, planItinerary, planReturn,
+  listReturnLegs,
+  planItinerary,
+  planReturn,
   type RoutingContext,
 } from '../corridor/itinerary';
 import { getOfflineCache } from '../offline/offlineCache';
@@ -59,13 +63,16 @@ export interface WalkRouting {
 }
 
 /** Resolves to null when there is no way, or when the change is no longer needed. */
-type ItineraryPlanner = (state: NavigationState, context: RoutingContext) => Promise<Itinerary | null>;
+type ItineraryPlanner = (
+  state: NavigationState,
+  context: RoutingContext,
+) => Promise<Itinerary | null>;
 
 export function createWalkRouting(services: Services, session: WalkSession) {
   const { clock, connectivity, router } = services;
   const getState = () => session.getData().navigation;
   const offlineCache = getOfflineCache(services);
- let lastChange: Promise<unknown> = Promise.resolve();
+  let lastChange: Promise<unknown> = Promise.resolve();
 
   async function fetchRoute(
     from: LatLng,
@@ -90,7 +97,11 @@ export function createWalkRouting(services: Services, session: WalkSession) {
   }
 
   async function getContext(): Promise<RoutingContext> {
-    return { graph: await offlineCache.getGraph(), fetchRoute, nowMs: clock.now() };
+    return {
+      graph: await offlineCache.getGraph(),
+      fetchRoute,
+      nowMs: clock.now(),
+    };
   }
 
   async function applyChange(plan: ItineraryPlanner) {
@@ -117,20 +128,31 @@ export function createWalkRouting(services: Services, session: WalkSession) {
 
   function changeStops(getStops: (stops: Stop[]) => Stop[]) {
     return changeItinerary((state, context) =>
-      planItinerary(state, { stops: getStops(state.stops), returnTarget: state.returnTarget }, context),
+      planItinerary(
+        state,
+        { stops: getStops(state.stops), returnTarget: state.returnTarget },
+        context,
+      ),
     );
   }
 
   function findNearest(need: AmenityNeed): NearestAmenity | null {
     const { graph } = offlineCache.store.getState();
-    return graph && findNearestAmenity(graph, getPosition(getState()), need, clock.now());
+    return (
+      graph &&
+      findNearestAmenity(graph, getPosition(getState()), need, clock.now())
+    );
   }
 
   const routing: WalkRouting = {
     findNearest,
 
     async previewRouteTo(point) {
-      const connection = await connectPoints(await getContext(), getPosition(getState()), point);
+      const connection = await connectPoints(
+        await getContext(),
+        getPosition(getState()),
+        point,
+      );
       return connection?.route ?? null;
     },
 
@@ -143,7 +165,10 @@ export function createWalkRouting(services: Services, session: WalkSession) {
         lng,
         reachedAtMs: null,
       };
-      const change = await changeStops(stops => [stop, ...stops.filter(({ id }) => id !== replacedStopId)]);
+      const change = await changeStops(stops => [
+        stop,
+        ...stops.filter(({ id }) => id !== replacedStopId),
+      ]);
       if (change === null) {
         return null;
       }
@@ -162,7 +187,11 @@ export function createWalkRouting(services: Services, session: WalkSession) {
     },
 
     async removeStop(stopId) {
-      return (await changeStops(stops => stops.filter(({ id }) => id !== stopId))) !== null;
+      return (
+        (await changeStops(stops =>
+          stops.filter(({ id }) => id !== stopId),
+        )) !== null
+      );
     },
 
     async returnTo(returnTarget) {
@@ -179,9 +208,12 @@ export function createWalkRouting(services: Services, session: WalkSession) {
       const state = getState();
       const [toStart, toEnd] = await Promise.all([
         planReturn(state, 'start', context),
-        isLoop(state.planned) ? null : planReturn(state, 'destination', context),
+        isLoop(state.planned)
+          ? null
+          : planReturn(state, 'destination', context),
       ]);
-      const isEndNearer = toEnd?.route && toEnd.route.distanceM < (toStart.route?.distanceM ?? 0);
+      const isEndNearer =
+        toEnd?.route && toEnd.route.distanceM < (toStart.route?.distanceM ?? 0);
       return {
         toStart: toStart.route,
         toDestination: isEndNearer ? toEnd.route : null,
@@ -198,7 +230,9 @@ export function createWalkRouting(services: Services, session: WalkSession) {
 
   async function reroute(): Promise<void> {
     const change = await changeItinerary(async (state, context) => {
-      const itinerary = isRerouteNeeded() ? await planItinerary(state, state, context) : null;
+      const itinerary = isRerouteNeeded()
+        ? await planItinerary(state, state, context)
+        : null;
       return isRerouteNeeded() ? itinerary : null;
     });
     if (change === null) {

@@ -3,7 +3,12 @@ import { getChordBearingDeg, getCompassDirection } from '../../../lib/geo';
 import { getWay, type Maneuver } from '../../../lib/guide';
 import { getExpectedSpeedMps } from './course';
 import { getGoal } from './legs';
-import { getStretchAhead, getUpcomingManeuver, getWayBack, isAwayFromLeg } from './progress';
+import {
+  getStretchAhead,
+  getUpcomingManeuver,
+  getWayBack,
+  isAwayFromLeg,
+} from './progress';
 import { createTransition, runSteps } from './transition';
 import type { Cue, NavigationState, Transition } from './types';
 
@@ -41,7 +46,8 @@ function createManeuverCue(state: NavigationState, isDue: boolean): Cue {
 
 /** The cue that describes the present situation, for a user who asks to hear it again. */
 export function getCurrentCue(state: NavigationState): Cue {
-  if (isAwayFromLeg(state)) { const { direction, distanceM } = getWayBack(state);
+  if (isAwayFromLeg(state)) {
+    const { direction, distanceM } = getWayBack(state);
     return { type: 'offRoute', direction, distanceM };
   }
   const isDue =

@@ -85,8 +85,14 @@ export function enterLegs(
   legs: Leg[],
 ): NavigationState {
   const [{ course, startM }] = legs;
-  const offsetM = getDistanceM(getPosition(state), getPointAt(course.line, startM));
- return { ...state, legs, match: { ...createMatch(startM), offsetM },
+  const offsetM = getDistanceM(
+    getPosition(state),
+    getPointAt(course.line, startM),
+  );
+  return {
+    ...state,
+    legs,
+    match: { ...createMatch(startM), offsetM },
     deviation: NO_DEVIATION,
     approachM: offsetM,
     odometer: { ...state.odometer, countedAlongM: null },

@@ -101,7 +101,10 @@ function followItinerary(
         : createTransition(current),
     current =>
       isAwayFromLeg(current)
-        ? createTransition(current, { type: 'speak', cue: getCurrentCue(current) })
+        ? createTransition(current, {
+            type: 'speak',
+            cue: getCurrentCue(current),
+          })
         : announceDueCues(current),
   ]);
 }

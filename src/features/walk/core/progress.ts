@@ -153,7 +153,11 @@ export interface WayBack {
 }
 
 /** True off the route, and while the walker has still to reach a leg that begins some way off. */
-export function isAwayFromLeg({ deviation, approachM, match }: NavigationState): boolean {
+export function isAwayFromLeg({
+  deviation,
+  approachM,
+  match,
+}: NavigationState): boolean {
   return deviation.isOffRoute || (approachM > FAR_M && match.offsetM > FAR_M);
 }
 

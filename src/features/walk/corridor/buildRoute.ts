@@ -1,12 +1,5 @@
-import type {
-  Exposure,
-  Route,
-  Segment } from '../../../api/types';
-import {
-  measureLine,
-  sliceLine,
-  type LatLng,
-} from '../../../lib/geo';
+import type { Exposure, Route, Segment } from '../../../api/types';
+import { measureLine, sliceLine, type LatLng } from '../../../lib/geo';
 import { listAmenitiesAlong } from './amenities';
 import { assembleRoute } from './assembleRoute';
 import { getSlot, type CorridorGraph } from './graph';

@@ -75,18 +75,32 @@ function getReturnPoint(
 }
 
 /** Follows the planned route backward, or forward when that reaches `target` sooner. */
-function retracePlannedRoute({ planned, plannedProgress: { alongM } }: NavigationState, target: ReturnTarget): Connection {
+function retracePlannedRoute(
+  { planned, plannedProgress: { alongM } }: NavigationState,
+  target: ReturnTarget,
+): Connection {
   const { lengthM } = planned.line;
-  const isForward = target === 'destination' || (isLoop(planned) && alongM > lengthM / 2);
+  const isForward =
+    target === 'destination' || (isLoop(planned) && alongM > lengthM / 2);
   const toM = isForward ? lengthM : 0;
   // A walker who is off the route needs a leg to be led to, however near its end they left it.
-  const fromM = isForward ? Math.min(alongM, lengthM - MIN_LEG_M) : Math.max(alongM, MIN_LEG_M);
+  const fromM = isForward
+    ? Math.min(alongM, lengthM - MIN_LEG_M)
+    : Math.max(alongM, MIN_LEG_M);
   return { route: sliceRoute(planned, fromM, toM) };
 }
 
 /** The way from the walker to `target`. It never fails: the planned route is the last resort. */
-export async function planReturn(state: NavigationState, target: ReturnTarget, context: RoutingContext): Promise<Connection> {
-  const connection = await connectPoints(context, getPosition(state), getReturnPoint(state, target));
+export async function planReturn(
+  state: NavigationState,
+  target: ReturnTarget,
+  context: RoutingContext,
+): Promise<Connection> {
+  const connection = await connectPoints(
+    context,
+    getPosition(state),
+    getReturnPoint(state, target),
+  );
   return connection ?? retracePlannedRoute(state, target);
 }
 
