@@ -11,14 +11,13 @@ import (
 	"github.com/jackc/pgx/v5/pgtype"
 
 	"dapple.app/server/internal/geo"
+	"dapple.app/server/internal/region"
 )
 
 const (
 	maxSuggestionCount = 8
-	// minCorrectedLength is the shortest word in which a typo is corrected. Shorter words have too many neighbours.
-	minCorrectedLength = 3
 	// maxCorrectionCount bounds the size of the tsquery for one word.
-	maxCorrectionCount = 60
+	maxCorrectionCount = 100
 )
 
 // candidateSQL preselects by a rough version of the cost in rank.go: distance, name length and whether the words match
@@ -70,11 +69,8 @@ func (s *Store) searchText(ctx context.Context, text string, near *geo.LatLng) (
 func (s *Store) searchWithCorrections(ctx context.Context, queries []query, near *geo.LatLng) ([]match, error) {
 	matches, err := s.runQueries(ctx, queries, near)
 	isGoodMatch := func(candidate match) bool { return candidate.isComplete }
-	if err != nil || len(queries) == 0 || slices.ContainsFunc(matches, isGoodMatch) {
+	if err != nil || len(queries) == 0 || len(matches) >= maxSuggestionCount || slices.ContainsFunc(matches, isGoodMatch) {
 		return matches, err
-	}
-	if words := queries[0].words; len(words) == 1 && len(matches) >= maxSuggestionCount {
-		return matches, nil
 	}
 	corrections, err := s.findCorrections(ctx, queries[0].words)
 	if err != nil || len(corrections) == 0 {
@@ -102,6 +98,9 @@ func (s *Store) runQueries(ctx context.Context, queries []query, near *geo.LatLn
 		for _, candidate := range candidates {
 			matches = append(matches, current.scorePlace(candidate))
 		}
+		if slices.ContainsFunc(matches, func(found match) bool { return found.isComplete && found.Kind == region.PlaceAddress }) {
+			break // The other readings would add only worse matches.
+		}
 	}
 	return matches, nil
 }
@@ -111,14 +110,14 @@ func (s *Store) findCorrections(ctx context.Context, words []string) (map[string
 	corrections := map[string][]string{}
 	for _, word := range words {
 		characters := []rune(word)
-		if len(characters) < minCorrectedLength || startsWithDigit(word) {
+		if len(characters) == 1 || startsWithDigit(word) {
 			continue
 		}
 		neighbors, err := s.listSimilarTerms(ctx, characters)
 		if err != nil {
 			return nil, err
 		}
-		neighbors = slices.DeleteFunc(neighbors, func(term string) bool { return term == word || !isWithinOneEdit(characters, []rune(term)) })
+		neighbors = slices.DeleteFunc(neighbors, func(term string) bool { return !isTypoOf(word, term) })
 		if len(neighbors) > 0 {
 			corrections[word] = neighbors[:min(len(neighbors), maxCorrectionCount)]
 		}
@@ -139,7 +138,7 @@ func (s *Store) listSimilarTerms(ctx context.Context, word []rune) ([]string, er
 		SELECT term FROM place_terms
 		WHERE reverse(term) >= $2 AND reverse(term) < $2 || chr(1114111) AND char_length(term) = ANY ($3::integer[])
 		ORDER BY term`,
-		string(word[:middle]), string(reversedSuffix), []int{len(word) - 1, len(word), len(word) + 1})
+		string(word[:middle]), string(reversedSuffix), []int{len(word) - 1, len(word), len(word) + 1, len(word) + 2})
 	if err != nil {
 		return nil, fmt.Errorf("query place terms: %w", err)
 	}

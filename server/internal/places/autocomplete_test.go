@@ -1,6 +1,7 @@
 package places
 
 import (
+	"slices"
 	"strings"
 	"testing"
 
@@ -74,9 +75,9 @@ func TestAutocompleteGivesTheSameFirstResultForEverySpelling(t *testing.T) {
 func TestAutocompleteToleratesAnyOneTypo(t *testing.T) {
 	store := newAddressStore(t)
 	rapid.Check(t, func(t *rapid.T) {
-		words := rapid.SampledFrom([][]string{{"Rosenthaler", "Straße"}, {"Müllerstraße"}, {"Park", "Avenue"}}).Draw(t, "street")
+		words := rapid.SampledFrom([][]string{{"Rosenthaler", "Straße"}, {"Müllerstraße"}, {"Torstrasse"}, {"Park", "Avenue"}}).Draw(t, "street")
 		expected := searchTitles(t, store, strings.Join(words, " ")+" 12")[0]
-		typed := strings.Fields(strings.ReplaceAll(strings.Join(words, " "), "ß", "ss"))
+		typed := slices.Clone(words)
 		index := rapid.IntRange(0, len(typed)-1).Draw(t, "word")
 		typed[index] = string(drawTypo(t, []rune(typed[index])))
 

@@ -27,20 +27,20 @@ type query struct {
 	corrections map[string][]string
 }
 
-// parseQueries returns the readings of text: all words, and then each number in turn as the house number.
+// parseQueries returns the readings of text: each number in turn as the house number, and then all words.
 func parseQueries(text string) []query {
 	tokens := joinHouseNumbers(tokenize(text))
 	tokens = tokens[:min(len(tokens), maxTokenCount)]
 	if len(tokens) == 0 {
 		return nil
 	}
-	queries := []query{{words: tokens}}
+	var queries []query
 	for index, token := range tokens {
-		if len(tokens) > 1 && len(queries) <= maxNumberCount && houseNumberPattern.MatchString(token) {
+		if len(tokens) > 1 && len(queries) < maxNumberCount && houseNumberPattern.MatchString(token) {
 			queries = append(queries, query{words: slices.Concat(tokens[:index], tokens[index+1:]), houseNumber: token})
 		}
 	}
-	return queries
+	return append(queries, query{words: tokens})
 }
 
 // joinHouseNumbers reads "12 a" as "12a" and "12-14" as "12".

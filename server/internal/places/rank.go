@@ -20,10 +20,11 @@ const (
 	incompleteNamePenalty = 3.0
 	untypedWordPenalty    = 0.25
 	laterWordPenalty      = 0.6
-	typoPenalty           = 2.0
-	contextWordPenalty    = 0.2
+	// typoPenalty puts a correction after a name that starts with the text as typed.
+	typoPenalty        = 3.8
+	contextWordPenalty = 0.2
 	// A street collects the postcodes and districts of all its addresses, so one of them can still fail to match.
-	wrongContextPenalty  = 4.0
+	wrongContextPenalty  = 5.0
 	inexactNumberPenalty = 0.5
 	// missingNumberPenalty puts a street after the addresses that have the requested house number.
 	missingNumberPenalty = 4.0
@@ -128,7 +129,7 @@ func (q query) scoreHouseNumber(place Place) float64 {
 		return 0
 	case place.Kind != region.PlaceAddress:
 		return missingNumberPenalty
-	case strings.Join(joinHouseNumbers(tokenize(strings.ReplaceAll(place.HouseNumber, " ", ""))), "") != q.houseNumber:
+	case strings.Join(tokenize(place.HouseNumber), "") != q.houseNumber:
 		return inexactNumberPenalty
 	default:
 		return 0

@@ -13,7 +13,7 @@ import (
 
 // canvas holds the buffers for drawing one tile at a time.
 type canvas struct {
-	*mask
+	mask
 	// pixels holds palette indexes, in rows of Size.
 	pixels        []uint8
 	points        []vector
@@ -22,7 +22,7 @@ type canvas struct {
 }
 
 func newCanvas() *canvas {
-	return &canvas{mask: newMask(), pixels: make([]uint8, Size*Size)}
+	return &canvas{pixels: make([]uint8, Size*Size)}
 }
 
 // project returns points in pixels. The result is valid until the next call.
@@ -34,22 +34,6 @@ func (c *canvas) project(view viewport, points []geo.Point) []vector {
 func (c *canvas) addPolygon(r *region.Region, view viewport, rings region.Span) {
 	for _, ring := range r.GetRings(rings) {
 		c.addRing(c.project(view, r.GetFeaturePoints(ring)))
-	}
-}
-
-// composite flushes the mask and replaces each covered pixel with results[coverage][pixel].
-func (c *canvas) composite(results *[256]*[256]uint8) {
-	coverage := c.flush()
-	if coverage == nil {
-		return
-	}
-	for row := range Size {
-		pixels := c.pixels[row*Size:][:Size]
-		for column, amount := range coverage[row*maskSize:][:Size] {
-			if amount != 0 {
-				pixels[column] = results[amount][pixels[column]]
-			}
-		}
 	}
 }
 
@@ -68,7 +52,7 @@ func (c *canvas) fillTranslucent(top paint, opacity int) {
 	for amount := range results {
 		results[amount] = &table.results[top][(amount*opacity/opacityStep+128)/255*opacityStep]
 	}
-	c.composite(&results)
+	c.resolve(c.pixels, &results)
 }
 
 // Get implements png.EncoderBufferPool.

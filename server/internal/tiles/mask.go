@@ -1,75 +1,89 @@
 package tiles
 
-import (
-	"image"
-	"image/draw"
-	"math"
+import "math"
 
-	rasterizer "golang.org/x/image/vector"
-)
+// maskStride has two extra columns for the edges on or beyond the right border.
+const maskStride = Size + 2
 
-// maskSize exceeds 512 because the rasteriser uses fixed-point arithmetic up to that size, which leaves streaks.
-const maskSize = Size + 1
-
-// mask computes the anti-aliased coverage of a union of shapes. Outlines that wind in opposite directions cancel, so
-// the shapes of one pass are either all polygons of a region or all strokes and circles.
+// mask computes the anti-aliased coverage of a union of shapes by signed-area accumulation. Outlines that wind in
+// opposite directions cancel, so the shapes of one pass are either all polygons of a region or all strokes and ellipses.
+//
+// golang.org/x/image/vector uses the same method, but takes several times as long per pass, and a tile has about 20 passes.
 type mask struct {
-	rasterizer *rasterizer.Rasterizer
-	coverage   *image.Alpha
-	isEmpty    bool
+	// deltas holds the change in coverage from the previous pixel of the row.
+	deltas     [Size][maskStride]float32
+	isRowDirty [Size]bool
 	outline    []vector
 }
 
-func newMask() *mask {
-	return &mask{
-		rasterizer: rasterizer.NewRasterizer(maskSize, maskSize),
-		coverage:   image.NewAlpha(image.Rect(0, 0, maskSize, maskSize)),
-		isEmpty:    true,
+// resolve replaces each covered pixel with results[coverage][pixel], for a coverage of 1 to 255, and clears the mask.
+func (m *mask) resolve(pixels []uint8, results *[256]*[256]uint8) {
+	for row := range Size {
+		if !m.isRowDirty[row] {
+			continue
+		}
+		deltas, rowPixels := &m.deltas[row], pixels[row*Size:][:Size]
+		var winding float32
+		for column, pixel := range rowPixels {
+			winding += deltas[column]
+			signed := int32(winding * 256)
+			if coverage := min(max(signed, -signed), 255); coverage != 0 {
+				rowPixels[column] = results[coverage][pixel]
+			}
+		}
+		clear(deltas[:])
+		m.isRowDirty[row] = false
 	}
-}
-
-// flush returns the coverage of the shapes added so far, in rows of maskSize, and starts a new pass.
-// It returns nil when no shape was added.
-func (m *mask) flush() []uint8 {
-	if m.isEmpty {
-		return nil
-	}
-	m.rasterizer.DrawOp = draw.Src
-	m.rasterizer.Draw(m.coverage, m.coverage.Rect, image.Opaque, image.Point{})
-	m.rasterizer.Reset(maskSize, maskSize)
-	m.isEmpty = true
-	return m.coverage.Pix
 }
 
 // addRing adds a closed outline. Its last point need not repeat the first.
 func (m *mask) addRing(ring []vector) {
 	previous := ring[len(ring)-1]
 	for _, point := range ring {
-		m.addEdge(previous, point)
+		if previous.y < point.y {
+			m.addEdge(previous, point, 1)
+		} else if previous.y > point.y {
+			m.addEdge(point, previous, -1)
+		}
 		previous = point
 	}
 }
 
-// addEdge clips one edge of an outline to the tile, since the rasteriser visits every pixel along an edge, visible or not.
-// A part to the left or right still changes the winding number of its rows, so it is moved onto the border.
-func (m *mask) addEdge(a, b vector) {
-	if a.y == b.y || max(a.y, b.y) <= 0 || min(a.y, b.y) >= Size {
+// addEdge adds an edge that runs down from top to bottom, one row at a time. sign is its direction in the outline.
+func (m *mask) addEdge(top, bottom vector, sign float64) {
+	y, endY := max(top.y, 0), min(bottom.y, Size)
+	slope := (bottom.x - top.x) / (bottom.y - top.y)
+	x := top.x + (y-top.y)*slope
+	for row := int(y); y < endY; row++ {
+		nextY := min(float64(row+1), endY)
+		nextX := x + (nextY-y)*slope
+		m.addRowCrossing(row, min(x, nextX), max(x, nextX), sign*(nextY-y))
+		x, y = nextX, nextY
+	}
+}
+
+// addRowCrossing spreads the signed height of an edge over the columns from left to right that it passes through.
+// A part beyond the tile still changes the winding number of the row, so it counts as lying on the border.
+func (m *mask) addRowCrossing(row int, left, right, height float64) {
+	m.isRowDirty[row] = true
+	deltas := &m.deltas[row]
+	addPiece := func(middleX, pieceHeight float64) {
+		x := min(max(middleX, 0), Size)
+		column := int(x)
+		rightShare := pieceHeight * (x - float64(column))
+		deltas[column] += float32(pieceHeight - rightShare)
+		deltas[column+1] += float32(rightShare)
+	}
+	if right <= 0 || left >= Size || right <= math.Floor(left)+1 {
+		addPiece((left+right)/2, height)
 		return
 	}
-	m.isEmpty = false
-	slope := (b.x - a.x) / (b.y - a.y)
-	clipRow := func(point vector) vector {
-		y := min(max(point.y, 0), Size)
-		return vector{point.x + (y-point.y)*slope, y}
+	heightPerColumn := height / (right - left)
+	for x := left; x < right && x < Size; {
+		nextX := min(max(math.Floor(x)+1, 0), right)
+		addPiece((x+nextX)/2, heightPerColumn*(nextX-x))
+		x = nextX
 	}
-	a, b = clipRow(a), clipRow(b)
-	startX, endX := min(max(a.x, 0), Size), min(max(b.x, 0), Size)
-	m.rasterizer.MoveTo(float32(startX), float32(a.y))
-	if startX != endX && (startX != a.x || endX != b.x) {
-		m.rasterizer.LineTo(float32(startX), float32(a.y+(startX-a.x)/slope))
-		m.rasterizer.LineTo(float32(endX), float32(b.y+(endX-b.x)/slope))
-	}
-	m.rasterizer.LineTo(float32(endX), float32(b.y))
 }
 
 // addEllipse adds an ellipse whose first semi-axis points along the unit vector direction.

@@ -13,7 +13,11 @@ import (
 
 // A stroke that crosses itself, doubles back or leaves the tile must have no hole and leave no streak.
 func TestStrokeCoversExactlyThePixelsNearItsLine(t *testing.T) {
-	m := newMask()
+	m := &mask{}
+	var storeCoverage [256]*[256]uint8
+	for amount := range storeCoverage {
+		storeCoverage[amount] = &[256]uint8{uint8(amount)}
+	}
 	rapid.Check(t, func(t *rapid.T) {
 		coordinate := rapid.IntRange(-40, 60)
 		vertices := rapid.SliceOfNDistinct(rapid.Custom(func(t *rapid.T) vector {
@@ -27,12 +31,13 @@ func TestStrokeCoversExactlyThePixelsNearItsLine(t *testing.T) {
 		}
 
 		m.addStroke(line, 2*radius, roundCap)
-		coverage := m.flush()
+		coverage := make([]uint8, Size*Size)
+		m.resolve(coverage, &storeCoverage)
 
 		for y := 0; y < Size; y += 5 {
 			for x := 0; x < Size; x += 5 {
 				_, distance := geo.LocateNearest(points, geo.NewPoint(float64(x)+0.5, float64(y)+0.5))
-				if amount := coverage[y*maskSize+x]; math.Abs(distance-radius) > 1.5 {
+				if amount := coverage[y*Size+x]; math.Abs(distance-radius) > 1.5 {
 					require.Equal(t, distance < radius, amount > 127, "pixel (%d, %d)", x, y)
 				}
 			}

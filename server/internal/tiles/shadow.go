@@ -151,5 +151,5 @@ func (c *canvas) compositeShadow(combine func(level, coverage float64) float64) 
 			results[amount][level] = uint8(math.Round(combine(float64(level), float64(amount)/255)))
 		}
 	}
-	c.composite(&results)
+	c.resolve(c.pixels, &results)
 }
