@@ -1,10 +1,9 @@
 /** A feature imports only features of earlier layers, which rules out cycles between them. */
 const FEATURE_LAYERS = [
   ['profile'],
-  ['pets'],
   ['routes'],
   ['walk'],
-  ['achievements'],
+  ['achievements', 'pets'],
   ['planner', 'guardian', 'auth'],
   ['stops', 'sharing', 'library'],
   ['wearable'],

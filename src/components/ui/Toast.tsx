@@ -24,13 +24,16 @@ const BOTTOM_BAR_CLEARANCE = 80;
 export interface ToastOptions {
   message: string;
   isError?: boolean;
+  /** Keeps a message of several sentences on screen for longer. */
+  isLong?: boolean;
   /** Adds an "Undo" button. */
   onUndo?: () => void;
   action?: Action;
 }
 
 export function showToast(options: ToastOptions): void {
-  const needsMoreTime = options.onUndo || options.action || options.isError;
+  const needsMoreTime =
+    options.onUndo || options.action || options.isError || options.isLong;
   Toast.show({
     type: 'message',
     props: options,

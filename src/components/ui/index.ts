@@ -14,6 +14,7 @@ export { Pill } from './Pill';
 export { ProgressBar } from './ProgressBar';
 export { Ring } from './Ring';
 export { Screen, useBottomPadding } from './Screen';
+export { SearchField } from './SearchField';
 export { SegmentedControl } from './SegmentedControl';
 export { Skeleton } from './Skeleton';
 export { Slider } from './Slider';

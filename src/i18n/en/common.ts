@@ -1,5 +1,6 @@
 export const common = {
   cancel: 'Cancel',
+  clearSearch: 'Clear search',
   delete: 'Delete',
   done: 'Done',
   save: 'Save',
