@@ -9,6 +9,7 @@ import (
 	"net/http"
 	"os"
 	"os/signal"
+	"slices"
 	"syscall"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -73,11 +74,17 @@ func runServer(ctx context.Context) error {
 	return replica.Run(ctx)
 }
 
-// ensureRegion imports the sample town if the database has no region.
+// ensureRegion imports the sample town if the database has no region, or holds the town in an older format.
 func ensureRegion(ctx context.Context, pool *pgxpool.Pool) error {
 	regions, err := regionstore.List(ctx, pool)
-	if err != nil || len(regions) > 0 {
+	if err != nil {
 		return err
+	}
+	isOutdatedTown := func(summary regionstore.Summary) bool {
+		return summary.Name == sampletown.Name && !summary.IsCurrentFormat
+	}
+	if len(regions) > 0 && !slices.ContainsFunc(regions, isOutdatedTown) {
+		return nil
 	}
 	fmt.Printf("Importing the sample town, %s\n", sampletown.Name)
 	result, err := importer.Build(ctx, importer.Input{Name: sampletown.Name, OSM: sampletown.Generate(), Elevation: sampletown.Elevation})

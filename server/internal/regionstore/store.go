@@ -31,6 +31,8 @@ var (
 type Summary struct {
 	Name     string
 	Revision int64
+	// IsCurrentFormat is false when Load would return ErrFormatMismatch.
+	IsCurrentFormat bool
 }
 
 // Save inserts r, or replaces the region of the same name, and returns its id, which a replacement keeps.
@@ -80,7 +82,7 @@ func replaceChunks(ctx context.Context, tx pgx.Tx, regionID int64, tables []tabl
 
 // List returns the stored regions, ordered by name.
 func List(ctx context.Context, pool *pgxpool.Pool) ([]Summary, error) {
-	rows, _ := pool.Query(ctx, `SELECT name, revision FROM regions ORDER BY name`)
+	rows, _ := pool.Query(ctx, `SELECT name, revision, format = $1 FROM regions ORDER BY name`, currentFormat)
 	summaries, err := pgx.CollectRows(rows, pgx.RowToStructByPos[Summary])
 	if err != nil {
 		return nil, fmt.Errorf("list regions: %w", err)
