@@ -92,7 +92,6 @@ var sentinelProblems = []struct {
 	{auth.ErrMailUnavailable, ProblemCodeMailUnavailable, ""},
 	{share.ErrNotFound, ProblemCodeNotFound, ""},
 	{share.ErrNotOwner, ProblemCodeForbidden, ""},
-	{share.ErrPingInFuture, ProblemCodeInvalidRequest, "ts"},
 	{share.ErrTooManyViewers, ProblemCodeOverloaded, ""},
 }
 

@@ -6,6 +6,7 @@ import (
 	"encoding/json"
 	"io"
 	"log/slog"
+	"maps"
 	"net/http"
 	"net/http/httptest"
 	"slices"
@@ -14,6 +15,7 @@ import (
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/getkin/kin-openapi/routers"
 	"github.com/getkin/kin-openapi/routers/gorillamux"
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/stretchr/testify/require"
@@ -31,6 +33,7 @@ type object = map[string]any
 type testServer struct {
 	t       *testing.T
 	handler http.Handler
+	router  routers.Router
 	headers map[string]string
 }
 
@@ -54,7 +57,9 @@ func newTestServer(t *testing.T, deps Dependencies) *testServer {
 	}
 	handler, err := NewHandler(deps)
 	require.NoError(t, err)
-	return &testServer{t: t, handler: handler}
+	router, err := gorillamux.NewRouter(getDocument(t))
+	require.NoError(t, err)
+	return &testServer{t: t, handler: handler, router: router}
 }
 
 func loadTestConfig(t *testing.T, environment map[string]string) config.Config {
@@ -64,9 +69,7 @@ func loadTestConfig(t *testing.T, environment map[string]string) config.Config {
 		"PUBLIC_URL":                     "https://dapple.test",
 		"PLANNING_RATE_LIMIT_PER_MINUTE": "100000",
 	}
-	for name, value := range environment {
-		defaults[name] = value
-	}
+	maps.Copy(defaults, environment)
 	loaded, err := config.Load(defaults)
 	require.NoError(t, err)
 	return loaded
@@ -74,13 +77,11 @@ func loadTestConfig(t *testing.T, environment map[string]string) config.Config {
 
 // withHeader returns a client of the same server that also sends the header.
 func (s *testServer) withHeader(name, value string) *testServer {
-	headers := map[string]string{name: value}
-	for existingName, existingValue := range s.headers {
-		if existingName != name {
-			headers[existingName] = existingValue
-		}
-	}
-	return &testServer{t: s.t, handler: s.handler, headers: headers}
+	client := *s
+	client.headers = map[string]string{}
+	maps.Copy(client.headers, s.headers)
+	client.headers[name] = value
+	return &client
 }
 
 func (s *testServer) get(path string) *httptest.ResponseRecorder {
@@ -117,9 +118,7 @@ func (s *testServer) send(method, path string, body any) *httptest.ResponseRecor
 
 func (s *testServer) checkResponse(request *http.Request, response *httptest.ResponseRecorder) {
 	s.t.Helper()
-	router, err := gorillamux.NewRouter(getDocument(s.t))
-	require.NoError(s.t, err)
-	route, pathParams, err := router.FindRoute(request)
+	route, pathParams, err := s.router.FindRoute(request)
 	if err != nil {
 		return // Pages and unknown paths are not in openapi.yaml.
 	}

@@ -8,6 +8,7 @@ import (
 	"net/mail"
 	"net/netip"
 	"net/url"
+	"reflect"
 	"regexp"
 	"strings"
 
@@ -53,6 +54,11 @@ func LoadDatabaseURL() (string, error) {
 // Load parses and validates environment, a map from variable name to value.
 func Load(environment map[string]string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	// The library names the struct field, which an operator does not know.
+	if parseErr, ok := errors.AsType[env.ParseError](err); ok {
+		field, _ := reflect.TypeFor[Config]().FieldByName(parseErr.Name)
+		return Config{}, fmt.Errorf("parse %s: %w", field.Tag.Get("env"), parseErr.Err)
+	}
 	if err != nil {
 		return Config{}, err
 	}

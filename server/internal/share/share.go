@@ -30,9 +30,8 @@ const (
 
 // Errors that refuse a read or a write.
 var (
-	ErrNotFound     = errors.New("no such share")
-	ErrNotOwner     = errors.New("the share belongs to another account")
-	ErrPingInFuture = errors.New("the time is too far ahead of the server's clock")
+	ErrNotFound = errors.New("no such share")
+	ErrNotOwner = errors.New("the share belongs to another account")
 )
 
 // EndedError means that a share exists but is no longer live.

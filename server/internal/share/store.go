@@ -14,9 +14,6 @@ import (
 )
 
 const (
-	// The newest ping wins, so one from the far future would freeze the dot. A phone set by hand
-	// to the wrong time zone is at most 14 hours ahead, and can still share.
-	maxClockSkew = 15 * time.Hour
 	// Far above one ping in 15 s plus a queue of 50, and still a bound on storage.
 	pingsPerMinute = 600
 	// isWritable restricts a statement to the live share $1 of the account $2 at the time $3.
@@ -77,18 +74,19 @@ func (s *Store) Get(ctx context.Context, id string) (Share, error) {
 }
 
 // AddPing stores ping, unless the share already has one with the same time.
+//
+// A phone with a wrong clock can still share. But the newest ping wins, so once that clock is corrected, its
+// pings from the far future would freeze the dot. Those that no share could span together with ping are deleted.
 func (s *Store) AddPing(ctx context.Context, accountID uuid.UUID, id string, ping Ping) error {
-	if ping.Time.After(s.now().Add(maxClockSkew)) {
-		return ErrPingInFuture
-	}
 	if delay := s.pingRates.Take(accountID.String()+id, s.now()); delay > 0 {
 		return &ratelimit.ExceededError{RetryAfter: delay}
 	}
 	// The row lock turns a concurrent account deletion into "no row" instead of a foreign key violation.
 	return s.writeAsOwner(ctx, accountID, id, `
-		INSERT INTO pings (share_id, ts, lat, lng, status)
-		SELECT id, $4, $5, $6, $7 FROM shares WHERE `+isWritable+` FOR KEY SHARE
-		ON CONFLICT DO NOTHING`, ping.Time, ping.Lat, ping.Lng, ping.Status)
+		WITH writable AS (SELECT id FROM shares WHERE `+isWritable+` FOR KEY SHARE),
+		     misdated AS (DELETE FROM pings WHERE share_id = (SELECT id FROM writable) AND ts > greatest($3, $4) + $8::interval)
+		INSERT INTO pings (share_id, ts, lat, lng, status) SELECT id, $4, $5, $6, $7 FROM writable
+		ON CONFLICT DO NOTHING`, ping.Time, ping.Lat, ping.Lng, ping.Status, maxLifetime)
 }
 
 // ReplaceRoute replaces the planned route.

@@ -48,6 +48,10 @@ func (s *Subscription) Next(ctx context.Context) (Event, error) {
 				s.lastPingAt = ping.Time
 				return Event{Ping: &ping}, nil
 			}
+			// The phone's clock has jumped back, and AddPing may have deleted the ping that the viewer has.
+			if s.lastPingAt.Sub(ping.Time) > maxLifetime {
+				return s.readSnapshot(ctx)
+			}
 		case <-s.invalidated:
 			return s.readSnapshot(ctx)
 		case <-time.After(s.expiresAt.Sub(s.relay.store.now())):
