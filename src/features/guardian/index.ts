@@ -17,4 +17,4 @@ export {
 export { GuardianProfileScreen } from './screens/GuardianProfileScreen';
 export { SensorPairingScreen } from './screens/SensorPairingScreen';
 export { startGuardian } from './startGuardian';
-export type { GuardianLevel } from './strain/strain';
+export type { GuardianLevel, Strain } from './strain/strain';

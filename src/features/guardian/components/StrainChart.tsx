@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Line, Path } from 'react-native-svg';
 import { Text } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatDuration } from '../../../lib/format';
@@ -42,12 +42,6 @@ export function StrainChart({ series, maxStrain }: StrainChartProps) {
       style={styles.chart}
     >
       <Svg width={width} height={HEIGHT}>
-        <Defs>
-          <LinearGradient id="strainFill" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={color} stopOpacity={0.28} />
-            <Stop offset="1" stopColor={color} stopOpacity={0.02} />
-          </LinearGradient>
-        </Defs>
         <Line
           x1={0}
           x2={width}
@@ -56,7 +50,7 @@ export function StrainChart({ series, maxStrain }: StrainChartProps) {
           stroke={colors.borderStrong}
           strokeDasharray="4 4"
         />
-        <Path d={area} fill="url(#strainFill)" />
+        <Path d={area} fill={color} fillOpacity={0.12} />
         <Path
           d={line}
           fill="none"

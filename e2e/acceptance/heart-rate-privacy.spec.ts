@@ -1,0 +1,61 @@
+import {
+  findHeartRateLeaks,
+  pairStrap,
+  recordTraffic,
+} from '../support/heartRate';
+import { generateRoute } from '../support/planning';
+import { expect, test } from '../support/test';
+import { followRoute, startWalk, walkToEnd } from '../support/walking';
+
+// No tile coordinate of the sample town has this value.
+const HEART_RATE_BPM = 113;
+
+test('a whole walk with a heart rate sends no heart rate', async ({
+  app,
+  page,
+  context,
+}) => {
+  const traffic = recordTraffic(context);
+  await app.launch({ profile: { birthYear: 1980 }, weather: 'mild' });
+  await pairStrap(app, HEART_RATE_BPM);
+  await generateRoute(app, { to: 'Linden Park' });
+  await startWalk(app);
+  await followRoute(app, 200);
+  await expect(page.getByLabel('Heart rate: 113 bpm')).toBeVisible();
+
+  await walkToEnd(app);
+
+  await expect(page.getByLabel('Avg heart rate: 113 bpm')).toBeVisible();
+  expect(traffic).toContainEqual(
+    expect.stringMatching(/^POST \S+\/corridors /),
+  );
+  expect(findHeartRateLeaks(traffic, [HEART_RATE_BPM])).toEqual([]);
+});
+
+const PLANTED_LEAKS: Record<string, (bpm: number) => void> = {
+  'a request body': bpm =>
+    fetch('/leak', { method: 'POST', body: JSON.stringify({ value: bpm }) }),
+  'a query string': bpm => fetch(`/leak?value=${bpm}`),
+  'a header': bpm => fetch('/leak', { headers: { 'X-Value': String(bpm) } }),
+  'a WebSocket frame': bpm => {
+    const socket = new WebSocket(`ws://${location.host}`, 'vite-hmr');
+    socket.onopen = () => socket.send(JSON.stringify({ value: bpm }));
+  },
+};
+
+for (const [channel, sendLeak] of Object.entries(PLANTED_LEAKS)) {
+  test(`the inspection finds a heart rate planted in ${channel}`, async ({
+    app,
+    page,
+    context,
+  }) => {
+    const traffic = recordTraffic(context);
+    await app.launch();
+
+    await page.evaluate(sendLeak, HEART_RATE_BPM);
+
+    await expect
+      .poll(() => findHeartRateLeaks(traffic, [HEART_RATE_BPM]))
+      .toHaveLength(1);
+  });
+}
