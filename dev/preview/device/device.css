@@ -46,3 +46,8 @@ body,
   border-radius: 3px;
   background: light-dark(#151a23, #f2f4f8);
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

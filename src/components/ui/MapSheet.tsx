@@ -1,4 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import {
   useCallback,
   useEffect,
@@ -9,11 +12,12 @@ import {
 } from 'react';
 import { useTranslation } from '../../i18n';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, spacing, TOUCH_TARGET } from '../../theme';
 import { useBottomPadding } from './Screen';
 import {
-  IsInSheetContext,
+  SheetStateContext,
   SHEET_ACCESSIBILITY_PROPS,
   SHEET_HANDLE_HEIGHT,
   SheetBackground,
@@ -38,6 +42,8 @@ interface MapSheetProps {
   onExpandedChange?: (isExpanded: boolean) => void;
   /** The part of the screen's height that the expanded sheet leaves to the map, 0–1. */
   expandedMapShare?: number;
+  /** How far the content scrolls when the sheet expands, to make room for the details. */
+  expandedScrollOffset?: number;
   /** Reports the height that the sheet covers at rest, so that the map can frame content above it. */
   onHeightChange?: (height: number) => void;
 }
@@ -60,6 +66,7 @@ export function MapSheet({
   isExpanded = false,
   onExpandedChange,
   expandedMapShare = 0,
+  expandedScrollOffset = 0,
   onHeightChange,
 }: MapSheetProps) {
   const { t } = useTranslation('ui');
@@ -67,7 +74,9 @@ export function MapSheet({
   const sheetStyles = useSheetStyles();
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
+  const isMotionReduced = useReducedMotion();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const [settledIndex, setSettledIndex] = useState(isExpanded ? 1 : 0);
   const [screenHeight, handleScreenLayout] = useMeasuredHeight();
   const [summaryHeight, handleSummaryLayout] = useMeasuredHeight();
@@ -105,6 +114,14 @@ export function MapSheet({
     }
   }, [coveredHeight, isMeasured, onHeightChange]);
 
+  const scrollOffset = isOpen ? expandedScrollOffset : 0;
+  useEffect(() => {
+    scrollRef.current?.scrollTo({
+      y: scrollOffset,
+      animated: !isMotionReduced,
+    });
+  }, [isMotionReduced, isOpen, scrollOffset]);
+
   const renderHandle = useCallback(() => {
     const grabber = <View style={sheetStyles.grabber} />;
     return isExpandable ? (
@@ -141,16 +158,24 @@ export function MapSheet({
           onExpandedChange?.(index === 1);
         }}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <IsInSheetContext value>
+        <BottomSheetScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+        >
+          <SheetStateContext value="open">
             <View onLayout={handleSummaryLayout} style={styles.section}>
               {summary}
             </View>
             {hasDetails && (
-              <View style={[styles.section, styles.details]}>{children}</View>
+              <View
+                aria-hidden={isMeasured && !isOpen}
+                style={[styles.section, styles.details]}
+              >
+                {children}
+              </View>
             )}
             <View style={{ height: footerHeight }} />
-          </IsInSheetContext>
+          </SheetStateContext>
         </BottomSheetScrollView>
       </BottomSheet>
       <View

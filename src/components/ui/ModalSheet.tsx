@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import {
-  IsInSheetContext,
+  SheetStateContext,
   SHEET_ACCESSIBILITY_PROPS,
   SheetBackground,
   useSheetStyles,
@@ -86,6 +86,7 @@ function PresentedSheet({
   const { t } = useTranslation('ui');
   const { top, bottom } = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const [hasOpened, setHasOpened] = useState(false);
   // The library keeps the first `onDismiss` that it receives, so the handler reads current props from a ref.
   const latestProps = useRef({ isVisible, onClose });
   useEffect(() => {
@@ -120,6 +121,7 @@ function PresentedSheet({
       backdropComponent={Backdrop}
       backgroundComponent={SheetBackground}
       handleComponent={Handle}
+      onChange={() => setHasOpened(true)}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -147,7 +149,9 @@ function PresentedSheet({
               />
             </View>
           )}
-          <IsInSheetContext value>{children}</IsInSheetContext>
+          <SheetStateContext value={hasOpened ? 'open' : 'opening'}>
+            {children}
+          </SheetStateContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

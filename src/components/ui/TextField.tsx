@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useContext, useState, type ReactNode } from 'react';
+import { useCallback, useContext, useState, type ReactNode } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import {
   createStyles,
@@ -11,7 +11,7 @@ import {
   useTheme,
 } from '../../theme';
 import { Icon } from './Icon';
-import { IsInSheetContext } from './sheetParts';
+import { SheetStateContext } from './sheetParts';
 import { Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
@@ -31,6 +31,7 @@ export function TextField({
   error,
   icon,
   trailing,
+  autoFocus,
   onFocus,
   onBlur,
   style,
@@ -39,8 +40,19 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const sheetState = useContext(SheetStateContext);
+  // Focusing while the sheet slides in would scroll to an input that is still off screen.
+  const shouldFocus = autoFocus && sheetState !== 'opening';
+  const focusInput = useCallback(
+    (input: { focus(): void } | null | undefined) => {
+      if (shouldFocus) {
+        input?.focus();
+      }
+    },
+    [shouldFocus],
+  );
   // A sheet moves above the keyboard only for its own input component.
-  const Input = useContext(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const Input = sheetState ? BottomSheetTextInput : TextInput;
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
@@ -57,6 +69,7 @@ export function TextField({
       >
         {icon && <Icon icon={icon} color="textSecondary" />}
         <Input
+          ref={focusInput}
           aria-label={label}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textSecondary}

@@ -3,7 +3,8 @@ import { createContext } from 'react';
 import { View } from 'react-native';
 import { createStyles, radius, shadows } from '../../theme';
 
-export const IsInSheetContext = createContext(false);
+/** Null outside a sheet. A sheet is `opening` until it has slid into view. */
+export const SheetStateContext = createContext<'opening' | 'open' | null>(null);
 
 export const SHEET_HANDLE_HEIGHT = 24;
 

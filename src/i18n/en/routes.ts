@@ -189,9 +189,9 @@ export const routes = {
   },
   comparison: {
     direct: 'This is also the most direct way',
-    shade: '{{pct}}% shade, against {{directPct}}% on the direct way',
-    sun: '{{pct}}% sun, against {{directPct}}% on the direct way',
-    withDetour: '{{benefit}}, for {{duration}} more',
+    shade: '{{pct}}% shade vs {{directPct}}% on the direct way',
+    sun: '{{pct}}% sun vs {{directPct}}% on the direct way',
+    withDetour: '{{benefit}} · {{duration}} longer',
     longer: '{{duration}} longer than the direct way',
     similar: 'About as quick as the direct way',
     avoidsSlopes: 'Avoids the steep direct way, and is {{distance}} longer',
@@ -234,7 +234,7 @@ export const routes = {
       unreachable:
         'Dapple can’t reach its server, so shade and weather aren’t up to date. You can still start.',
       changed:
-        'The map has changed along this route, so it can’t be checked. Plan it again to be sure of the way.',
+        'The map has changed along this route, so it can’t be checked. Plan it again to be sure.',
       failed:
         'They couldn’t be updated, so shade and weather may differ. You can still start.',
     },
@@ -271,7 +271,7 @@ export const routes = {
     noGentlerWay: 'There is no gentler way.',
     noStepFreeWay: 'There is no way round the steps.',
     hasRamp: 'The map shows a ramp beside the steps.',
-    seeParts: 'The map marks where.',
+    seeParts: 'Look for the red marks on the map.',
     section: 'Take care here',
     uphill: '{{distance}} uphill at {{grade}}%',
     downhill: '{{distance}} downhill at {{grade}}%',

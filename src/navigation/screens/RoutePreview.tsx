@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StrainWarning } from '../../features/guardian';
 import { RoutePreviewScreen } from '../../features/routes';
 import { StartWalkButton } from '../../features/walk';
 
@@ -8,6 +9,7 @@ export function RoutePreview() {
     <RoutePreviewScreen
       onBack={navigation.goBack}
       renderStart={planned => <StartWalkButton planned={planned} />}
+      renderAdvisories={planned => <StrainWarning planned={planned} />}
     />
   );
 }

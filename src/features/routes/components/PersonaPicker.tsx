@@ -1,9 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Persona } from '../../../api';
 import { Chip } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import { PERSONA_ICONS, PERSONAS } from '../../profile';
+
+/** On a narrower screen, a third of a row has no room for an icon beside the label. */
+const MIN_WIDTH_FOR_ICONS = 360;
 
 interface PersonaPickerProps {
   value: Persona;
@@ -12,6 +15,8 @@ interface PersonaPickerProps {
 
 export function PersonaPicker({ value, onChange }: PersonaPickerProps) {
   const { t } = useTranslation(['routes', 'profile']);
+  const isLargeText = useIsLargeText();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   return (
     <View
       role="radiogroup"
@@ -23,10 +28,10 @@ export function PersonaPicker({ value, onChange }: PersonaPickerProps) {
           key={persona}
           label={t(`profile:personas.${persona}`)}
           accessibilityHint={t(`profile:personaDescriptions.${persona}`)}
-          icon={PERSONA_ICONS[persona]}
+          icon={hasIcons ? PERSONA_ICONS[persona] : undefined}
           isSelected={persona === value}
           onPress={() => onChange(persona)}
-          style={styles.chip}
+          style={[styles.chip, !isLargeText && styles.third]}
         />
       ))}
     </View>
@@ -35,6 +40,6 @@ export function PersonaPicker({ value, onChange }: PersonaPickerProps) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  // Three to a row where the labels fit, and fewer under large text.
-  chip: { flexGrow: 1, minWidth: '29%', paddingHorizontal: 6, gap: spacing.xs },
+  third: { flexBasis: '29%' },
+  chip: { flexGrow: 1, paddingHorizontal: 6, gap: spacing.xs },
 });

@@ -23,7 +23,7 @@ import { MapDot } from './mapMarkers';
 import { RouteMap } from './RouteMap';
 
 /** More markers of one kind than this would hide the route. */
-const MAX_MARKER_COUNT = 10;
+const MAX_MARKER_COUNT = 7;
 /** A focused part is framed with this much of the route before and after it. */
 const FOCUS_CONTEXT_M = 40;
 
@@ -40,7 +40,13 @@ function buildRouteMarkers(
     ...restStops.map(({ kind, lat, lng, distanceAlongM }) => ({
       id: `${kind}-${distanceAlongM}`,
       position: { lat, lng },
-      content: <MapDot color={mapColors.restStop} icon={AMENITY_ICONS[kind]} />,
+      content: (
+        <MapDot
+          color={mapColors.restStop}
+          size={20}
+          icon={AMENITY_ICONS[kind]}
+        />
+      ),
     })),
     ...thinByGap(flaggedParts, part => part.startM, minGapM).map(
       ({ kind, startM, endM }) => ({

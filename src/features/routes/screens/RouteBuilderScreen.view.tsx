@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BaseMap, StatusBarScrim } from '../../../components/BaseMap';
 import { Button, MapSheet, SegmentedControl } from '../../../components/ui';
@@ -31,6 +31,10 @@ const MODES = ['ab', 'loop'] as const;
 const OVERVIEW_ZOOM = 15;
 const PICK_ZOOM = 17;
 const MAP_MARGIN = 40;
+/** Room for a floating banner of three lines. */
+const BANNER_CLEARANCE = 80;
+/** On a shorter screen a floating banner would hide the map. */
+const MIN_HEIGHT_FOR_FLOATING_BANNER = 760;
 
 export interface RouteBuilderViewProps {
   draft: RouteDraft;
@@ -152,8 +156,14 @@ export function RouteBuilderView(props: RouteBuilderViewProps) {
   const { top } = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
   const [sheetHeight, setSheetHeight] = useState(0);
+  const { height } = useWindowDimensions();
+  const isBannerFloating =
+    status !== null &&
+    !pick &&
+    !isLargeText &&
+    height >= MIN_HEIGHT_FOR_FLOATING_BANNER;
   const padding = {
-    top: top + MAP_MARGIN,
+    top: top + MAP_MARGIN + (isBannerFloating ? BANNER_CLEARANCE : 0),
     right: MAP_MARGIN,
     bottom: sheetHeight + MAP_MARGIN,
     left: MAP_MARGIN,
@@ -167,12 +177,14 @@ export function RouteBuilderView(props: RouteBuilderViewProps) {
       ),
     [pickedField, startPosition, endPosition],
   );
-  // Under large text the banner would hide the map, so it scrolls with the form.
-  const banner = status && !pick && (
+
+  const banner = status && (
     <BuilderStatusBanner
       status={status}
       onAllowLocation={props.onAllowLocation}
-      style={!isLargeText && [styles.floatingBanner, { top: top + spacing.sm }]}
+      style={
+        isBannerFloating && [styles.floatingBanner, { top: top + spacing.sm }]
+      }
     />
   );
 
@@ -191,7 +203,7 @@ export function RouteBuilderView(props: RouteBuilderViewProps) {
       />
       <StatusBarScrim />
       {pick && <CenterPin padding={padding} />}
-      {!isLargeText && banner}
+      {isBannerFloating && banner}
       <MapSheet
         onHeightChange={setSheetHeight}
         summary={
@@ -199,7 +211,7 @@ export function RouteBuilderView(props: RouteBuilderViewProps) {
             <PickSummary {...pick} />
           ) : (
             <>
-              {isLargeText && banner}
+              {!isBannerFloating && banner}
               <BuilderForm {...props} />
             </>
           )

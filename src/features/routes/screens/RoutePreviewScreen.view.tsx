@@ -10,6 +10,7 @@ import { BackButton, IconButton, MapSheet, Pill } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatTime, type Units } from '../../../lib/format';
 import type { Span } from '../../../lib/guide';
+import type { MapPadding } from '../../../platform';
 import { spacing, TOUCH_TARGET, useIsLargeText } from '../../../theme';
 import type { RouteChoices } from '../candidates';
 import { describeComparison } from '../comparison';
@@ -55,6 +56,22 @@ interface Inspection {
   focus: Span | null;
 }
 
+/** Frames the route below the top buttons, or between them when the details leave little map. */
+function getMapPadding(
+  topInset: number,
+  sheetHeight: number,
+  isExpanded: boolean,
+): MapPadding {
+  const buttonClearance = TOUCH_TARGET + spacing.xl;
+  const side = isExpanded ? buttonClearance : MAP_MARGIN;
+  return {
+    top: topInset + (isExpanded ? spacing.lg : buttonClearance),
+    right: side,
+    bottom: sheetHeight + MAP_MARGIN,
+    left: side,
+  };
+}
+
 function DeparturePill({
   planned,
   onPress,
@@ -97,6 +114,7 @@ export function RoutePreviewView(props: RoutePreviewViewProps) {
   const { top } = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
   const [sheetHeight, setSheetHeight] = useState(0);
+  const [pickerHeight, setPickerHeight] = useState(0);
   const [lastInspection, setInspection] = useState<Inspection | null>(null);
   const inspection =
     isExpanded && lastInspection?.routeId === selected.id
@@ -111,7 +129,15 @@ export function RoutePreviewView(props: RoutePreviewViewProps) {
   const hasPicker =
     choices.candidates.length > 1 &&
     selected.id !== choices.flaggedShortest?.id;
-  const topBarHeight = TOUCH_TARGET + spacing.sm;
+  const picker = hasPicker && (
+    <View onLayout={event => setPickerHeight(event.nativeEvent.layout.height)}>
+      <CandidatePicker
+        candidates={choices.candidates}
+        selectedId={selected.id}
+        onSelect={onSelect}
+      />
+    </View>
+  );
 
   return (
     <View testID="route-preview" style={styles.screen}>
@@ -122,12 +148,7 @@ export function RoutePreviewView(props: RoutePreviewViewProps) {
         focus={inspection?.focus ?? null}
         cursorM={inspection?.cursorM ?? null}
         hasShadows={freshness.status === 'current'}
-        padding={{
-          top: top + topBarHeight + spacing.lg,
-          right: MAP_MARGIN,
-          bottom: sheetHeight + MAP_MARGIN,
-          left: MAP_MARGIN,
-        }}
+        padding={getMapPadding(top, sheetHeight, isExpanded)}
         coveredHeight={sheetHeight}
         onSelect={onSelect}
       />
@@ -142,7 +163,7 @@ export function RoutePreviewView(props: RoutePreviewViewProps) {
             onPress={() => setInspection(null)}
           />
         )}
-        {!inspection?.focus && freshness.status === 'current' && (
+        {!isExpanded && freshness.status === 'current' && (
           <DeparturePill planned={selected} onPress={props.onEditDeparture} />
         )}
       </View>
@@ -150,16 +171,13 @@ export function RoutePreviewView(props: RoutePreviewViewProps) {
         isExpanded={isExpanded}
         onExpandedChange={onExpandedChange}
         expandedMapShare={isLargeText ? 0 : EXPANDED_MAP_SHARE}
+        expandedScrollOffset={
+          hasPicker && !isLargeText ? pickerHeight + spacing.sm : 0
+        }
         onHeightChange={setSheetHeight}
         summary={
           <>
-            {hasPicker && !isLargeText && (
-              <CandidatePicker
-                candidates={choices.candidates}
-                selectedId={selected.id}
-                onSelect={onSelect}
-              />
-            )}
+            {!isLargeText && picker}
             <RouteSummary
               planned={selected}
               comparison={describeComparison(
@@ -188,13 +206,7 @@ export function RoutePreviewView(props: RoutePreviewViewProps) {
               onRetry={props.onRetry}
             />
             {/* Under large text the cards are tall, and must not push a warning out of sight. */}
-            {hasPicker && isLargeText && (
-              <CandidatePicker
-                candidates={choices.candidates}
-                selectedId={selected.id}
-                onSelect={onSelect}
-              />
-            )}
+            {isLargeText && picker}
           </>
         }
         footer={
