@@ -2,32 +2,33 @@ import './device/emulation';
 
 import { App } from '../../src/app/App';
 import { startApp } from '../../src/app/startApp';
-import { getActiveWalk, getWalkController } from '../../src/features/walk';
+import type { WearablePlatform } from '../../src/platform';
 import { createApiServices } from '../../src/services';
+import { createFakeWearablePlatform } from '../fakes/platform/wearablePlatform';
 import { startSimulator } from '../simulator/startSimulator';
 import { Device } from './device/Device';
 import { createPageRoot, SERVER_URL } from './environment';
 import { createPreviewPlatform } from './platform';
+import { createSimulatorHost, failRequestsWhileOffline } from './simulatorHost';
+
+declare global {
+  interface Window {
+    /** The paired wearable's devices, for wearable.html. */
+    wearablePlatform: WearablePlatform;
+  }
+}
 
 const platform = createPreviewPlatform();
+failRequestsWhileOffline(platform.connectivity);
 const services = { ...platform, ...createApiServices(SERVER_URL) };
 
-startSimulator(platform, {
-  getActiveRoute() {
-    const walk = getActiveWalk(services);
-    return walk && { points: walk.legPoints, progressM: walk.legProgressM };
-  },
-  async setForecast(forecast) {
-    await fetch(`${SERVER_URL}/dev/weather`, {
-      method: 'PUT',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({
-        setting: forecast === 'default' ? 'hot' : String(forecast),
-      }),
-    });
-    await getWalkController(services).refreshForecast();
-  },
-});
+const simulator = startSimulator(platform, createSimulatorHost(services));
+const wearablePlatform = createFakeWearablePlatform(platform);
+simulator.subscribeToWearableHeartRate(
+  wearablePlatform.wristSensor.emitHeartRate,
+);
+window.wearablePlatform = wearablePlatform;
+
 startApp(services);
 
 createPageRoot().render(

@@ -4,7 +4,7 @@ import { defineConfig, type Plugin } from 'vite';
 
 const ROOT_DIRECTORY = import.meta.dirname;
 const BUILD_DIRECTORY = resolve(ROOT_DIRECTORY, '../../build');
-const PAGES = ['index.html', 'phone.html', 'stories.html'];
+const PAGES = ['index.html', 'phone.html', 'wearable.html', 'stories.html'];
 
 // Libraries ship their browser implementations as `.web.*` files. The app has none.
 const EXTENSIONS = [

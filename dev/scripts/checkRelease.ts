@@ -16,6 +16,7 @@ const HERMES_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
 const BUNDLES = [
   { name: 'android', platform: 'android', entryFile: 'index.js' },
   { name: 'ios', platform: 'ios', entryFile: 'index.js' },
+  { name: 'wear', platform: 'android', entryFile: 'index.wear.js' },
 ];
 
 interface AutolinkingConfig {

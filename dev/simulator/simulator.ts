@@ -1,5 +1,4 @@
 import { createStore } from 'zustand/vanilla';
-
 import { createEmitter } from '../../src/lib/emitter';
 import { SAMPLE_HEART_RATE_DEVICE, type FakePlatform } from '../fakes/platform';
 import { createGpsNoise } from './gpsNoise';

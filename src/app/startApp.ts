@@ -4,6 +4,7 @@ import { startGuardian, startPromptActions } from '../features/guardian';
 import { loadProfile } from '../features/profile';
 import { loadSavedRoutes } from '../features/routes';
 import { loadWalks } from '../features/walk';
+import { startWearableSync } from '../features/wearable';
 import { startDeepLinks } from '../navigation/deepLinks';
 import { startWalkNavigation } from '../navigation/walkNavigation';
 import { memoizePerServices, type Services } from '../services';
@@ -26,6 +27,7 @@ const STARTUP_STEPS: StartupStep[] = [
   startGuardian,
   loadWalks,
   startPromptActions,
+  startWearableSync,
   startDeepLinks,
 ];
 

@@ -13,3 +13,4 @@ export type * from './speech';
 export type * from './storage';
 export * from './tileCache';
 export type * from './wearableLink';
+export type * from './wearablePlatform';

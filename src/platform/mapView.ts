@@ -1,6 +1,5 @@
 import type { ComponentType, ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-
 import type { LatLng } from './common';
 import type { TileSource } from './tileCache';
 

@@ -21,7 +21,8 @@ export function resetFileSystem(): void {
 
 const listPaths = () => [...storedFiles.keys(), ...directories];
 const getParent = (path: string) => path.slice(0, path.lastIndexOf('/'));
-const listChildren = (directory: string) => listPaths().filter(path => getParent(path) === directory);
+const listChildren = (directory: string) =>
+  listPaths().filter(path => getParent(path) === directory);
 
 function getFile(path: string): StoredFile {
   const file = storedFiles.get(path);
@@ -55,7 +56,10 @@ export async function writeFile(path: string, text: string): Promise<void> {
   storedFiles.set(path, { text, size: text.length, mtime: new Date(0) });
 }
 
-export async function moveFile(sourcePath: string, destinationPath: string): Promise<void> {
+export async function moveFile(
+  sourcePath: string,
+  destinationPath: string,
+): Promise<void> {
   if (storedFiles.has(destinationPath)) {
     throw new Error(`EEXIST: ${destinationPath}`);
   }
@@ -64,7 +68,9 @@ export async function moveFile(sourcePath: string, destinationPath: string): Pro
 }
 
 export async function unlink(target: string): Promise<void> {
-  const paths = listPaths().filter(path => path === target || path.startsWith(`${target}/`));
+  const paths = listPaths().filter(
+    path => path === target || path.startsWith(`${target}/`),
+  );
   if (paths.length === 0) {
     throw new Error(`ENOENT: ${target}`);
   }
@@ -75,11 +81,18 @@ export async function unlink(target: string): Promise<void> {
 }
 
 /** Writes the source path as the content, so a test can tell where a copy came from. */
-export const copyFile = (sourcePath: string, path: string) => writeFile(path, sourcePath);
+export const copyFile = (sourcePath: string, path: string) =>
+  writeFile(path, sourcePath);
 export const copyFileAssets = copyFile;
 
 /** Writes the URL as the content. A URL that contains `/404/` gets that status and an error body. */
-export function downloadFile({ fromUrl, toFile }: { fromUrl: string; toFile: string }) {
+export function downloadFile({
+  fromUrl,
+  toFile,
+}: {
+  fromUrl: string;
+  toFile: string;
+}) {
   const statusCode = fromUrl.includes('/404/') ? 404 : 200;
   return { promise: writeFile(toFile, fromUrl).then(() => ({ statusCode })) };
 }

@@ -1,5 +1,4 @@
 import { Pressable, View } from 'react-native';
-
 import type { MapViewProps } from '../../../src/platform';
 
 /** Renders only the markers. Tests read its props, and call its handlers with `fireEvent`. */

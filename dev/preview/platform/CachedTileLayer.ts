@@ -1,5 +1,4 @@
 import L from 'leaflet';
-
 import { formatTileUrl } from '../../../src/lib/mercator';
 import type { TileCoordinate, TileSource } from '../../../src/platform';
 import { readCachedTile } from './tileCache';

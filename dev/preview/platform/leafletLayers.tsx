@@ -1,7 +1,6 @@
 import L from 'leaflet';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { createPortal } from 'react-dom';
-
 import type { MapMarker, MapPolyline, TileSource } from '../../../src/platform';
 import { CachedTileLayer } from './CachedTileLayer';
 

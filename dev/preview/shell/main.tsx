@@ -12,6 +12,7 @@ function Shell() {
   const [handles, setHandles] = useState<
     Partial<Pick<Window, 'simulator' | 'stories'>>
   >({});
+  const [phoneLoadCount, setPhoneLoadCount] = useState(0);
   return (
     <main className="shell">
       <iframe
@@ -23,13 +24,20 @@ function Shell() {
           width: Number(display.width),
           colorScheme: display.colorScheme,
         }}
-        onLoad={({ currentTarget: { contentWindow } }) =>
+        onLoad={({ currentTarget: { contentWindow } }) => {
+          setPhoneLoadCount(count => count + 1);
           setHandles({
             simulator: contentWindow?.simulator,
             stories: contentWindow?.stories,
-          })
-        }
+          });
+        }}
       />
+      {handles.simulator && (
+        // A reloaded phone page has new simulated devices, so the watch reloads with it.
+        <div key={phoneLoadCount} className="wearable">
+          <iframe title="Watch" src="wearable.html" />
+        </div>
+      )}
       <div className="side-panel">
         <DisplayControls display={display} onChange={setDisplay} />
         {handles.simulator && <SimulatorPanel handle={handles.simulator} />}

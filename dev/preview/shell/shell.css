@@ -34,6 +34,23 @@ body {
   box-shadow: 0 16px 48px rgb(21 26 35 / 25%);
 }
 
+.wearable {
+  flex: none;
+  padding: 64px 0;
+  background: linear-gradient(transparent, #465062 12% 88%, transparent)
+    center / 112px 100% no-repeat;
+}
+
+.wearable iframe {
+  display: block;
+  width: 208px;
+  height: 208px;
+  border: 10px solid #242b38;
+  border-radius: 50%;
+  background: #000;
+  box-shadow: 0 12px 32px rgb(21 26 35 / 30%);
+}
+
 .side-panel {
   display: flex;
   flex-direction: column;

@@ -1,5 +1,4 @@
 import { format } from 'date-fns/format';
-
 import { Section } from './controls';
 import type { SectionProps } from './inputSections';
 

@@ -1,7 +1,6 @@
 import './simulator.css';
 
 import { useEffect, useState } from 'react';
-
 import type { SimulatorHandle } from '../handle';
 import {
   MovementSection,

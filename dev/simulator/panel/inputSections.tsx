@@ -1,6 +1,5 @@
 import { format } from 'date-fns/format';
 import { useState } from 'react';
-
 import type { BluetoothState, PermissionStatus } from '../../../src/platform';
 import type {
   DeviceOutput,

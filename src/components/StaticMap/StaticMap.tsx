@@ -1,6 +1,5 @@
 import { Image, StyleSheet, View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
-
 import { formatTileUrl } from '../../lib/mercator';
 import type { MapMarker, MapPolyline, TileSource } from '../../platform';
 import { computeLayout } from './layout';

@@ -1,1 +1,71 @@
-export const wearable = {} as const;
+export const wearable = {
+  tapToStart: 'Tap to start your walk',
+  tracking: { title: 'Dapple', body: 'Walk in progress' },
+  ok: 'OK',
+  connecting: 'Looking for your phone…',
+  disconnected: {
+    title: 'No phone',
+    idle: 'Keep your phone close and open Dapple on it.',
+    walking: 'Your walk carries on there. Keep it close to reconnect.',
+  },
+  incompatible: {
+    title: 'Update Dapple',
+    message: 'Your watch and phone need the same version.',
+  },
+  noRoute: {
+    title: 'No route yet',
+    message: 'Plan one on your phone, then start it here.',
+  },
+  ready: { heading: 'Next walk', start: 'Start' },
+  walk: {
+    paused: 'Paused',
+    returning: 'Heading back',
+    guardianOff: 'Unavailable',
+    noValue: '––',
+    distance: 'Distance',
+    pace: 'Pace',
+    speed: 'Speed',
+    unknown: 'not measured',
+    addStop: 'Add stop',
+    resume: 'Resume',
+    end: 'End',
+  },
+  endConfirmation: {
+    title: 'End this walk?',
+    message: 'It ends on your phone too.',
+    confirm: 'End walk',
+    cancel: 'Keep going',
+  },
+  stops: {
+    coffee: 'Coffee',
+    water: 'Water',
+    restroom: 'Restroom',
+    home: 'Home',
+    back: 'Back',
+  },
+  pending: {
+    start: 'Starting…',
+    end: 'Ending…',
+    resume: 'Resuming…',
+    addStop: 'Finding the way…',
+    acceptReturn: 'Finding the way back…',
+    dismissReturn: 'Carrying on…',
+  },
+  notices: {
+    stopAdded: 'Adds {{duration}}',
+    walkEnded: 'Walk ended',
+    failed: {
+      title: 'That didn’t work',
+      message: 'Try again, or use your phone.',
+    },
+    needs_phone: {
+      title: 'Check your phone',
+      message: 'Tap Dapple there to start the walk.',
+    },
+    offline: { title: 'No signal', message: 'Stops need a connection.' },
+    nothing_nearby: {
+      title: 'Nothing nearby',
+      message: 'Try again further along.',
+    },
+  },
+} as const;

@@ -1,5 +1,4 @@
 import BackgroundFetch from 'react-native-background-fetch';
-
 import type { BackgroundRefresh } from '../device';
 
 const MINIMUM_INTERVAL_MINUTES = 60;

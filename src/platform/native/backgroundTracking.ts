@@ -2,7 +2,6 @@ import notifee, {
   type AndroidForegroundServiceType,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-
 import type { BackgroundTracking } from '../location';
 import { escapeHtml, prepareAndroidOptions } from './notificationChannels';
 

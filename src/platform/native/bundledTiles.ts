@@ -5,7 +5,6 @@ import {
   MainBundlePath,
 } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
-
 import { prefetchTiles } from '../prefetchTiles';
 import { BASE_TILES_CACHE_KEY, type TileCoordinate } from '../tileCache';
 import { replaceFile } from './files';

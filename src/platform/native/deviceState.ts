@@ -4,7 +4,6 @@ import {
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
 import { AppState } from 'react-native';
-
 import { createObservableFlag } from '../../lib/observableFlag';
 import type { AppVisibility, Connectivity, KeepAwake } from '../device';
 

@@ -8,7 +8,6 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
-
 import type { FileStore } from '../storage';
 
 const PARTIAL_SUFFIX = '.partial';

@@ -1,6 +1,5 @@
 import { Vibration } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
-
 import type { HapticPattern, Haptics } from '../device';
 
 // Haptic feedback stops when the app is hidden, so the patterns for a pocket use the vibration motor.

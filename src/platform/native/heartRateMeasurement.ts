@@ -8,7 +8,6 @@ const FLAG_CONTACT_SUPPORTED = 0b100;
 export function parseHeartRateMeasurement(
   bytes: Uint8Array,
 ): HeartRateReading | null {
-  // eslint-disable-next-line no-bitwise -- the first byte is a bit field
   const hasFlag = (flag: number) => (bytes[0] & flag) !== 0;
   const is16Bit = hasFlag(FLAG_16_BIT_VALUE);
   if (bytes.length < (is16Bit ? 3 : 2)) {

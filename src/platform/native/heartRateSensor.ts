@@ -2,7 +2,6 @@ import { toByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import { BleManager, State, type Device } from 'react-native-ble-plx';
 import { PERMISSIONS, type Permission } from 'react-native-permissions';
-
 import type { Unsubscribe } from '../common';
 import type {
   BluetoothState,

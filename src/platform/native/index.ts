@@ -1,5 +1,4 @@
 import { AndroidForegroundServiceType } from '@notifee/react-native';
-
 import type { PlatformServices } from '../platform';
 import { createBackgroundRefresh } from './backgroundRefresh';
 import { createBackgroundTracking } from './backgroundTracking';

@@ -1,5 +1,4 @@
 import { Linking } from 'react-native';
-
 import type { Links } from '../links';
 
 export const systemLinks: Links = {

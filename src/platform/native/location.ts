@@ -4,7 +4,6 @@ import Geolocation, {
 } from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 import { PERMISSIONS } from 'react-native-permissions';
-
 import { createEmitter } from '../../lib/emitter';
 import type { Clock } from '../clock';
 import {

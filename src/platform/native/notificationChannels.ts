@@ -2,7 +2,6 @@ import notifee, {
   AndroidImportance,
   AndroidVisibility,
 } from '@notifee/react-native';
-
 import { t } from '../../i18n';
 import { lightTheme } from '../../theme';
 import type { NotificationChannel } from '../notifications';

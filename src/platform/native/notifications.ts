@@ -8,7 +8,6 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-
 import { createEmitter } from '../../lib/emitter';
 import type { Clock } from '../clock';
 import type {

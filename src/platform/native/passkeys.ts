@@ -3,7 +3,6 @@ import {
   type PasskeyCreateRequest,
   type PasskeyGetRequest,
 } from 'react-native-passkey';
-
 import {
   PasskeyError,
   type PasskeyErrorCode,

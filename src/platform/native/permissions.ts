@@ -6,7 +6,6 @@ import {
   type Permission,
   type PermissionStatus as LibraryStatus,
 } from 'react-native-permissions';
-
 import type { PermissionGate, PermissionStatus } from '../common';
 
 type StatusQuery = () => Promise<LibraryStatus[]>;

@@ -4,7 +4,6 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
-
 import type { ShareSheet } from '../links';
 import { removePath } from './files';
 

@@ -1,7 +1,6 @@
 import Voice from '@react-native-voice/voice';
 import { Platform } from 'react-native';
 import { PERMISSIONS } from 'react-native-permissions';
-
 import type { Clock } from '../clock';
 import type {
   RecognitionErrorCode,

@@ -1,5 +1,4 @@
 import Speech from '@mhpdev/react-native-speech';
-
 import type { SpeechSynthesizer } from '../speech';
 
 const VOICE_OPTIONS = {

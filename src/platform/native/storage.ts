@@ -5,7 +5,6 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
-
 import type { KeyValueStorage, SecureStorage } from '../storage';
 
 export function createKeyValueStorage(): KeyValueStorage {

@@ -6,7 +6,6 @@ import {
   unlink,
   type ReadDirResItemT,
 } from '@dr.pogodin/react-native-fs';
-
 import { formatTileUrl } from '../../lib/mercator';
 import { prefetchTiles } from '../prefetchTiles';
 import type { TileCache, TileCoordinate, TileSource } from '../tileCache';

@@ -1,6 +1,5 @@
 import { Platform } from 'react-native';
 import { sendMessage, watchEvents } from 'react-native-wear-connectivity';
-
 import type { WearableLink } from '../wearableLink';
 
 /** The Wear OS data layer, on both the phone and the wearable. On iOS no peer is ever reachable. */

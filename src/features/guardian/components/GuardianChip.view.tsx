@@ -1,7 +1,7 @@
+import { GUARDIAN_LEVEL_STYLES } from '../../../components/guardianLevelStyles';
 import { Pill } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import type { Strain } from '../strain/strain';
-import { LEVEL_STYLES } from './levelStyles';
 
 interface GuardianChipViewProps {
   strain: Strain;
@@ -19,7 +19,7 @@ export function GuardianChipView({
       : t(effort.status === 'noMaxHeartRate' ? 'chip.needsAge' : 'chip.level', {
           level: t(`levels.${level}`),
         });
-  const { icon, tone } = LEVEL_STYLES[level];
+  const { icon, tone } = GUARDIAN_LEVEL_STYLES[level];
   return (
     <Pill
       isFloating

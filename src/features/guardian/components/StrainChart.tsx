@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
+import { GUARDIAN_LEVEL_STYLES } from '../../../components/guardianLevelStyles';
 import { Text } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatDuration } from '../../../lib/format';
@@ -8,7 +9,6 @@ import { spacing, useTheme } from '../../../theme';
 import type { StrainPoint } from '../strain/guardianSession';
 import { getStrainLevel, HIGH_STRAIN } from '../strain/strain';
 import { MAX_STRAIN } from '../strain/thermalStrain';
-import { LEVEL_STYLES } from './levelStyles';
 
 const HEIGHT = 72;
 const STROKE_WIDTH = 2.5;
@@ -28,7 +28,7 @@ export function StrainChart({ series, maxStrain }: StrainChartProps) {
   const { t } = useTranslation('guardian');
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
-  const color = colors[LEVEL_STYLES[getStrainLevel(maxStrain)].accent];
+  const color = colors[GUARDIAN_LEVEL_STYLES[getStrainLevel(maxStrain)].accent];
   const durationS = series[series.length - 1]?.elapsedS ?? 0;
   const toX = (elapsedS: number) => (elapsedS / Math.max(1, durationS)) * width;
   const line = `M${series.map(({ elapsedS, strain }) => `${toX(elapsedS)} ${toY(strain)}`).join('L')}`;

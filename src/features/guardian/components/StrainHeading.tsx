@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { GUARDIAN_LEVEL_STYLES } from '../../../components/guardianLevelStyles';
 import { Icon, Ring, Text } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { spacing, useIsLargeText } from '../../../theme';
 import type { Strain } from '../strain/strain';
 import { MAX_STRAIN } from '../strain/thermalStrain';
-import { LEVEL_STYLES } from './levelStyles';
 
 interface StrainHeadingProps {
   strain: Strain;
@@ -19,7 +19,7 @@ export function StrainHeading({
 }: StrainHeadingProps) {
   const { t } = useTranslation('guardian');
   const isLargeText = useIsLargeText();
-  const { accent, icon } = LEVEL_STYLES[level];
+  const { accent, icon } = GUARDIAN_LEVEL_STYLES[level];
   const isAvailable = level !== 'unavailable';
   return (
     <View style={styles.row}>

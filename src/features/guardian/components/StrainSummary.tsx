@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { GUARDIAN_LEVEL_STYLES } from '../../../components/guardianLevelStyles';
 import { Card, Disclaimer, Pill, Text } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { spacing } from '../../../theme';
 import type { StrainPoint } from '../strain/guardianSession';
 import { getStrainLevel } from '../strain/strain';
-import { LEVEL_STYLES } from './levelStyles';
 import { StrainChart } from './StrainChart';
 
 interface StrainSummaryProps {
@@ -18,7 +18,7 @@ export function StrainSummary({
   const { t } = useTranslation('guardian');
   if (maxStrain === null) return null;
   const level = getStrainLevel(maxStrain);
-  const { icon, tone } = LEVEL_STYLES[level];
+  const { icon, tone } = GUARDIAN_LEVEL_STYLES[level];
   return (
     <Card style={styles.card}>
       <View style={styles.titleRow}>

@@ -1,6 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
-
 import type { MapCamera, MapViewProps } from '../../mapView';
 import { NativeMapView } from '../map/NativeMapView';
 

@@ -1,5 +1,4 @@
 import BackgroundFetch from 'react-native-background-fetch';
-
 import { createBackgroundRefresh } from '../backgroundRefresh';
 
 jest.mock('react-native-background-fetch', () => ({

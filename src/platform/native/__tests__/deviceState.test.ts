@@ -1,7 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { AppState } from 'react-native';
-
 import {
   createAppVisibility,
   createConnectivity,

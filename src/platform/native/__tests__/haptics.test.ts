@@ -1,6 +1,5 @@
 import { Vibration } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
-
 import { deviceHaptics } from '../haptics';
 
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));

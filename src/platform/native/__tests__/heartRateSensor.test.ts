@@ -1,5 +1,4 @@
 import { BleManager } from 'react-native-ble-plx';
-
 import { createHeartRateSensor } from '../heartRateSensor';
 
 const mockDevice = {

@@ -1,5 +1,4 @@
 import { Linking } from 'react-native';
-
 import { systemLinks } from '../links';
 
 test.each([

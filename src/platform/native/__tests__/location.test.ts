@@ -2,7 +2,6 @@ import Geolocation, {
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
 import { checkMultiple } from 'react-native-permissions';
-
 import { createFakeClock } from '../../../../dev/fakes/platform';
 import { createLocationProvider } from '../location';
 

@@ -4,7 +4,6 @@ import notifee, {
   type Event,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-
 import { createFakeClock } from '../../../../dev/fakes/platform';
 import type { LocalNotification } from '../../notifications';
 import { createBackgroundTracking } from '../backgroundTracking';

@@ -4,7 +4,6 @@ import {
   requestMultiple,
   type PermissionStatus,
 } from 'react-native-permissions';
-
 import { createPermissionGate } from '../permissions';
 
 jest.mock('react-native-permissions', () =>

@@ -1,5 +1,4 @@
 import Share from 'react-native-share';
-
 import {
   resetFileSystem,
   storedFiles,

@@ -1,6 +1,5 @@
 import Voice from '@react-native-voice/voice';
 import { Platform } from 'react-native';
-
 import { createFakeClock } from '../../../../dev/fakes/platform';
 import { createSpeechRecognizer } from '../speechRecognizer';
 

@@ -1,5 +1,4 @@
 import Speech from '@mhpdev/react-native-speech';
-
 import { createSpeechSynthesizer } from '../speechSynthesizer';
 
 jest.mock('@mhpdev/react-native-speech', () => ({

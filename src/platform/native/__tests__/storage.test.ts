@@ -1,6 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
-
 import { createKeyValueStorage, keychainStorage } from '../storage';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({

@@ -1,6 +1,5 @@
 import { Platform } from 'react-native';
 import { sendMessage, watchEvents } from 'react-native-wear-connectivity';
-
 import { wearDataLayerLink } from '../wearableLink';
 
 jest.mock('react-native-wear-connectivity', () => ({

@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
-
 import {
   getPaddedMidpoint,
   NO_PADDING,

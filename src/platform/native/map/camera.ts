@@ -1,5 +1,4 @@
 import type { Camera, LatLng as NativeLatLng } from 'react-native-maps';
-
 import { getMetersPerLngDegree } from '../../../lib/geo';
 import { TILE_SIZE_DP, type CameraPosition } from '../../../lib/mercator';
 import type { LatLng } from '../../common';

@@ -1,7 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { Marker, Polyline, UrlTile } from 'react-native-maps';
-
 import type { MapMarker, MapPolyline } from '../../mapView';
 import type { TileSource } from '../../tileCache';
 import { getLayerDirectory } from '../tileCache';

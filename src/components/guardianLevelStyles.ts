@@ -3,11 +3,11 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldHalf from 'lucide-react-native/icons/shield-half';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
-import type { ColorName, Tone } from '../../../theme';
-import type { GuardianLevel } from '../strain/strain';
+import type { ColorName, Tone } from '../theme';
 
-export const LEVEL_STYLES: Record<
-  GuardianLevel,
+/** Shared by the phone and the watch. */
+export const GUARDIAN_LEVEL_STYLES: Record<
+  'easy' | 'building' | 'high' | 'unavailable',
   { icon: LucideIcon; tone: Tone; accent: ColorName }
 > = {
   easy: { icon: ShieldCheck, tone: 'success', accent: 'distance' },

@@ -1,0 +1,1 @@
+export { startWearableSync } from './phone/startWearableSync';
