@@ -1,6 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand';
+import { startAchievements } from '../features/achievements';
 import { startGuardian, startPromptActions } from '../features/guardian';
+import { startPetAdvisories } from '../features/pets';
 import { loadProfile } from '../features/profile';
 import { loadSavedRoutes } from '../features/routes';
 import { loadWalks } from '../features/walk';
@@ -26,6 +28,8 @@ const STARTUP_STEPS: StartupStep[] = [
   startWalkNavigation,
   startGuardian,
   loadWalks,
+  startAchievements,
+  startPetAdvisories,
   startPromptActions,
   startWearableSync,
   startDeepLinks,

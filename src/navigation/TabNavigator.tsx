@@ -2,7 +2,9 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { ProgressScreen } from '../features/achievements';
 import { LibraryScreen } from '../features/library';
+import { SettingsScreen } from '../features/settings';
 import { PlanTab } from './screens/PlanTab';
 import { TabBar } from './TabBar';
 import type { TabName, TabParamList } from './types';
@@ -13,7 +15,7 @@ function renderTabBar({ state, navigation }: BottomTabBarProps) {
   return (
     <TabBar
       selectedTab={state.routes[state.index].name as TabName}
-      onSelect={tab => navigation.navigate(tab)}
+      onSelect={tab => navigation.navigate(tab, undefined, { merge: true })}
     />
   );
 }
@@ -26,6 +28,8 @@ export function TabNavigator() {
     >
       <Tabs.Screen name="Plan" component={PlanTab} />
       <Tabs.Screen name="Library" component={LibraryScreen} />
+      <Tabs.Screen name="Progress" component={ProgressScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }

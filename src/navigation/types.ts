@@ -3,7 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 export type TabParamList = {
   Home: undefined;
   Plan: undefined;
-  Library: undefined;
+  Library: { section: 'routes' | 'walks' } | undefined;
   Progress: undefined;
   Settings: undefined;
 };

@@ -1,10 +1,17 @@
 import type { TrackPoint } from '../walk';
 
-const XML_ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
+const XML_ENTITIES: Record<string, string> = {
+  '&': '&amp;',
+  '<': '&lt;',
+  '>': '&gt;',
+};
 
 /** XML 1.0 cannot represent control characters, so they become spaces. */
 function escapeXml(text: string): string {
-  return text.replace(/[&<>]|[^ -\ufffd]/g, character => XML_ENTITIES[character] ?? ' ');
+  return text.replace(
+    /[&<>]|[^ -\ufffd]/g,
+    character => XML_ENTITIES[character] ?? ' ',
+  );
 }
 
 function formatTrackPoint({ lat, lng, timestampMs }: TrackPoint): string {

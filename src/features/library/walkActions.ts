@@ -7,8 +7,14 @@ import { decodeTrack, getHistoryStore, type WalkRecord } from '../walk';
 import { buildGpx } from './gpx';
 
 /** Reads a walk's full record. Tells the user and returns null when it is unreadable. */
-export async function readWalkOrReport(services: Services, walkId: string): Promise<WalkRecord | null> {
-  const record = await getHistoryStore(services).getState().readWalk(walkId).catch(() => null);
+export async function readWalkOrReport(
+  services: Services,
+  walkId: string,
+): Promise<WalkRecord | null> {
+  const record = await getHistoryStore(services)
+    .getState()
+    .readWalk(walkId)
+    .catch(() => null);
   if (!record) {
     showToast({ message: t('library:unreadableWalk'), isError: true });
   }
@@ -16,7 +22,10 @@ export async function readWalkOrReport(services: Services, walkId: string): Prom
 }
 
 /** Opens the share sheet with `file`, and tells the user when that fails. */
-export async function shareExport(services: Services, file: SharedFile): Promise<void> {
+export async function shareExport(
+  services: Services,
+  file: SharedFile,
+): Promise<void> {
   try {
     await services.shareSheet.shareFile(file);
   } catch {
@@ -24,7 +33,10 @@ export async function shareExport(services: Services, file: SharedFile): Promise
   }
 }
 
-export async function exportWalkGpx(services: Services, walkId: string): Promise<void> {
+export async function exportWalkGpx(
+  services: Services,
+  walkId: string,
+): Promise<void> {
   const record = await readWalkOrReport(services, walkId);
   if (record) {
     await shareExport(services, {

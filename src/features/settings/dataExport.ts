@@ -11,15 +11,55 @@ const EXPORT_FORMAT_VERSION = 1;
 // Fields are listed one by one, so that heart rate, strain and share ids stay out, also when a record gains a field.
 
 function exportProfile(profile: Profile) {
-  const { persona, dogBreedId, units, isDailyNoticeOn, dailyNoticeHour, voiceOn, seasonOverride, hasBikeLights, birthYear, contact } = profile;
-  return { persona, dogBreedId, units, isDailyNoticeOn, dailyNoticeHour, voiceOn, seasonOverride, hasBikeLights, birthYear, contact };
+  const {
+    persona,
+    dogBreedId,
+    units,
+    isDailyNoticeOn,
+    dailyNoticeHour,
+    voiceOn,
+    seasonOverride,
+    hasBikeLights,
+    birthYear,
+    contact,
+  } = profile;
+  return {
+    persona,
+    dogBreedId,
+    units,
+    isDailyNoticeOn,
+    dailyNoticeHour,
+    voiceOn,
+    seasonOverride,
+    hasBikeLights,
+    birthYear,
+    contact,
+  };
 }
 
 /** Without a readable `record`, the walk keeps the figures of its index entry. */
 function exportWalk(entry: WalkEntry, record: WalkRecord | null) {
-  const { id, routeId, name, persona, state, distanceM, durationS, movingS, shadePct } = entry;
+  const {
+    id,
+    routeId,
+    name,
+    persona,
+    state,
+    distanceM,
+    durationS,
+    movingS,
+    shadePct,
+  } = entry;
   return {
-    id, routeId, name, persona, state, distanceM, durationS, movingS, shadePct,
+    id,
+    routeId,
+    name,
+    persona,
+    state,
+    distanceM,
+    durationS,
+    movingS,
+    shadePct,
     startedAt: new Date(entry.startedAtMs).toISOString(),
     endedAt: new Date(entry.endedAtMs).toISOString(),
     plannedPolyline: record?.planned.route.polyline ?? null,
@@ -46,7 +86,10 @@ export async function buildDataExport(services: Services): Promise<SharedFile> {
       profile: exportProfile(getProfile(services)),
       routes: getSavedRouteStore(services).getState().routes,
       walks,
-      badges: getAwards(services).map(({ code, earnedAtMs }) => ({ code, earnedAt: new Date(earnedAtMs).toISOString() })),
+      badges: getAwards(services).map(({ code, earnedAtMs }) => ({
+        code,
+        earnedAt: new Date(earnedAtMs).toISOString(),
+      })),
     }),
   };
 }

@@ -4,12 +4,25 @@ export const library = {
   sections: { label: 'Show', routes: 'Saved routes', walks: 'History' },
   empty: {
     title: 'No walks yet — plan your first route.',
-    message: 'Routes you save and walks you finish are kept here, on your phone.',
+    message:
+      'Routes you save and walks you finish are kept here, on your phone.',
     action: 'Plan a route',
-    routes: { title: 'No saved routes', message: 'Save a route from its preview, or favourite a walk, to keep it here.' },
-    walks: { title: 'No finished walks', message: 'Start one of your saved routes and it will appear here afterwards.' },
+    routes: {
+      title: 'No saved routes',
+      message:
+        'Save a route from its preview, or favourite a walk, to keep it here.',
+    },
+    walks: {
+      title: 'No finished walks',
+      message:
+        'Start one of your saved routes and it will appear here afterwards.',
+    },
   },
-  noMatch: { title: 'Nothing matches “{{query}}”', message: 'Check the spelling, or try fewer letters.', action: 'Show everything' },
+  noMatch: {
+    title: 'Nothing matches “{{query}}”',
+    message: 'Check the spelling, or try fewer letters.',
+    action: 'Show everything',
+  },
   favourite: 'Favourite',
   unfinished: 'Not finished',
   shade: '{{percent}}% shade',
@@ -27,5 +40,6 @@ export const library = {
   rename: { label: 'Name', blank: 'Enter a name.' },
   deleted: 'Deleted “{{name}}”',
   unreadableWalk: 'This walk is damaged and can’t be read. You can delete it.',
-  exportFailed: 'The export couldn’t be shared. Check that your phone has free space, then try again.',
+  exportFailed:
+    'The export couldn’t be shared. Check that your phone has free space, then try again.',
 } as const;

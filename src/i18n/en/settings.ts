@@ -23,7 +23,8 @@ export const settings = {
     title: 'Daily notice',
     hint: 'The best hour for your favourite walk',
     time: 'Notice time',
-    blocked: 'Notifications are off for Dapple, so the daily notice can’t reach you.',
+    blocked:
+      'Notifications are off for Dapple, so the daily notice can’t reach you.',
   },
   data: {
     title: 'Your data',
@@ -35,10 +36,12 @@ export const settings = {
     olderWalks: 'Export an older walk from its menu in the Library.',
     delete: 'Delete local data',
     deleteBlocked: 'End your walk first',
-    privacy: 'Routes and walks are kept on this phone. Your location is never sold or used for advertising, and your heart rate is never sent or exported.',
+    privacy:
+      'Routes and walks are kept on this phone. Your location is never sold or used for advertising, and your heart rate is never sent or exported.',
     confirm: {
       title: 'Delete everything on this phone?',
-      message: 'Your routes, walks, badges, settings and offline maps will be deleted. This can’t be undone. If you have an account, it is kept.',
+      message:
+        'Your routes, walks, badges, settings and offline maps will be deleted. This can’t be undone. If you have an account, it is kept.',
       action: 'Delete everything',
     },
     deleted: 'Your local data was deleted',
@@ -52,10 +55,22 @@ export const settings = {
     notMedical: 'Dapple is not a medical device.',
   },
   credits: {
-    maps: { title: '© OpenStreetMap contributors', description: 'Maps and places, under the Open Database Licence' },
-    weather: { title: 'Open-Meteo', description: 'Weather forecasts, under CC BY 4.0' },
-    elevation: { title: 'NASA and USGS', description: 'Public-domain elevation data' },
-    typeface: { title: 'Pretendard', description: 'Typeface, under the SIL Open Font Licence' },
+    maps: {
+      title: '© OpenStreetMap contributors',
+      description: 'Maps and places, under the Open Database Licence',
+    },
+    weather: {
+      title: 'Open-Meteo',
+      description: 'Weather forecasts, under CC BY 4.0',
+    },
+    elevation: {
+      title: 'NASA and USGS',
+      description: 'Public-domain elevation data',
+    },
+    typeface: {
+      title: 'Pretendard',
+      description: 'Typeface, under the SIL Open Font Licence',
+    },
     icons: { title: 'Lucide', description: 'Icons, under the ISC licence' },
   },
 } as const;

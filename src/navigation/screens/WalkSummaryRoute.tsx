@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import { NewBadges } from '../../features/achievements';
 import { StrainSummary } from '../../features/guardian';
 import { WalkSummaryScreen } from '../../features/walk';
 import type { RootStackParamList } from '../types';
@@ -11,7 +12,12 @@ export function WalkSummaryRoute({
   return (
     <WalkSummaryScreen
       walkId={route.params.walkId}
-      renderExtras={record => <StrainSummary walk={record} />}
+      renderExtras={record => (
+        <>
+          <NewBadges walkId={record.id} />
+          <StrainSummary walk={record} />
+        </>
+      )}
       onDone={navigation.goBack}
     />
   );

@@ -37,24 +37,63 @@ export function ItemSheet({ state, actions, onStateChange }: ItemSheetProps) {
   }
 
   return (
-    <ModalSheet isVisible={isVisible} onClose={closeSheet} title={page === 'rename' ? t('actions.rename') : item.name}>
+    <ModalSheet
+      isVisible={isVisible}
+      onClose={closeSheet}
+      title={page === 'rename' ? t('actions.rename') : item.name}
+    >
       {page === 'rename' ? (
-        <RenameForm draft={draftName} onDraftChange={setDraftName} onSave={name => closeAfter(() => actions.renameItem(item, name))} />
+        <RenameForm
+          draft={draftName}
+          onDraftChange={setDraftName}
+          onSave={name => closeAfter(() => actions.renameItem(item, name))}
+        />
       ) : (
         <View>
-          <ListRow icon={Repeat} tone="primary" title={t('actions.repeat')} subtitle={t('actions.repeatHint')} trailing={null} onPress={() => closeAfter(() => actions.repeatItem(item))} />
+          <ListRow
+            icon={Repeat}
+            tone="primary"
+            title={t('actions.repeat')}
+            subtitle={t('actions.repeatHint')}
+            trailing={null}
+            onPress={() => closeAfter(() => actions.repeatItem(item))}
+          />
           {item.type === 'route' ? (
             <ListRow
               icon={item.route.favourite ? HeartOff : Heart}
-              title={t(item.route.favourite ? 'actions.removeFavourite' : 'actions.addFavourite')}
+              title={t(
+                item.route.favourite
+                  ? 'actions.removeFavourite'
+                  : 'actions.addFavourite',
+              )}
               trailing={null}
-              onPress={() => closeAfter(() => actions.setFavourite(item.id, !item.route.favourite))}
+              onPress={() =>
+                closeAfter(() =>
+                  actions.setFavourite(item.id, !item.route.favourite),
+                )
+              }
             />
           ) : (
-            <ListRow icon={Share} title={t('actions.exportGpx')} trailing={null} onPress={() => closeAfter(() => actions.exportGpx(item.id))} />
+            <ListRow
+              icon={Share}
+              title={t('actions.exportGpx')}
+              trailing={null}
+              onPress={() => closeAfter(() => actions.exportGpx(item.id))}
+            />
           )}
-          <ListRow icon={Pencil} title={t('actions.rename')} trailing={null} onPress={() => onStateChange({ ...state, page: 'rename' })} />
-          <ListRow icon={Trash} tone="danger" title={t('common:delete')} trailing={null} onPress={() => closeAfter(() => actions.deleteItem(item))} />
+          <ListRow
+            icon={Pencil}
+            title={t('actions.rename')}
+            trailing={null}
+            onPress={() => onStateChange({ ...state, page: 'rename' })}
+          />
+          <ListRow
+            icon={Trash}
+            tone="danger"
+            title={t('common:delete')}
+            trailing={null}
+            onPress={() => closeAfter(() => actions.deleteItem(item))}
+          />
         </View>
       )}
     </ModalSheet>

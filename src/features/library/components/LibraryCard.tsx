@@ -2,7 +2,13 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Heart from 'lucide-react-native/icons/heart';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Card, Icon, IconButton, Text, Touchable } from '../../../components/ui';
+import {
+  Card,
+  Icon,
+  IconButton,
+  Text,
+  Touchable,
+} from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import type { Units } from '../../../lib/format';
 import { spacing, useIsLargeText } from '../../../theme';
@@ -19,8 +25,14 @@ function RouteDetails({ saved, units }: { saved: SavedRoute; units: Units }) {
   return (
     <>
       <View style={styles.eyebrow}>
-        {saved.favourite && <Icon icon={Heart} size={13} color="heart" isFilled />}
-        <Text variant="caption" color="textSecondary" style={styles.eyebrowText}>
+        {saved.favourite && (
+          <Icon icon={Heart} size={13} color="heart" isFilled />
+        )}
+        <Text
+          variant="caption"
+          color="textSecondary"
+          style={styles.eyebrowText}
+        >
           {`${t(saved.favourite ? 'favourite' : `modes.${saved.mode}`)} · ${t(`profile:personas.${saved.persona}`)}`}
         </Text>
       </View>
@@ -37,7 +49,15 @@ function RouteDetails({ saved, units }: { saved: SavedRoute; units: Units }) {
   );
 }
 
-function WalkDetails({ walk, nowMs, units }: { walk: WalkEntry; nowMs: number; units: Units }) {
+function WalkDetails({
+  walk,
+  nowMs,
+  units,
+}: {
+  walk: WalkEntry;
+  nowMs: number;
+  units: Units;
+}) {
   const outcome = formatWalkOutcome(walk);
   return (
     <>
@@ -51,7 +71,10 @@ function WalkDetails({ walk, nowMs, units }: { walk: WalkEntry; nowMs: number; u
         {formatLength(walk, units)}
       </Text>
       {outcome && (
-        <Text variant="captionStrong" color={walk.state === 'abandoned' ? 'warning' : 'primary'}>
+        <Text
+          variant="captionStrong"
+          color={walk.state === 'abandoned' ? 'warning' : 'primary'}
+        >
           {outcome}
         </Text>
       )}
@@ -68,27 +91,59 @@ interface LibraryCardProps {
   onMore: () => void;
 }
 
-export function LibraryCard({ item, nowMs, units, onOpen, onRepeat, onMore }: LibraryCardProps) {
+export function LibraryCard({
+  item,
+  nowMs,
+  units,
+  onOpen,
+  onRepeat,
+  onMore,
+}: LibraryCardProps) {
   const { t } = useTranslation('library');
   const isLargeText = useIsLargeText();
-  const thumbnailSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 68 : 88;
+  const thumbnailSize =
+    useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 68 : 88;
   const thumbnail =
     item.type === 'route' ? (
       <RouteThumbnail route={item.route.route} width={thumbnailSize} />
     ) : (
-      <WalkThumbnail polyline={item.walk.thumbnailPolyline} size={thumbnailSize} />
+      <WalkThumbnail
+        polyline={item.walk.thumbnailPolyline}
+        size={thumbnailSize}
+      />
     );
   return (
-    <Card isPadded={false} testID="library-item" style={!isLargeText && styles.row}>
-      <Touchable onPress={onOpen} style={[styles.content, isLargeText && styles.fullWidthContent]}>
+    <Card
+      isPadded={false}
+      testID="library-item"
+      style={!isLargeText && styles.row}
+    >
+      <Touchable
+        onPress={onOpen}
+        style={[styles.content, isLargeText && styles.fullWidthContent]}
+      >
         {!isLargeText && thumbnail}
         <View style={styles.texts}>
-          {item.type === 'route' ? <RouteDetails saved={item.route} units={units} /> : <WalkDetails walk={item.walk} nowMs={nowMs} units={units} />}
+          {item.type === 'route' ? (
+            <RouteDetails saved={item.route} units={units} />
+          ) : (
+            <WalkDetails walk={item.walk} nowMs={nowMs} units={units} />
+          )}
         </View>
       </Touchable>
       <View style={[styles.buttons, isLargeText && styles.row]}>
-        <IconButton icon={Ellipsis} label={t('more', { name: item.name })} color="textSecondary" onPress={onMore} />
-        <IconButton icon={Repeat} label={t('repeat', { name: item.name })} variant="tinted" onPress={onRepeat} />
+        <IconButton
+          icon={Ellipsis}
+          label={t('more', { name: item.name })}
+          color="textSecondary"
+          onPress={onMore}
+        />
+        <IconButton
+          icon={Repeat}
+          label={t('repeat', { name: item.name })}
+          variant="tinted"
+          onPress={onRepeat}
+        />
       </View>
     </Card>
   );
@@ -96,11 +151,24 @@ export function LibraryCard({ item, nowMs, units, onOpen, onRepeat, onMore }: Li
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  content: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md, paddingRight: 0 },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingRight: 0,
+  },
   fullWidthContent: { paddingRight: spacing.md, paddingBottom: 0 },
   texts: { flex: 1, gap: spacing.xxs },
   eyebrow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   eyebrowText: { flexShrink: 1 },
   exposure: { marginTop: spacing.xs },
-  buttons: { justifyContent: 'space-between', paddingHorizontal: 10, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  buttons: {
+    justifyContent: 'space-between',
+    paddingHorizontal: 10,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
 });

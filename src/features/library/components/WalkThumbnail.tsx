@@ -12,7 +12,10 @@ interface WalkThumbnailProps {
 }
 
 /** A walk's index entry has no exposure, so its line is in ink and claims neither shade nor sun. */
-export const WalkThumbnail = memo(function WalkThumbnailImage({ polyline, size }: WalkThumbnailProps) {
+export const WalkThumbnail = memo(function WalkThumbnailImage({
+  polyline,
+  size,
+}: WalkThumbnailProps) {
   const { serverUrl } = useServices();
   const points = decodePolyline(polyline);
   return (
@@ -31,5 +34,9 @@ export const WalkThumbnail = memo(function WalkThumbnailImage({ polyline, size }
 });
 
 const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', borderRadius: radius.banner, backgroundColor: mapColors.land },
+  frame: {
+    overflow: 'hidden',
+    borderRadius: radius.banner,
+    backgroundColor: mapColors.land,
+  },
 });

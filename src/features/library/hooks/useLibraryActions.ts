@@ -35,7 +35,9 @@ export function useLibraryActions(): LibraryActions {
   }
 
   /** Resolves to the function that undoes the removal, when that is possible. */
-  async function removeItem(item: LibraryItem): Promise<(() => void) | undefined> {
+  async function removeItem(
+    item: LibraryItem,
+  ): Promise<(() => void) | undefined> {
     if (item.type === 'route') {
       await savedRoutes.remove(item.id);
       return () => savedRoutes.restore(item.route);
@@ -46,7 +48,10 @@ export function useLibraryActions(): LibraryActions {
 
   return {
     repeatItem,
-    openItem: item => (item.type === 'walk' ? navigation.navigate('WalkSummary', { walkId: item.id }) : repeatItem(item)),
+    openItem: item =>
+      item.type === 'walk'
+        ? navigation.navigate('WalkSummary', { walkId: item.id })
+        : repeatItem(item),
     async renameItem(item, name) {
       if (item.type === 'route') {
         await savedRoutes.rename(item.id, name);

@@ -1,4 +1,8 @@
-import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import {
+  useNavigation,
+  useRoute,
+  type RouteProp,
+} from '@react-navigation/native';
 import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import type { TabParamList } from '../../../navigation/types';
@@ -10,7 +14,8 @@ import { useLibraryActions } from '../hooks/useLibraryActions';
 import { LibraryView } from './LibraryScreen.view';
 
 export function LibraryScreen() {
-  const navigation = useNavigation<BottomTabNavigationProp<TabParamList, 'Library'>>();
+  const navigation =
+    useNavigation<BottomTabNavigationProp<TabParamList, 'Library'>>();
   // The section is a route parameter, so that another screen can open the history.
   const { params } = useRoute<RouteProp<TabParamList, 'Library'>>();
   const routes = useSavedRoutes();

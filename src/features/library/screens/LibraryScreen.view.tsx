@@ -2,7 +2,15 @@ import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { EmptyState, Header, Screen, SearchField, SectionHeader, SegmentedControl, Text } from '../../../components/ui';
+import {
+  EmptyState,
+  Header,
+  Screen,
+  SearchField,
+  SectionHeader,
+  SegmentedControl,
+  Text,
+} from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import type { Units } from '../../../lib/format';
 import type { SavedRoute } from '../../routes';
@@ -32,7 +40,17 @@ export interface LibraryViewProps {
   onQueryChange: (query: string) => void;
 }
 
-export function LibraryView({ routes, walks, section, query, nowMs, units, actions, onSectionChange, onQueryChange }: LibraryViewProps) {
+export function LibraryView({
+  routes,
+  walks,
+  section,
+  query,
+  nowMs,
+  units,
+  actions,
+  onSectionChange,
+  onQueryChange,
+}: LibraryViewProps) {
   const { t } = useTranslation(['library', 'routes']);
   const rows = useLibraryRows(routes, walks, section, query);
   const [sheet, setSheet] = useState<ItemSheetState | null>(null);
@@ -52,7 +70,9 @@ export function LibraryView({ routes, walks, section, query, nowMs, units, actio
             units={units}
             onOpen={() => actions.openItem(row)}
             onRepeat={() => actions.repeatItem(row)}
-            onMore={() => setSheet({ item: row, page: 'menu', isVisible: true })}
+            onMore={() =>
+              setSheet({ item: row, page: 'menu', isVisible: true })
+            }
           />
         )}
       </View>
@@ -63,36 +83,66 @@ export function LibraryView({ routes, walks, section, query, nowMs, units, actio
     <View style={styles.controls}>
       <SegmentedControl
         label={t('sections.label')}
-        options={SECTIONS.map(value => ({ value, label: t(`sections.${value}`) }))}
+        options={SECTIONS.map(value => ({
+          value,
+          label: t(`sections.${value}`),
+        }))}
         value={section}
         onChange={onSectionChange}
       />
-      {!isSectionEmpty && <SearchField label={t('search')} query={query} onChange={onQueryChange} />}
+      {!isSectionEmpty && (
+        <SearchField
+          label={t('search')}
+          query={query}
+          onChange={onQueryChange}
+        />
+      )}
     </View>
   );
 
   const emptyList = isSectionEmpty ? (
-    <EmptyState illustration={<FoldedMapIllustration />} title={t(`empty.${section}.title`)} message={t(`empty.${section}.message`)} action={planAction} />
+    <EmptyState
+      illustration={<FoldedMapIllustration />}
+      title={t(`empty.${section}.title`)}
+      message={t(`empty.${section}.message`)}
+      action={planAction}
+    />
   ) : (
     <EmptyState
       icon={SearchX}
       title={t('noMatch.title', { query: query.trim() })}
       message={t('noMatch.message')}
-      secondaryAction={{ label: t('noMatch.action'), onPress: () => onQueryChange('') }}
+      secondaryAction={{
+        label: t('noMatch.action'),
+        onPress: () => onQueryChange(''),
+      }}
     />
   );
 
   const credit = (
-    <Text variant="caption" color="textSecondary" align="center" style={styles.credit}>
+    <Text
+      variant="caption"
+      color="textSecondary"
+      align="center"
+      style={styles.credit}
+    >
       {t('routes:map.credit')}
     </Text>
   );
 
   return (
     <>
-      <Screen header={<Header title={t('title')} />} isScrollable={isLibraryEmpty}>
+      <Screen
+        header={<Header title={t('title')} />}
+        isScrollable={isLibraryEmpty}
+      >
         {isLibraryEmpty ? (
-          <EmptyState illustration={<FoldedMapIllustration />} title={t('empty.title')} message={t('empty.message')} action={planAction} />
+          <EmptyState
+            illustration={<FoldedMapIllustration />}
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={planAction}
+          />
         ) : (
           <FlashList
             data={rows}
@@ -109,7 +159,14 @@ export function LibraryView({ routes, walks, section, query, nowMs, units, actio
           />
         )}
       </Screen>
-      {sheet && <ItemSheet key={sheet.item.id} state={sheet} actions={actions} onStateChange={setSheet} />}
+      {sheet && (
+        <ItemSheet
+          key={sheet.item.id}
+          state={sheet}
+          actions={actions}
+          onStateChange={setSheet}
+        />
+      )}
     </>
   );
 }

@@ -3,7 +3,15 @@ import Route from 'lucide-react-native/icons/route';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Trash from 'lucide-react-native/icons/trash';
 import { ActivityIndicator, View } from 'react-native';
-import { Banner, ConfirmDialog, ListCard, ListRow, ModalSheet, SectionHeader, Text } from '../../../components/ui';
+import {
+  Banner,
+  ConfirmDialog,
+  ListCard,
+  ListRow,
+  ModalSheet,
+  SectionHeader,
+  Text,
+} from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import type { Units } from '../../../lib/format';
 import { useTheme } from '../../../theme';
@@ -28,7 +36,19 @@ export interface DataProps {
 export function DataSection(props: DataProps & SheetProps & { units: Units }) {
   const { t } = useTranslation('settings');
   const { colors } = useTheme();
-  const { walks, nowMs, units, hasActiveWalk, isExporting, isDeleting, openSheet, onOpenSheetChange, onExport, onExportWalk, onDelete } = props;
+  const {
+    walks,
+    nowMs,
+    units,
+    hasActiveWalk,
+    isExporting,
+    isDeleting,
+    openSheet,
+    onOpenSheetChange,
+    onExport,
+    onExportWalk,
+    onDelete,
+  } = props;
   return (
     <>
       <SectionHeader title={t('data.title')} />
@@ -38,14 +58,20 @@ export function DataSection(props: DataProps & SheetProps & { units: Units }) {
           icon={Download}
           title={t('data.export')}
           subtitle={t('data.exportHint')}
-          trailing={isExporting ? <ActivityIndicator color={colors.primary} /> : undefined}
+          trailing={
+            isExporting ? (
+              <ActivityIndicator color={colors.primary} />
+            ) : undefined
+          }
           disabled={isExporting}
           onPress={onExport}
         />
         <ListRow
           icon={Route}
           title={t('data.exportWalk')}
-          subtitle={t(walks.length > 0 ? 'data.exportWalkHint' : 'data.noWalks')}
+          subtitle={t(
+            walks.length > 0 ? 'data.exportWalkHint' : 'data.noWalks',
+          )}
           disabled={walks.length === 0}
           onPress={() => onOpenSheetChange('exportWalk')}
         />
@@ -58,7 +84,10 @@ export function DataSection(props: DataProps & SheetProps & { units: Units }) {
           onPress={() => onOpenSheetChange('deleteData')}
         />
       </ListCard>
-      <ModalSheet {...getSheetProps(props, 'exportWalk')} title={t('data.exportWalk')}>
+      <ModalSheet
+        {...getSheetProps(props, 'exportWalk')}
+        title={t('data.exportWalk')}
+      >
         <View>
           {walks.slice(0, MAX_LISTED_WALK_COUNT).map(walk => (
             <ListRow

@@ -4,7 +4,15 @@ import Clock from 'lucide-react-native/icons/clock';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Volume from 'lucide-react-native/icons/volume-2';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Chip, ListCard, ListRow, ModalSheet, SectionHeader, SwitchRow } from '../../../components/ui';
+import {
+  Banner,
+  Chip,
+  ListCard,
+  ListRow,
+  ModalSheet,
+  SectionHeader,
+  SwitchRow,
+} from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatHourOfDay } from '../../../lib/format';
 import { spacing, useIsLargeText } from '../../../theme';
@@ -24,12 +32,24 @@ export interface NoticeProps {
 export function GuidanceSection(props: ProfileSectionProps & NoticeProps) {
   const { t } = useTranslation(['settings', 'profile', 'common']);
   const isLargeText = useIsLargeText();
-  const { profile, isNoticeBlocked, onProfileChange, onOpenSheetChange, onNoticeChange, onOpenSystemSettings } = props;
+  const {
+    profile,
+    isNoticeBlocked,
+    onProfileChange,
+    onOpenSheetChange,
+    onNoticeChange,
+    onOpenSystemSettings,
+  } = props;
   return (
     <>
       <SectionHeader title={t('guidance.title')} />
       <ListCard>
-        <ListRow icon={Ruler} title={t('guidance.units')} value={t(`profile:units.${profile.units}`)} onPress={() => onOpenSheetChange('units')} />
+        <ListRow
+          icon={Ruler}
+          title={t('guidance.units')}
+          value={t(`profile:units.${profile.units}`)}
+          onPress={() => onOpenSheetChange('units')}
+        />
         <SwitchRow
           icon={Volume}
           title={t('guidance.voice')}
@@ -37,23 +57,54 @@ export function GuidanceSection(props: ProfileSectionProps & NoticeProps) {
           value={profile.voiceOn}
           onValueChange={voiceOn => onProfileChange({ voiceOn })}
         />
-        <SwitchRow icon={Bell} title={t('notice.title')} subtitle={t('notice.hint')} value={profile.isDailyNoticeOn} onValueChange={onNoticeChange} />
+        <SwitchRow
+          icon={Bell}
+          title={t('notice.title')}
+          subtitle={t('notice.hint')}
+          value={profile.isDailyNoticeOn}
+          onValueChange={onNoticeChange}
+        />
         {profile.isDailyNoticeOn && (
-          <ListRow icon={Clock} title={t('notice.time')} value={formatHourOfDay(profile.dailyNoticeHour)} onPress={() => onOpenSheetChange('noticeHour')} />
+          <ListRow
+            icon={Clock}
+            title={t('notice.time')}
+            value={formatHourOfDay(profile.dailyNoticeHour)}
+            onPress={() => onOpenSheetChange('noticeHour')}
+          />
         )}
       </ListCard>
       {isNoticeBlocked && (
-        <Banner tone="warning" icon={BellOff} message={t('notice.blocked')} action={{ label: t('common:openSettings'), onPress: onOpenSystemSettings }} />
+        <Banner
+          tone="warning"
+          icon={BellOff}
+          message={t('notice.blocked')}
+          action={{
+            label: t('common:openSettings'),
+            onPress: onOpenSystemSettings,
+          }}
+        />
       )}
       <OptionSheet
         {...getSheetProps(props, 'units')}
         title={t('guidance.units')}
-        options={UNITS.map(value => ({ value, icon: Ruler, title: t(`profile:units.${value}`), subtitle: t(`profile:unitDescriptions.${value}`) }))}
+        options={UNITS.map(value => ({
+          value,
+          icon: Ruler,
+          title: t(`profile:units.${value}`),
+          subtitle: t(`profile:unitDescriptions.${value}`),
+        }))}
         value={profile.units}
         onChange={units => onProfileChange({ units })}
       />
-      <ModalSheet {...getSheetProps(props, 'noticeHour')} title={t('notice.time')}>
-        <View role="radiogroup" aria-label={t('notice.time')} style={styles.hours}>
+      <ModalSheet
+        {...getSheetProps(props, 'noticeHour')}
+        title={t('notice.time')}
+      >
+        <View
+          role="radiogroup"
+          aria-label={t('notice.time')}
+          style={styles.hours}
+        >
           {HOURS.map(hour => (
             <Chip
               key={hour}

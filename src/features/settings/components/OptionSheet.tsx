@@ -19,7 +19,14 @@ interface OptionSheetProps<Value> {
 }
 
 /** A single choice. It closes itself after one. */
-export function OptionSheet<Value extends string>({ isVisible, title, options, value, onChange, onClose }: OptionSheetProps<Value>) {
+export function OptionSheet<Value extends string>({
+  isVisible,
+  title,
+  options,
+  value,
+  onChange,
+  onClose,
+}: OptionSheetProps<Value>) {
   return (
     <ModalSheet isVisible={isVisible} title={title} onClose={onClose}>
       <View role="radiogroup" aria-label={title}>

@@ -3,7 +3,12 @@ import PawPrint from 'lucide-react-native/icons/paw-print';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sun from 'lucide-react-native/icons/sun';
 import SunSnow from 'lucide-react-native/icons/sun-snow';
-import { ListCard, ListRow, SectionHeader, SwitchRow } from '../../../components/ui';
+import {
+  ListCard,
+  ListRow,
+  SectionHeader,
+  SwitchRow,
+} from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { BreedSheet, getBreedName } from '../../pets';
 import { PERSONA_ICONS, PERSONAS } from '../../profile';
@@ -27,7 +32,12 @@ export function RouteSection(props: ProfileSectionProps) {
           value={t(`profile:personas.${profile.persona}`)}
           onPress={() => onOpenSheetChange('persona')}
         />
-        <ListRow icon={PawPrint} title={t('routes.dog')} value={getBreedName(profile.dogBreedId)} onPress={() => onOpenSheetChange('breed')} />
+        <ListRow
+          icon={PawPrint}
+          title={t('routes.dog')}
+          value={getBreedName(profile.dogBreedId)}
+          onPress={() => onOpenSheetChange('breed')}
+        />
         <ListRow
           icon={SEASON_ICONS[profile.seasonOverride]}
           title={t('routes.season')}
@@ -54,7 +64,11 @@ export function RouteSection(props: ProfileSectionProps) {
         value={profile.persona}
         onChange={persona => onProfileChange({ persona })}
       />
-      <BreedSheet {...getSheetProps(props, 'breed')} value={profile.dogBreedId} onChange={dogBreedId => onProfileChange({ dogBreedId })} />
+      <BreedSheet
+        {...getSheetProps(props, 'breed')}
+        value={profile.dogBreedId}
+        onChange={dogBreedId => onProfileChange({ dogBreedId })}
+      />
       <OptionSheet
         {...getSheetProps(props, 'season')}
         title={t('routes.season')}

@@ -1,6 +1,14 @@
 import type { Profile, ProfileChanges } from '../../profile';
 
-export type SettingsSheet = 'persona' | 'breed' | 'season' | 'units' | 'noticeHour' | 'exportWalk' | 'deleteData' | 'credits';
+export type SettingsSheet =
+  | 'persona'
+  | 'breed'
+  | 'season'
+  | 'units'
+  | 'noticeHour'
+  | 'exportWalk'
+  | 'deleteData'
+  | 'credits';
 
 export interface SheetProps {
   openSheet: SettingsSheet | null;
@@ -13,6 +21,12 @@ export interface ProfileSectionProps extends SheetProps {
 }
 
 /** The props that tie a sheet to the screen's one open sheet. */
-export function getSheetProps({ openSheet, onOpenSheetChange }: SheetProps, sheet: SettingsSheet) {
-  return { isVisible: openSheet === sheet, onClose: () => onOpenSheetChange(null) };
+export function getSheetProps(
+  { openSheet, onOpenSheetChange }: SheetProps,
+  sheet: SettingsSheet,
+) {
+  return {
+    isVisible: openSheet === sheet,
+    onClose: () => onOpenSheetChange(null),
+  };
 }

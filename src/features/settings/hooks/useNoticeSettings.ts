@@ -13,7 +13,9 @@ export function useNoticeSettings(): NoticeProps {
     staleTime: 0,
   });
   return {
-    isNoticeBlocked: isDailyNoticeOn && (permission.data === 'denied' || permission.data === 'blocked'),
+    isNoticeBlocked:
+      isDailyNoticeOn &&
+      (permission.data === 'denied' || permission.data === 'blocked'),
     async onNoticeChange(isOn) {
       if (isOn) {
         await services.notifications.requestPermission();

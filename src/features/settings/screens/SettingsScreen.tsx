@@ -17,7 +17,11 @@ export function SettingsScreen() {
   const data = useDataSettings(() => setOpenSheet(null));
 
   function openUrl(url: string) {
-    services.links.openUrl(url).catch(() => showToast({ message: t('settings:about.linkFailed'), isError: true }));
+    services.links
+      .openUrl(url)
+      .catch(() =>
+        showToast({ message: t('settings:about.linkFailed'), isError: true }),
+      );
   }
 
   return (
