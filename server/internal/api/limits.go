@@ -2,6 +2,8 @@ package api
 
 import (
 	"context"
+	"encoding/json"
+	"net/http"
 	"runtime"
 	"strings"
 	"time"
@@ -21,6 +23,8 @@ const (
 	// Typing and map panning make many small requests, so their limits are multiples of the planning limit.
 	searchRateFactor = 5
 	tileRateFactor   = 100
+	// A forecast request only waits for the weather source.
+	forecastWorkerCount = 64
 )
 
 // requestClass holds the limits of operations with a similar cost. Overload in one class does not shed another.
@@ -32,8 +36,8 @@ type requestClass struct {
 }
 
 type limits struct {
-	regions                               RegionCatalog
-	planning, search, tiles, shares, auth *requestClass
+	regions                                          RegionCatalog
+	planning, search, forecasts, tiles, shares, auth *requestClass
 }
 
 func newLimits(planningRatePerMinute int, regions RegionCatalog) *limits {
@@ -49,11 +53,12 @@ func newLimits(planningRatePerMinute int, regions RegionCatalog) *limits {
 	return &limits{
 		regions: regions,
 		// Planning and search also wait for the forecast or the database, so they get more workers than cores.
-		planning: newMapClass(planningRatePerMinute, 2*coreCount),
-		search:   newMapClass(planningRatePerMinute*searchRateFactor, 2*coreCount),
-		tiles:    newMapClass(planningRatePerMinute*tileRateFactor, coreCount),
-		shares:   &requestClass{inFlight: make(chan struct{}, maxInFlightPerClass)},
-		auth:     &requestClass{inFlight: make(chan struct{}, maxInFlightPerClass)},
+		planning:  newMapClass(planningRatePerMinute, 2*coreCount),
+		search:    newMapClass(planningRatePerMinute*searchRateFactor, 2*coreCount),
+		forecasts: newMapClass(planningRatePerMinute*searchRateFactor, forecastWorkerCount),
+		tiles:     newMapClass(planningRatePerMinute*tileRateFactor, coreCount),
+		shares:    &requestClass{inFlight: make(chan struct{}, maxInFlightPerClass)},
+		auth:      &requestClass{inFlight: make(chan struct{}, maxInFlightPerClass)},
 	}
 }
 
@@ -62,7 +67,9 @@ func (l *limits) classify(path string) *requestClass {
 	switch {
 	case path == "/healthz", path == "/readyz", path == "/shares/:id/live":
 		return nil
-	case path == "/regions", path == "/forecast", strings.HasPrefix(path, "/places/"):
+	case path == "/forecast":
+		return l.forecasts
+	case path == "/regions", strings.HasPrefix(path, "/places/"):
 		return l.search
 	case strings.HasPrefix(path, "/tiles/"):
 		return l.tiles
@@ -106,21 +113,34 @@ func (l *limits) admitRequest(c *gin.Context) {
 	c.Next()
 }
 
-// acquireWorker bounds the number of searches and renders, which need far more memory than a queued request.
-func (l *limits) acquireWorker(c *gin.Context) {
-	class := l.classify(c.FullPath())
-	if class == nil || class.workers == nil {
-		return
+// runOnWorker bounds the number of searches and renders, which need far more memory than a queued request.
+// It wraps the handler alone, so that a client on a slow link holds no worker while it downloads the response.
+func (l *limits) runOnWorker(next StrictHandlerFunc, _ string) StrictHandlerFunc {
+	return func(c *gin.Context, request any) (any, error) {
+		class := l.classify(c.FullPath())
+		if class == nil || class.workers == nil {
+			return next(c, request)
+		}
+		select {
+		case class.workers <- struct{}{}:
+			defer func() { <-class.workers }()
+			return next(c, request)
+		case <-time.After(maxQueueWait):
+			return nil, newOverloadedProblem()
+		case <-c.Done():
+			return nil, c.Err()
+		}
 	}
-	select {
-	case class.workers <- struct{}{}:
-		defer func() { <-class.workers }()
-		c.Next()
-	case <-time.After(maxQueueWait):
-		writeError(c, newOverloadedProblem())
-	case <-c.Request.Context().Done():
-		writeError(c, c.Request.Context().Err())
-	}
+}
+
+// RefuseConnection answers a request on a connection beyond the replica's limit, and closes that connection.
+func RefuseConnection(writer http.ResponseWriter) {
+	problem := newProblem(ProblemCodeOverloaded, "the server has reached MAX_CONNECTIONS")
+	writer.Header().Set("Connection", "close")
+	writer.Header().Set("Content-Type", problemContentType)
+	writer.Header().Set("Retry-After", "1")
+	writer.WriteHeader(problem.Status)
+	_ = json.NewEncoder(writer).Encode(problem.Problem) // Fails only if the client is gone.
 }
 
 func newOverloadedProblem() *problemError {

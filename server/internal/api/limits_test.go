@@ -29,6 +29,8 @@ type loadingCatalog struct{ staticCatalog }
 
 func (loadingCatalog) IsReady() bool { return false }
 
+const forecastRequestJSON = `{"location":{"lat":0,"lng":0},"startAt":"2026-07-15T13:00:00Z"}`
+
 var outsideCoverageRequest = object{"startAt": "2026-07-15T13:00:00Z", "persona": "walker", "location": object{"lat": 0, "lng": 0}}
 
 func newRateLimitedServer(t *testing.T, trustedProxies string) *testServer {
@@ -60,25 +62,30 @@ func TestClientsBehindATrustedProxyHaveSeparateLimits(t *testing.T) {
 	requireProblem(t, server.planAs("198.51.100.2"), http.StatusUnprocessableEntity, ProblemCodeOutsideCoverage)
 }
 
-// fillSearchClass starts requestCount requests whose handlers block until the test ends.
-func fillSearchClass(t *testing.T, requestCount int) *testServer {
+// fillForecastClass starts requestCount requests whose handlers block until the test ends.
+func fillForecastClass(t *testing.T, requestCount int) *testServer {
 	server := newTestServer(t, Dependencies{Weather: weatherFunc(func(context.Context) { <-t.Context().Done() })})
+	server.startForecastRequests(requestCount)
+	return server
+}
+
+// startForecastRequests starts requests from clients that read no response until the test ends, and waits until they all block.
+func (s *testServer) startForecastRequests(requestCount int) {
 	var group sync.WaitGroup
 	for range requestCount {
 		group.Go(func() {
-			request := httptest.NewRequest(http.MethodPost, "/forecast", strings.NewReader(`{"location":{"lat":0,"lng":0},"startAt":"2026-07-15T13:00:00Z"}`))
+			request := httptest.NewRequest(http.MethodPost, "/forecast", strings.NewReader(forecastRequestJSON))
 			request.Header.Set("Content-Type", "application/json")
-			server.handler.ServeHTTP(httptest.NewRecorder(), request)
+			s.handler.ServeHTTP(stalledWriter{httptest.NewRecorder(), s.t.Context().Done()}, request)
 		})
 	}
-	t.Cleanup(group.Wait)
+	s.t.Cleanup(group.Wait)
 	synctest.Wait()
-	return server
 }
 
 func TestFullQueueShedsARequestAtOnce(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
-		server, startedAt := fillSearchClass(t, maxInFlightPerClass), time.Now()
+		server, startedAt := fillForecastClass(t, maxInFlightPerClass), time.Now()
 
 		requireProblem(t, server.post("/forecast", forecastRequest), http.StatusServiceUnavailable, ProblemCodeOverloaded)
 
@@ -88,7 +95,7 @@ func TestFullQueueShedsARequestAtOnce(t *testing.T) {
 
 func TestQueuedRequestIsShedAfterThreeSeconds(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
-		server, startedAt := fillSearchClass(t, maxInFlightPerClass-1), time.Now()
+		server, startedAt := fillForecastClass(t, maxInFlightPerClass-1), time.Now()
 
 		requireProblem(t, server.post("/forecast", forecastRequest), http.StatusServiceUnavailable, ProblemCodeOverloaded)
 
@@ -98,10 +105,30 @@ func TestQueuedRequestIsShedAfterThreeSeconds(t *testing.T) {
 
 func TestOverloadSparesProbesAndOtherClasses(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
-		server := fillSearchClass(t, maxInFlightPerClass)
+		server := fillForecastClass(t, maxInFlightPerClass)
 
 		require.Equal(t, http.StatusOK, server.get("/healthz").Code)
 		requireProblem(t, server.post("/planner", outsideCoverageRequest), http.StatusUnprocessableEntity, ProblemCodeOutsideCoverage)
+	})
+}
+
+// stalledWriter is the connection of a client that does not read its response until done is closed.
+type stalledWriter struct {
+	*httptest.ResponseRecorder
+	done <-chan struct{}
+}
+
+func (w stalledWriter) Write(data []byte) (int, error) {
+	<-w.done
+	return len(data), nil
+}
+
+func TestSlowDownloadsHoldNoWorker(t *testing.T) {
+	synctest.Test(t, func(t *testing.T) {
+		server := newTestServer(t, Dependencies{})
+		server.startForecastRequests(forecastWorkerCount)
+
+		require.Equal(t, http.StatusOK, server.post("/forecast", forecastRequest).Code)
 	})
 }
 
@@ -124,8 +151,7 @@ func TestDisconnectCancelsTheHandlerContext(t *testing.T) {
 		handlerErrors <- ctx.Err()
 	})}).handler)
 	defer listener.Close()
-	body := strings.NewReader(`{"location":{"lat":0,"lng":0},"startAt":"2026-07-15T13:00:00Z"}`)
-	request, err := http.NewRequestWithContext(clientCtx, http.MethodPost, listener.URL+"/forecast", body)
+	request, err := http.NewRequestWithContext(clientCtx, http.MethodPost, listener.URL+"/forecast", strings.NewReader(forecastRequestJSON))
 	require.NoError(t, err)
 	request.Header.Set("Content-Type", "application/json")
 

@@ -17,6 +17,8 @@ import (
 	"dapple.app/server/internal/share"
 )
 
+const problemContentType = "application/problem+json"
+
 // statusClientClosedRequest is nginx's status for a request that the client abandoned. It appears only in logs and metrics.
 const statusClientClosedRequest = 499
 
@@ -140,7 +142,7 @@ func writeError(c *gin.Context, err error) {
 	if problem.Status == http.StatusUnauthorized {
 		c.Header("WWW-Authenticate", "Bearer")
 	}
-	c.Header("Content-Type", "application/problem+json")
+	c.Header("Content-Type", problemContentType)
 	c.JSON(problem.Status, problem.Problem)
 }
 

@@ -131,9 +131,8 @@ func NewHandler(deps Dependencies) (http.Handler, error) {
 		authenticate(operations, deps.Accounts),
 		operations.validateRequest,
 		limitSignIn(ratelimit.NewShared(deps.Pool), deps.Config.SignInRateLimitPerHour, deps.Now),
-		limits.acquireWorker,
 	)
-	strictHandler := NewStrictHandlerWithOptions(newHandlers(deps), []StrictMiddlewareFunc{copyContext}, StrictGinServerOptions{
+	strictHandler := NewStrictHandlerWithOptions(newHandlers(deps), []StrictMiddlewareFunc{limits.runOnWorker, copyContext}, StrictGinServerOptions{
 		RequestErrorHandlerFunc:  writeBindingError,
 		HandlerErrorFunc:         writeError,
 		ResponseErrorHandlerFunc: writeError,

@@ -122,9 +122,11 @@ func (a *App) newPasskeys() *auth.Passkeys {
 func (a *App) Run(ctx context.Context) error {
 	group, ctx := errgroup.WithContext(ctx)
 	context.AfterFunc(ctx, func() { close(a.shuttingDown) })
-	group.Go(func() error { return a.serveHTTP(ctx, a.settings.ListenAddress, a.Handler) })
+	server := a.newHTTPServer(a.settings.ListenAddress, a.Handler)
+	limitConnections(server, a.settings.MaxConnections, a.relay.CountViewers)
+	group.Go(func() error { return a.serveHTTP(ctx, server) })
 	if a.settings.MetricsAddress != "" {
-		group.Go(func() error { return a.serveHTTP(ctx, a.settings.MetricsAddress, a.metricsHandler) })
+		group.Go(func() error { return a.serveHTTP(ctx, a.newHTTPServer(a.settings.MetricsAddress, a.metricsHandler)) })
 	}
 	group.Go(func() error { return ignoreAfterShutdown(ctx, a.catalog.Run(ctx)) })
 	group.Go(func() error { return ignoreAfterShutdown(ctx, jobs.Run(ctx, a.pool, a.logger, a.tasks)) })

@@ -54,20 +54,25 @@ func startApp(t *testing.T, app *App) context.CancelFunc {
 	runErrors := make(chan error, 1)
 	go func() { runErrors <- app.Run(ctx) }()
 	t.Cleanup(func() { require.NoError(t, <-runErrors) })
+	waitUntilHealthy(t, app)
+	return cancel
+}
+
+func waitUntilHealthy(t *testing.T, app *App) {
 	require.Eventually(t, func() bool {
 		status, _ := fetch(http.MethodGet, app.settings.PublicURL+"/healthz", "")
 		return status == http.StatusOK
 	}, waitTimeout, pollInterval)
-	return cancel
 }
 
-// fetch returns status 0 if the connection fails.
+// fetch uses a new connection, and returns status 0 if that fails.
 func fetch(method, url, body string) (status int, responseBody string) {
 	request, err := http.NewRequest(method, url, strings.NewReader(body))
 	if err != nil {
 		return 0, err.Error()
 	}
 	request.Header.Set("Content-Type", "application/json")
+	request.Close = true
 	response, err := http.DefaultClient.Do(request)
 	if err != nil {
 		return 0, err.Error()
@@ -114,6 +119,20 @@ func TestShutdownFinishesARequestInFlight(t *testing.T) {
 	status, _ := fetch(http.MethodGet, app.settings.PublicURL+"/slow", "")
 
 	require.Equal(t, http.StatusNoContent, status)
+}
+
+func TestConnectionBeyondTheLimitIsRefusedUntilAnotherCloses(t *testing.T) {
+	app := newTestApp(t)
+	app.settings.MaxConnections = 1
+	startApp(t, app)
+	occupying, err := net.Dial("tcp", app.settings.ListenAddress)
+	require.NoError(t, err)
+
+	_, body := fetch(http.MethodGet, app.settings.PublicURL+"/healthz", "")
+	require.Contains(t, body, "MAX_CONNECTIONS")
+
+	require.NoError(t, occupying.Close())
+	waitUntilHealthy(t, app)
 }
 
 func TestJobsDeleteThePingsOfAShareThatEndedLongAgo(t *testing.T) {

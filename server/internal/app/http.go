@@ -23,13 +23,9 @@ const (
 	shutdownTimeout = 15 * time.Second
 )
 
-// serveHTTP serves handler on address until ctx ends, and then waits for the requests in flight.
-func (a *App) serveHTTP(ctx context.Context, address string, handler http.Handler) error {
-	listener, err := net.Listen("tcp", address)
-	if err != nil {
-		return err
-	}
-	server := &http.Server{
+func (a *App) newHTTPServer(address string, handler http.Handler) *http.Server {
+	return &http.Server{
+		Addr:              address,
 		Handler:           handler,
 		ReadHeaderTimeout: readHeaderTimeout,
 		ReadTimeout:       readTimeout,
@@ -38,12 +34,21 @@ func (a *App) serveHTTP(ctx context.Context, address string, handler http.Handle
 		MaxHeaderBytes:    maxHeaderBytes,
 		ErrorLog:          slog.NewLogLogger(a.logger.Handler(), slog.LevelWarn),
 	}
+}
+
+// serveHTTP runs server until ctx ends, and then waits for the requests in flight.
+func (a *App) serveHTTP(ctx context.Context, server *http.Server) error {
+	listener, err := net.Listen("tcp", server.Addr)
+	if err != nil {
+		return err
+	}
+	listener = netutil.LimitListener(listener, a.settings.MaxConnections+maxRefusedConnections)
 	a.logger.Info("listening", "address", listener.Addr().String())
 	serveErrors := make(chan error, 1)
-	go func() { serveErrors <- server.Serve(netutil.LimitListener(listener, a.settings.MaxConnections)) }()
+	go func() { serveErrors <- server.Serve(listener) }()
 	select {
 	case err := <-serveErrors:
-		return fmt.Errorf("serve %s: %w", address, err)
+		return fmt.Errorf("serve %s: %w", server.Addr, err)
 	case <-ctx.Done():
 	}
 	a.logger.Info("shutting down", "address", listener.Addr().String())

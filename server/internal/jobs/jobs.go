@@ -44,7 +44,9 @@ func Run(ctx context.Context, pool *pgxpool.Pool, logger *slog.Logger, tasks map
 	var periodicJobs []*river.PeriodicJob
 	for name := range tasks {
 		// The next run is the retry.
-		newJob := func() (river.JobArgs, *river.InsertOpts) { return taskArgs{Name: name}, &river.InsertOpts{MaxAttempts: 1} }
+		newJob := func() (river.JobArgs, *river.InsertOpts) {
+			return taskArgs{Name: name}, &river.InsertOpts{MaxAttempts: 1}
+		}
 		periodicJobs = append(periodicJobs, river.NewPeriodicJob(river.PeriodicInterval(interval), newJob, &river.PeriodicJobOpts{RunOnStart: true}))
 	}
 	client, err := river.NewClient(riverpgxv5.New(pool), &river.Config{

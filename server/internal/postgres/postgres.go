@@ -54,14 +54,15 @@ func HasErrorCode(err error, code string) bool {
 	return ok && pgError.Code == code
 }
 
-// IsUnavailable reports whether err means that PostgreSQL is down, restarting or out of connections.
+// IsUnavailable reports whether err means that PostgreSQL is down, restarting or out of connections,
+// or that it rolled a transaction back. A later attempt can succeed.
 func IsUnavailable(err error) bool {
 	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
 		return true
 	}
 	if pgError, ok := errors.AsType[*pgconn.PgError](err); ok {
 		return pgerrcode.IsConnectionException(pgError.Code) || pgerrcode.IsOperatorIntervention(pgError.Code) ||
-			pgerrcode.IsInsufficientResources(pgError.Code)
+			pgerrcode.IsInsufficientResources(pgError.Code) || pgerrcode.IsTransactionRollback(pgError.Code)
 	}
 	_, isNetworkError := errors.AsType[*net.OpError](err)
 	return isNetworkError || errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, pgconn.ErrConnClosed)

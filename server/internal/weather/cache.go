@@ -16,7 +16,9 @@ const (
 	// MaxAge is the age beyond which a cached forecast is never used.
 	MaxAge = 6 * time.Hour
 	// Forecast models publish at most hourly.
-	refreshAge    = time.Hour
+	staleAge = time.Hour
+	// A cell in use is refreshed in the background before it is stale, so its requests never wait.
+	refreshAge    = 45 * time.Minute
 	sourceTimeout = 8 * time.Second
 	// The app itself gives up after 8 s, so a request waits for far less. The fetch continues without it.
 	maxWait = 2 * time.Second
@@ -70,24 +72,22 @@ func NewCache(source Source, store Store, logger *slog.Logger) *Cache {
 // GetForecast implements Provider. A forecast that cannot be refreshed is returned as stale until MaxAge.
 func (c *Cache) GetForecast(ctx context.Context, lat, lng float64, at time.Time) *Forecast {
 	cell := NewCell(lat, lng)
-	if !c.hasFreshForecast(cell) {
+	if !c.hasForecastWithin(cell, refreshAge) {
 		c.loadStoredForecast(ctx, cell)
 	}
-	if !c.hasFreshForecast(cell) && c.breaker.allowsFetch() {
+	if !c.hasForecastWithin(cell, refreshAge) && c.breaker.allowsFetch() {
 		c.refreshForecast(ctx, cell)
 	}
 	cached, _ := c.forecasts.Get(cell)
 	if _, covers := cached.FindHour(at); !covers || time.Since(cached.FetchedAt) > MaxAge {
 		return nil
 	}
-	return &Forecast{Hours: cached.Hours, FetchedAt: cached.FetchedAt, IsStale: !isFresh(cached)}
+	return &Forecast{Hours: cached.Hours, FetchedAt: cached.FetchedAt, IsStale: time.Since(cached.FetchedAt) >= staleAge}
 }
 
-func isFresh(forecast *Forecast) bool { return time.Since(forecast.FetchedAt) < refreshAge }
-
-func (c *Cache) hasFreshForecast(cell Cell) bool {
+func (c *Cache) hasForecastWithin(cell Cell, maxAge time.Duration) bool {
 	cached, ok := c.forecasts.Peek(cell)
-	return ok && isFresh(cached)
+	return ok && time.Since(cached.FetchedAt) < maxAge
 }
 
 func (c *Cache) loadStoredForecast(ctx context.Context, cell Cell) {
@@ -105,9 +105,10 @@ func (c *Cache) loadStoredForecast(ctx context.Context, cell Cell) {
 	}
 }
 
-// refreshForecast starts or joins the cell's fetch, and waits for it unless the source is known to be slow.
+// refreshForecast starts or joins the cell's fetch, and waits for it only if the cached forecast
+// is stale or missing and the source is not known to be slow.
 func (c *Cache) refreshForecast(ctx context.Context, cell Cell) {
-	shouldWait := c.breaker.allowsWait()
+	shouldWait := !c.hasForecastWithin(cell, staleAge) && c.breaker.allowsWait()
 	done := c.refreshes.DoChan(fmt.Sprint(cell), func() (any, error) {
 		c.fetchForecast(cell)
 		return nil, nil

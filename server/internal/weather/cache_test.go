@@ -101,6 +101,19 @@ func TestForecastIsRefreshedAfterAnHour(t *testing.T) {
 	})
 }
 
+func TestCellInUseIsRefreshedWithoutAWait(t *testing.T) {
+	runWithCache(t, func(t *testing.T, cache *Cache, source *fakeSource) {
+		source.delay = time.Second
+		getAt(t, cache, 52)
+
+		for range 24 {
+			time.Sleep(10 * time.Minute)
+			require.Zero(t, measureWait(t, cache, 52))
+			require.False(t, getAt(t, cache, 52).IsStale)
+		}
+	})
+}
+
 func TestFailedRefreshServesAStaleForecastForSixHours(t *testing.T) {
 	runWithCache(t, func(t *testing.T, cache *Cache, source *fakeSource) {
 		getAt(t, cache, 52)
