@@ -1,1 +1,139 @@
-export const stops = {} as const;
+export const stops = {
+  addStop: 'Add stop',
+  title: 'Add a stop',
+  addedTitle: 'Stop added',
+  alreadyThereTitle: 'You’re already here',
+  voice: {
+    idle: 'Tap and say where',
+    example: '“Route me to a coffee shop”',
+    offlineExample: '“Take me home”',
+    listening: 'Listening…',
+    listeningHint: 'Say a kind of place or an address',
+    stopListening: 'Stop listening',
+  },
+  searching: {
+    category: 'Finding {{what}}…',
+    text: 'Finding “{{text}}”…',
+    home: 'Finding the way back…',
+    hint: 'Nearest on foot first',
+  },
+  field: {
+    label: 'Place or address',
+    submit: 'Search',
+  },
+  categories: {
+    coffee: 'Coffee',
+    water: 'Water',
+    toilets: 'Toilets',
+    bench: 'A seat',
+    food: 'Food',
+    pharmacy: 'Pharmacy',
+  },
+  home: {
+    title: 'Home',
+    subtitle: 'Back to where you started',
+    confirmTitle: 'Head back to the start?',
+    confirmMessage:
+      'Dapple will guide you back and skip the rest of this route.',
+    confirm: 'Head back',
+    cancel: 'Keep going',
+  },
+  plurals: {
+    coffee: 'cafés',
+    water: 'drinking water',
+    toilets: 'public toilets',
+    bench: 'seats',
+    food: 'places to eat',
+    pharmacy: 'pharmacies',
+    grocery: 'food shops',
+    park: 'parks',
+    playground: 'playgrounds',
+    transit: 'public transport',
+  },
+  unnamedTitles: {
+    coffee: 'Café',
+    water: 'Drinking water',
+    toilets: 'Toilets',
+    bench: 'Seat',
+    food: 'Place to eat',
+    pharmacy: 'Pharmacy',
+    grocery: 'Food shop',
+    park: 'Park',
+    playground: 'Playground',
+    transit: 'Public transport stop',
+    other: 'Your stop',
+  },
+  unnamed: {
+    coffee: 'the café',
+    water: 'the drinking water',
+    toilets: 'the toilets',
+    bench: 'the seat',
+    food: 'the place to eat',
+    pharmacy: 'the pharmacy',
+    grocery: 'the shop',
+    park: 'the park',
+    playground: 'the playground',
+    transit: 'the public transport stop',
+    other: 'your stop',
+  },
+  result: {
+    distance: 'Away',
+    addedTime: 'Added to your walk',
+    onTheWay: 'On your way',
+    noDetour: 'No detour',
+    otherChoices: 'Other choices',
+  },
+  spoken: {
+    detour: 'Heading to {{name}}, {{distance}} away. It adds {{duration}}.',
+    onTheWay: 'Heading to {{name}}, {{distance}} away. It’s on your way.',
+    returning: 'Heading back to the start. {{distance}}, about {{duration}}.',
+    removed: 'Stop removed.',
+  },
+  failures: {
+    offline: {
+      title: 'Stops need a connection.',
+      message: 'Your guidance keeps working, and so does Home.',
+    },
+    nothing_nearby: {
+      title: 'No {{what}} nearby',
+      message:
+        'The map shows none that you can walk to from here. Try again further on.',
+    },
+    not_found: {
+      title: 'Couldn’t find “{{text}}”',
+      message: 'Check the name, or try the street on its own.',
+    },
+    no_way: {
+      title: 'There’s no suitable way there',
+      message: 'Your route hasn’t changed. Try another place.',
+    },
+    outside_coverage: {
+      title: 'You’re outside the mapped area',
+      message: 'Stops will work again closer to your route.',
+    },
+    failed: {
+      title: 'The search didn’t work',
+      message: 'Your route hasn’t changed. Try again in a moment.',
+    },
+    undo_failed: {
+      title: 'The stop couldn’t be removed',
+      message: 'Try again when you have a connection.',
+    },
+    not_understood: {
+      title: 'That didn’t sound like a place',
+      message: 'Dapple heard “{{text}}”. Try again, or choose below.',
+    },
+    no_speech: {
+      title: 'Didn’t hear anything',
+      message: 'Hold the phone closer and try again, or choose below.',
+    },
+    microphone_denied: {
+      title: 'The microphone is off for Dapple',
+      message: 'Allow it in Settings to ask by voice, or choose below.',
+    },
+    speech_unavailable: {
+      title: 'Voice isn’t available right now',
+      message: 'You can still choose or type a stop below.',
+    },
+  },
+} as const;
