@@ -6,6 +6,7 @@ import {
   ReturnPrompt,
   getHeartRateStore,
 } from '../../features/guardian';
+import { AddStopButton, AddStopSheet } from '../../features/stops';
 import { NavigationScreen } from '../../features/walk';
 import { useServices } from '../../services';
 
@@ -18,7 +19,13 @@ export function NavigationRoute() {
     <NavigationScreen
       statusChips={<GuardianChip />}
       heartRateStat={hasHeartRateSource ? <HeartRateStat /> : undefined}
-      overlays={<ReturnPrompt />}
+      addStopAction={<AddStopButton />}
+      overlays={
+        <>
+          <AddStopSheet />
+          <ReturnPrompt />
+        </>
+      }
     />
   );
 }
