@@ -20,11 +20,11 @@ test('a Stroller loop from the foot of the hill stays within 5%', async ({
   await expect(page.getByTestId('slope-warning')).toBeHidden();
 });
 
-test('a Stroller loop from the summit, which has no gentle way down, flags every steep segment', async ({
+test('a Stroller loop from a street with no gentle way out flags every steep segment', async ({
   app,
   page,
 }) => {
-  const { routes } = await generateLoop(app, { from: 'Beacon Tower' });
+  const { routes } = await generateLoop(app, { from: 'Chapel Tea Rooms' });
 
   const steepSegments = routes[0].segments.filter(isSteep);
   expect(steepSegments).not.toEqual([]);
@@ -36,7 +36,7 @@ test('a Stroller loop from the summit, which has no gentle way down, flags every
   );
   await app.pressButton('Details');
   await expect(page.getByTestId('flagged-part').first()).toContainText(
-    /downhill at \d+%/,
+    /(up|down)hill at \d+%/,
   );
 });
 

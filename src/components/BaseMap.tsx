@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useId, useMemo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -69,12 +69,13 @@ export function BaseMap({
 /** Keeps the status bar legible over a full-screen map, which is light in both colour schemes. */
 export function StatusBarScrim() {
   const { colors } = useTheme();
+  const gradientId = useId();
   const height = useSafeAreaInsets().top + spacing.md;
   return (
     <View aria-hidden style={styles.scrim}>
       <Svg width="100%" height={height}>
         <Defs>
-          <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
             <Stop
               offset="0.45"
               stopColor={colors.background}
@@ -83,7 +84,7 @@ export function StatusBarScrim() {
             <Stop offset="1" stopColor={colors.background} stopOpacity={0} />
           </LinearGradient>
         </Defs>
-        <Rect width="100%" height={height} fill="url(#statusBarScrim)" />
+        <Rect width="100%" height={height} fill={`url(#${gradientId})`} />
       </Svg>
     </View>
   );

@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { useTranslation } from '../../i18n';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../i18n';
 import { spacing, TOUCH_TARGET, useIsLargeText } from '../../theme';
 import { Button, type Action } from './Button';
 import { IconButton } from './IconButton';

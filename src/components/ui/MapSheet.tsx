@@ -10,10 +10,10 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { useTranslation } from '../../i18n';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../../i18n';
 import { createStyles, spacing, TOUCH_TARGET } from '../../theme';
 import { useBottomPadding } from './Screen';
 import {
@@ -77,7 +77,11 @@ export function MapSheet({
   const isMotionReduced = useReducedMotion();
   const sheetRef = useRef<BottomSheet>(null);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
-  const [settledIndex, setSettledIndex] = useState(isExpanded ? 1 : 0);
+  const hasDetails = Boolean(children);
+  const requestedIndex = isExpanded && hasDetails ? 1 : 0;
+  // The library skips `onChange` when its `index` prop changes, so later moves go through the ref.
+  const [initialIndex] = useState(requestedIndex);
+  const [settledIndex, setSettledIndex] = useState(initialIndex);
   const [screenHeight, handleScreenLayout] = useMeasuredHeight();
   const [summaryHeight, handleSummaryLayout] = useMeasuredHeight();
   const [footerHeight, handleFooterLayout] = useMeasuredHeight();
@@ -96,7 +100,6 @@ export function MapSheet({
     collapsedHeight + 1,
     screenHeight - mapHeight,
   );
-  const hasDetails = Boolean(children);
   const isExpandable =
     hasDetails || (screenHeight > 0 && contentHeight > collapsedHeight);
   const snapPoints = useMemo(
@@ -113,6 +116,10 @@ export function MapSheet({
       onHeightChange?.(coveredHeight);
     }
   }, [coveredHeight, isMeasured, onHeightChange]);
+
+  useEffect(() => {
+    sheetRef.current?.snapToIndex(requestedIndex);
+  }, [requestedIndex]);
 
   const scrollOffset = isOpen ? expandedScrollOffset : 0;
   useEffect(() => {
@@ -147,7 +154,7 @@ export function MapSheet({
       <BottomSheet
         {...SHEET_ACCESSIBILITY_PROPS}
         ref={sheetRef}
-        index={isExpanded && isExpandable ? 1 : 0}
+        index={initialIndex}
         snapPoints={snapPoints}
         enableDynamicSizing={false}
         animateOnMount={false}

@@ -26,6 +26,8 @@ interface PillProps {
   /** Smaller text and padding, for a row of several pills. */
   isCompact?: boolean;
   onPress?: () => void;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
   accessibilityHint?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -40,6 +42,7 @@ export function Pill({
   isFloating,
   isCompact,
   onPress,
+  accessibilityLabel = label,
   accessibilityHint,
   style,
 }: PillProps) {
@@ -79,7 +82,7 @@ export function Pill({
   }
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       accessibilityHint={accessibilityHint}
       onPress={onPress}
       style={[styles.target, style]}

@@ -2,18 +2,26 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from '../../i18n';
 import { IconButton } from './IconButton';
-import { TextField } from './TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
 const MAX_QUERY_LENGTH = 60;
 
-interface SearchFieldProps {
+interface SearchFieldProps extends Pick<
+  TextFieldProps,
+  'autoFocus' | 'maxLength'
+> {
   label: string;
   query: string;
   onChange: (query: string) => void;
 }
 
-/** Filters a list on the device as the user types. */
-export function SearchField({ label, query, onChange }: SearchFieldProps) {
+/** A field whose results follow as the user types. */
+export function SearchField({
+  label,
+  query,
+  onChange,
+  ...props
+}: SearchFieldProps) {
   const { t } = useTranslation();
   return (
     <TextField
@@ -24,6 +32,7 @@ export function SearchField({ label, query, onChange }: SearchFieldProps) {
       value={query}
       onChangeText={onChange}
       maxLength={MAX_QUERY_LENGTH}
+      {...props}
       autoCorrect={false}
       returnKeyType="search"
       trailing={

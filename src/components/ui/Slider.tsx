@@ -1,8 +1,8 @@
 import NativeSlider from '@react-native-community/slider';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from '../../i18n';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../i18n';
 import { spacing, TOUCH_TARGET, useTheme } from '../../theme';
 import { IconButton } from './IconButton';
 

@@ -71,7 +71,7 @@ export const routes = {
   search: {
     titles: { start: 'Start from', end: 'Go to' },
     field: 'Address or place',
-    clear: 'Clear the search',
+
     chooseOnMap: 'Choose on the map',
     searching: 'Searching',
     unnamed: 'Unnamed place',

@@ -1,21 +1,18 @@
 import type { LucideIcon } from 'lucide-react-native';
+import House from 'lucide-react-native/icons/house';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import House from 'lucide-react-native/icons/house';
-import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Signpost from 'lucide-react-native/icons/signpost';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import type { Place } from '../../../api';
 import {
   EmptyState,
-  IconButton,
   ListRow,
   Skeleton,
-  TextField,
+  SearchField,
 } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatDistance, type Units } from '../../../lib/format';
@@ -66,27 +63,12 @@ export function PlaceSearchForm({
     });
   return (
     <>
-      <TextField
+      <SearchField
         label={t('search.field')}
-        isLabelHidden
-        placeholder={t('search.field')}
-        icon={Search}
-        value={text}
-        onChangeText={onTextChange}
+        query={text}
+        onChange={onTextChange}
         maxLength={MAX_SEARCH_LENGTH}
         autoFocus
-        autoCorrect={false}
-        returnKeyType="search"
-        trailing={
-          text !== '' && (
-            <IconButton
-              icon={X}
-              color="textSecondary"
-              label={t('search.clear')}
-              onPress={() => onTextChange('')}
-            />
-          )
-        }
       />
       <View>
         {suggestions.status === 'idle' && (

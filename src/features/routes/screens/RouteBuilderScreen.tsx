@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { ModalSheet, useBackHandler } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
@@ -58,19 +58,24 @@ export function RouteBuilderScreen({
   );
   useBackHandler(isFocused && mapPick.pick !== null, mapPick.cancelPick);
 
-  const generation = useMutation({
+  const {
+    mutate,
+    reset: cancelGeneration,
+    isPending,
+  } = useMutation({
     mutationFn: (completeDraft: CompleteDraft) =>
       generateRoutes(services, completeDraft),
-    onSuccess(source) {
-      getPreviewStore(services).setState({ source });
-      services.haptics.play('success');
-      onGenerated();
-    },
-    onError(error, { mode }) {
-      setFailure(describePlanningFailure(error, mode));
-      setOpenSheet('failure');
-    },
   });
+  // Leaving the screen drops a pending result, so that it cannot open over another tab.
+  useEffect(
+    () => (isFocused ? cancelGeneration : undefined),
+    [isFocused, cancelGeneration],
+  );
+
+  function changeDraft(changes: Partial<RouteDraft>) {
+    cancelGeneration();
+    updateDraft(changes);
+  }
 
   function closeSheet() {
     Keyboard.dismiss();
@@ -78,6 +83,7 @@ export function RouteBuilderScreen({
   }
 
   function openSearch(field: EndpointField) {
+    cancelGeneration();
     setSearchField(field);
     setOpenSheet('search');
   }
@@ -88,7 +94,20 @@ export function RouteBuilderScreen({
     } else if (rest.mode === 'ab' && !rest.end) {
       openSearch('end');
     } else {
-      generation.mutate({ ...rest, start });
+      mutate(
+        { ...rest, start },
+        {
+          onSuccess(source) {
+            getPreviewStore(services).setState({ source });
+            services.haptics.play('success');
+            onGenerated();
+          },
+          onError(error) {
+            setFailure(describePlanningFailure(error, rest.mode));
+            setOpenSheet('failure');
+          },
+        },
+      );
     }
   }
 
@@ -133,12 +152,15 @@ export function RouteBuilderScreen({
         units={units}
         nowMs={nowMs}
         mapCenter={mapPick.cameraCenter ?? context.mapCenter}
-        isGenerating={generation.isPending}
+        isGenerating={isPending}
         pick={mapPick.pick}
         departureHint={departureHint}
-        onDraftChange={updateDraft}
+        onDraftChange={changeDraft}
         onEditEndpoint={openSearch}
-        onEditDeparture={() => setOpenSheet('departure')}
+        onEditDeparture={() => {
+          cancelGeneration();
+          setOpenSheet('departure');
+        }}
         onAllowLocation={requestLocation}
         onGenerate={() => submitDraft(draft)}
         onPickMove={mapPick.movePin}

@@ -83,16 +83,14 @@ function DeparturePill({
   const isLargeText = useIsLargeText();
   const isDark = planned.notices.includes('sun_down');
   const time = formatTime(Date.parse(planned.departureAt));
+  const label = t(isDark ? 'map.darkAt' : 'map.shadowsAt', { time });
   return (
     <Pill
       isFloating
       icon={isDark ? Moon : Sun}
       iconColor={isDark ? 'primary' : 'sun'}
-      label={
-        isLargeText
-          ? time
-          : t(isDark ? 'map.darkAt' : 'map.shadowsAt', { time })
-      }
+      label={isLargeText ? time : label}
+      accessibilityLabel={label}
       accessibilityHint={t('departure.hint')}
       onPress={onPress}
     />

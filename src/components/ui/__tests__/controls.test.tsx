@@ -1,0 +1,85 @@
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+import {
+  Advisory,
+  Button,
+  ModalSheet,
+  ProgressBar,
+  Slider,
+  SwitchRow,
+  Text,
+  TextField,
+} from '..';
+import { renderWithServices } from '../../../../test/render';
+
+test('a loading button ignores presses', async () => {
+  const onPress = jest.fn();
+  renderWithServices(<Button label="Send" isLoading onPress={onPress} />);
+  await userEvent.press(screen.getByRole('button', { name: 'Send' }));
+  expect(screen.getByRole('button', { name: 'Send' })).toBeBusy();
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test('an advisory always carries the disclaimer', () => {
+  renderWithServices(<Advisory title="Hot pavement" />);
+  expect(
+    screen.getByText('Wellness guidance, not medical advice.'),
+  ).toBeOnTheScreen();
+});
+
+test('pressing anywhere on a switch row toggles it', () => {
+  const onValueChange = jest.fn();
+  renderWithServices(
+    <SwitchRow title="Voice" value onValueChange={onValueChange} />,
+  );
+  fireEvent.press(screen.getByText('Voice'));
+  expect(onValueChange).toHaveBeenCalledWith(false);
+});
+
+test('a field announces its error in place of its hint', () => {
+  renderWithServices(
+    <TextField label="Email" hint="For the link" error="Enter an address" />,
+  );
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter an address');
+  expect(screen.queryByText('For the link')).toBeNull();
+});
+
+test('a slider cannot step past its maximum', () => {
+  renderWithServices(
+    <Slider
+      label="Length"
+      valueText="5 km"
+      value={5}
+      min={1}
+      max={5}
+      onChange={jest.fn()}
+    />,
+  );
+  expect(
+    screen.getByRole('button', { name: 'Increase: Length' }),
+  ).toBeDisabled();
+});
+
+test('progress beyond the goal is announced as 100', () => {
+  renderWithServices(<ProgressBar label="Distance" progress={1.4} />);
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({
+    now: 100,
+  });
+});
+
+test('the back button closes a sheet instead of leaving the screen', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const onClose = jest.fn();
+  renderWithServices(
+    <ModalSheet isVisible onClose={onClose}>
+      <Text>Content</Text>
+    </ModalSheet>,
+  );
+  await screen.findByText('Content');
+
+  const [[, handleBack]] = addListener.mock.calls as unknown as [
+    [string, () => boolean],
+  ];
+  expect(handleBack()).toBe(true);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});

@@ -1,0 +1,32 @@
+import {
+  getActiveDepartureMs,
+  listDepartureHours,
+  resolveDepartureMs,
+} from '../departure';
+
+const parseTime = (time: string) => Date.parse(`2026-07-15T${time}:00Z`);
+
+test('a chosen hour stays chosen while it lasts', () => {
+  expect(getActiveDepartureMs(parseTime('13:00'), parseTime('13:59'))).toBe(
+    parseTime('13:00'),
+  );
+});
+
+test('a chosen hour becomes "leave now" once it has passed', () => {
+  expect(
+    getActiveDepartureMs(parseTime('13:00'), parseTime('14:00')),
+  ).toBeNull();
+});
+
+test('a departure in the past is planned for now', () => {
+  expect(resolveDepartureMs(parseTime('13:00'), parseTime('13:20'))).toBe(
+    parseTime('13:20'),
+  );
+});
+
+test('the hours on offer skip the one that daylight saving removes', () => {
+  const hours = listDepartureHours(Date.parse('2026-03-29T00:30:00+01:00'));
+  expect(hours.slice(0, 3).map(timeMs => new Date(timeMs).getHours())).toEqual([
+    1, 3, 4,
+  ]);
+});
