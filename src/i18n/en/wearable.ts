@@ -20,7 +20,7 @@ export const wearable = {
   walk: {
     paused: 'Paused',
     returning: 'Heading back',
-    guardianOff: 'Unavailable',
+    noGuardian: 'No Guardian',
     noValue: '––',
     distance: 'Distance',
     pace: 'Pace',
@@ -32,7 +32,7 @@ export const wearable = {
   },
   endConfirmation: {
     title: 'End this walk?',
-    message: 'It ends on your phone too.',
+    message: 'Your phone ends it too.',
     confirm: 'End walk',
     cancel: 'Keep going',
   },

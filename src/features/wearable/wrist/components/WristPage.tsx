@@ -22,6 +22,7 @@ interface WristDialogProps {
   iconColor?: ColorName;
   title: string;
   message: string;
+  isMessageSmall?: boolean;
   /** `RoundButton`s. */
   children?: ReactNode;
 }
@@ -47,7 +48,8 @@ export function WristDialog(props: WristDialogProps) {
           {title}
         </WristText>
         <WristText
-          variant={children ? 'caption' : 'detail'}
+          variant={props.isMessageSmall ? 'caption' : 'detail'}
+          style={!props.isMessageSmall && styles.message}
           color="textSecondary"
         >
           {message}
@@ -69,4 +71,5 @@ const styles = StyleSheet.create({
   },
   text: { alignSelf: 'stretch', gap: spacing.xxs, marginBottom: spacing.xxs },
   title: { lineHeight: 19 },
+  message: { lineHeight: 17 },
 });

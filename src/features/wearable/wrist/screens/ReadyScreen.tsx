@@ -12,6 +12,9 @@ import { RoundButton } from '../components/RoundButton';
 import { WristPage } from '../components/WristPage';
 import { WristText } from '../components/WristText';
 
+// What two lines of the heading style hold on the smallest watch.
+const MAX_LARGE_NAME_LENGTH = 22;
+
 export function formatTotals(
   totals: { distanceM: number; durationS: number },
   units: Units,
@@ -33,7 +36,11 @@ export function ReadyScreen({ nextWalk, units, onStart }: ReadyScreenProps) {
       </WristText>
       <WristText
         role="heading"
-        variant="heading"
+        variant={
+          nextWalk.name.length > MAX_LARGE_NAME_LENGTH
+            ? 'bodyStrong'
+            : 'heading'
+        }
         numberOfLines={2}
         maxFontSizeMultiplier={1}
         style={styles.name}
@@ -56,6 +63,6 @@ export function ReadyScreen({ nextWalk, units, onStart }: ReadyScreenProps) {
 }
 
 const styles = StyleSheet.create({
-  name: { alignSelf: 'stretch', lineHeight: 23 },
+  name: { alignSelf: 'stretch', lineHeight: 22 },
   totals: { marginBottom: spacing.xs },
 });

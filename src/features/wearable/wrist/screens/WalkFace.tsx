@@ -46,14 +46,18 @@ function GuardianLevel({
 }) {
   const { icon: Glyph, tone } = GUARDIAN_LEVEL_STYLES[guardianLevel];
   const color = tones[tone].foreground;
-  const level =
-    guardianLevel === 'unavailable'
-      ? t('wearable:walk.guardianOff')
-      : t(`guardian:levels.${guardianLevel}`);
+  const isAvailable = guardianLevel !== 'unavailable';
+  const level = isAvailable
+    ? t(`guardian:levels.${guardianLevel}`)
+    : t('wearable:walk.noGuardian');
   return (
     <View
       accessible
-      aria-label={t('guardian:chip.level', { level })}
+      aria-label={
+        isAvailable
+          ? t('guardian:chip.level', { level })
+          : t('guardian:chip.unavailable')
+      }
       style={styles.level}
     >
       <View style={styles.inline}>

@@ -5,7 +5,6 @@ import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import Square from 'lucide-react-native/icons/square';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import type { ComponentProps } from 'react';
@@ -41,6 +40,7 @@ export function ReturnPrompt({ onConfirm, onCancel }: QuestionProps) {
       iconColor="heat"
       title={t('guardian:prompt.title')}
       message={t('ui:disclaimer')}
+      isMessageSmall
     >
       <RoundButton
         icon={X}
@@ -62,7 +62,7 @@ export function EndConfirmation({ onConfirm, onCancel }: QuestionProps) {
   // The End button was on the right, so a double tap there lands on Keep going.
   return (
     <WristDialog
-      icon={Square}
+      icon={Flag}
       iconColor="danger"
       title={texts.title}
       message={texts.message}
