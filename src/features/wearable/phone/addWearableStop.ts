@@ -1,25 +1,34 @@
 import type { Services } from '../../../services';
-import { getAmenityStop, getWalkController } from '../../walk';
+import { requestStop, type StopRequest } from '../../stops';
 import type { CommandResult, StopChoice } from '../protocol/messages';
+
+const STOP_REQUESTS: Record<StopChoice, StopRequest> = {
+  coffee: { type: 'category', category: 'coffee' },
+  water: { type: 'category', category: 'water' },
+  restroom: { type: 'category', category: 'restroom' },
+  home: { type: 'home' },
+};
 
 export async function addWearableStop(
   services: Services,
   choice: StopChoice,
 ): Promise<CommandResult> {
-  const controller = getWalkController(services);
-  if (choice === 'home') {
-    return { status: (await controller.returnTo('start')) ? 'done' : 'failed' };
-  }
-  const nearest =
-    choice === 'coffee'
-      ? null
-      : controller.findNearest(choice === 'water' ? 'water' : 'toilets');
-  const added = nearest && (await controller.addStop(getAmenityStop(nearest)));
-  return added
-    ? {
+  const outcome = await requestStop(services, STOP_REQUESTS[choice]);
+  switch (outcome.type) {
+    case 'added':
+      return {
         status: 'stop_added',
-        name: added.stop.name,
-        addedDurationS: added.addedDurationS,
-      }
-    : { status: 'nothing_nearby' };
+        name: outcome.stop.name,
+        addedDurationS: outcome.addedDurationS,
+      };
+    // The next state shows these: the walk is heading back, or has ended.
+    case 'returning':
+    case 'cancelled':
+      return { status: 'done' };
+    case 'offline':
+    case 'nothing_nearby':
+      return { status: outcome.type };
+    default:
+      return { status: 'failed' };
+  }
 }
