@@ -7,9 +7,9 @@ import (
 )
 
 const (
-	defaultGranularity = 100
-	nanodegree         = 1e-9
-	memberTypeWay      = 1
+	defaultGranularity   = 100
+	nanodegreesPerDegree = 1e9
+	memberTypeWay        = 1
 )
 
 // blockVisitor receives the elements of a block. Elements whose function is nil are not decoded.
@@ -143,8 +143,8 @@ func (d *blockDecoder) getNodes() []Node {
 	nodes := make([]Node, len(ids))
 	for i, id := range ids {
 		nodes[i] = Node{ID: id, Position: geo.LatLng{
-			Lat: float64(d.latOffset+d.granularity*lats[i]) * nanodegree,
-			Lng: float64(d.lngOffset+d.granularity*lngs[i]) * nanodegree,
+			Lat: float64(d.latOffset+d.granularity*lats[i]) / nanodegreesPerDegree,
+			Lng: float64(d.lngOffset+d.granularity*lngs[i]) / nanodegreesPerDegree,
 		}}
 	}
 	return nodes
