@@ -3,6 +3,7 @@ package elevation
 import (
 	"fmt"
 	"math"
+	"slices"
 	"strconv"
 	"strings"
 
@@ -21,13 +22,18 @@ const (
 	keyModelType     = 1024
 	keyRasterType    = 1025
 	keyProjectedCRS  = 3072
+	keyVerticalCRS   = 4096
 	keyVerticalUnits = 4099
 
 	modelGeographic    = 2
 	rasterPixelIsPoint = 2
 	codeUserDefined    = 32767
-	unitFoot           = 9002
-	unitSurveyFoot     = 9003
+)
+
+// EPSG codes of the foot and the US survey foot, and of the NGVD29 and NAVD88 heights that use them.
+var (
+	footUnitCodes = []uint64{9002, 9003}
+	footCRSCodes  = []uint64{5702, 6360, 8228}
 )
 
 func decodeGeoTIFF(file []byte) (*Raster, error) {
@@ -51,7 +57,8 @@ func decodeGeoTIFF(file []byte) (*Raster, error) {
 	if raster.elevationsM, err = image.readSamples(); err != nil {
 		return nil, err
 	}
-	normalizeSamples(raster.elevationsM, directory.getText(tagGDALNoData), keys[keyVerticalUnits])
+	isInFeet := slices.Contains(footUnitCodes, keys[keyVerticalUnits]) || slices.Contains(footCRSCodes, keys[keyVerticalCRS])
+	normalizeSamples(raster.elevationsM, directory.getText(tagGDALNoData), isInFeet)
 	return raster, nil
 }
 
@@ -112,13 +119,13 @@ func locateRaster(directory *tiffDirectory, keys map[uint64]uint64) (*Raster, er
 }
 
 // normalizeSamples replaces the no-data value with NaN and converts feet to metres.
-func normalizeSamples(samples []float32, noDataText string, verticalUnits uint64) {
+func normalizeSamples(samples []float32, noDataText string, isInFeet bool) {
 	noData, err := strconv.ParseFloat(noDataText, 64)
 	if err != nil {
 		noData = math.NaN()
 	}
 	metersPerUnit := float32(1)
-	if verticalUnits == unitFoot || verticalUnits == unitSurveyFoot {
+	if isInFeet {
 		metersPerUnit = geo.MetersPerFoot
 	}
 	for i, sample := range samples {

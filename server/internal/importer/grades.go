@@ -25,10 +25,7 @@ func (t *terrain) measureGrades(isKnown []bool, edgeWays []*way) {
 		if !isKnown[i] {
 			continue
 		}
-		halfBaselineM := coarseBaselineM / 2.0
-		if t.isFine(edge) {
-			halfBaselineM = fineBaselineM / 2.0
-		}
+		halfBaselineM := t.getFilter(edge).baselineM / 2
 		forward := region.NewDirectedEdge(uint32(i), false)
 		intervals := t.region.GetIntervals(edge)
 		for interval := range intervals {

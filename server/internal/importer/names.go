@@ -26,9 +26,7 @@ func inferNames(r *region.Region, edgeWays []*way) {
 		}
 	}
 	namer := streetNamer{region: r, streets: streets}
-	namer.index = geo.NewGrid(len(streets), obstacleCellSizeM, func(i int) geo.Rect {
-		return geo.ComputeBounds(r.GetFeaturePoints(streets[i].Points))
-	})
+	namer.index = indexLines(len(streets), func(i int) []geo.Point { return r.GetFeaturePoints(streets[i].Points) })
 
 	var inferredEdges []uint32
 	for i := range r.Edges {

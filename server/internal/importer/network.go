@@ -2,6 +2,7 @@ package importer
 
 import (
 	"math"
+	"slices"
 
 	"dapple.app/server/internal/geo"
 	"dapple.app/server/internal/osm"
@@ -33,27 +34,26 @@ type networkBuilder struct {
 // buildNetwork splits the collected ways and plazas into edges.
 func buildNetwork(c *collector, nodeCount int) []draftEdge {
 	b := networkBuilder{nodeRules: c.nodeRules, useCounts: make([]uint8, nodeCount), nextNodeID: uint32(nodeCount)}
-	b.countUses(c.ways)
-	outlines := listOutlines(c.plazas)
-	b.countUses(outlines)
-	chords := connectPlazas(c, b.isJunction)
-	for _, ways := range [][]*way{c.ways, outlines, chords} {
-		for _, w := range ways {
-			b.splitAtJunctions(w)
+	for _, w := range c.ways {
+		b.countUses(w.path.Nodes)
+	}
+	for _, p := range c.plazas {
+		for _, ring := range p.rings {
+			b.countUses(ring.Nodes)
 		}
+	}
+	for _, w := range slices.Concat(c.ways, listPlazaWays(c, b.isJunction)) {
+		b.splitAtJunctions(w)
 	}
 	return b.edges
 }
 
-func (b *networkBuilder) countUses(ways []*way) {
-	for _, w := range ways {
-		nodes := w.path.Nodes
-		if nodes[0] == nodes[len(nodes)-1] {
-			nodes = nodes[1:]
-		}
-		for _, node := range nodes {
-			b.useCounts[node] = min(b.useCounts[node]+1, 2)
-		}
+func (b *networkBuilder) countUses(nodes []osm.NodeIndex) {
+	if nodes[0] == nodes[len(nodes)-1] {
+		nodes = nodes[1:]
+	}
+	for _, node := range nodes {
+		b.useCounts[node] = min(b.useCounts[node]+1, 2)
 	}
 }
 

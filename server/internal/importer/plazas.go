@@ -20,7 +20,7 @@ const (
 	// A chord's own ends touch the outline, so this much at each end is left out of crossing tests.
 	chordEndMarginM = 0.2
 
-	obstacleCellSizeM = 128
+	lineCellSizeM = 128
 )
 
 // plaza is a walkable area. It becomes its outline plus straight chords between its entrances.
@@ -60,56 +60,49 @@ func (c *collector) addObstacle(feature *osm.Feature) {
 	}
 }
 
-func listOutlines(plazas []plaza) []*way {
-	var outlines []*way
-	for _, p := range plazas {
-		for _, ring := range p.rings {
-			outlines = append(outlines, &way{path: ring, template: p.template})
-		}
-	}
-	return outlines
-}
-
-// connectPlazas returns the chords of all plazas.
-func connectPlazas(c *collector, isJunction func(osm.NodeIndex) bool) []*way {
+// listPlazaWays returns the outlines and chords of all plazas.
+func listPlazaWays(c *collector, isJunction func(osm.NodeIndex) bool) []*way {
 	obstacles := slices.Clone(c.obstacles)
 	for _, building := range c.tables.Buildings {
 		if !building.IsRoofOnly {
 			obstacles = append(obstacles, c.tables.GetFeaturePoints(c.tables.Rings[building.Rings.Start]))
 		}
 	}
-	var steps [][]geo.Point
+	var steps []osm.Path
 	for _, w := range c.ways {
 		if w.template.Has(region.FlagSteps) && !w.template.Has(region.FlagTunnel) {
-			steps = append(steps, w.path.Points)
+			steps = append(steps, w.path)
 		}
 	}
-	obstacleIndex, stepsIndex := indexLines(obstacles), indexLines(steps)
+	obstacleIndex := indexLines(len(obstacles), func(i int) []geo.Point { return obstacles[i] })
+	stepsIndex := indexLines(len(steps), func(i int) []geo.Point { return steps[i].Points })
 
-	var chords []*way
+	var ways []*way
 	for _, p := range c.plazas {
 		bounds := p.computeBounds()
-		var walls, innerSteps [][]geo.Point
+		var walls [][]geo.Point
 		for _, ring := range p.rings {
 			walls = append(walls, ring.Points)
 		}
 		for i := range obstacleIndex.Search(bounds) {
 			walls = append(walls, obstacles[i])
 		}
+		var ownSteps []osm.Path
 		for i := range stepsIndex.Search(bounds) {
-			if p.contains(geo.LocateMidpoint(steps[i]).Point) {
-				walls, innerSteps = append(walls, steps[i]), append(innerSteps, steps[i])
+			if p.holdsSteps(steps[i]) {
+				walls, ownSteps = append(walls, steps[i].Points), append(ownSteps, steps[i])
 			}
 		}
-		chords = append(chords, p.planChords(p.listEntrances(isJunction), func(start, end geo.Point) bool {
-			return p.contains(start.Interpolate(end, 0.5)) && !crossesAny(start, end, walls) && !passesNearAny(start, end, innerSteps)
+		ways = append(ways, p.listOutlines(ownSteps)...)
+		ways = append(ways, p.planChords(p.listEntrances(isJunction), func(start, end geo.Point) bool {
+			return p.contains(start.Interpolate(end, 0.5)) && !crossesAny(start, end, walls) && !passesNearAny(start, end, ownSteps)
 		})...)
 	}
-	return chords
+	return ways
 }
 
-func indexLines(lines [][]geo.Point) *geo.Grid {
-	return geo.NewGrid(len(lines), obstacleCellSizeM, func(i int) geo.Rect { return geo.ComputeBounds(lines[i]) })
+func indexLines(lineCount int, getPoints func(int) []geo.Point) *geo.Grid {
+	return geo.NewGrid(lineCount, lineCellSizeM, func(i int) geo.Rect { return geo.ComputeBounds(getPoints(i)) })
 }
 
 func (p plaza) computeBounds() geo.Rect {
@@ -200,9 +193,9 @@ func crossesAny(start, end geo.Point, lines [][]geo.Point) bool {
 	})
 }
 
-func passesNearAny(start, end geo.Point, lines [][]geo.Point) bool {
-	return slices.ContainsFunc(lines, func(line []geo.Point) bool {
-		_, distanceM := geo.LocateNearest([]geo.Point{start, end}, geo.LocateMidpoint(line).Point)
+func passesNearAny(start, end geo.Point, steps []osm.Path) bool {
+	return slices.ContainsFunc(steps, func(flight osm.Path) bool {
+		_, distanceM := geo.LocateNearest([]geo.Point{start, end}, geo.LocateMidpoint(flight.Points).Point)
 		return distanceM < stepsClearanceM
 	})
 }

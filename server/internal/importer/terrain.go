@@ -12,14 +12,19 @@ import (
 const (
 	// Rasters up to this cell size are bare-earth surveys. It admits the 10.3 m cells of 1/3 arcsecond data.
 	maxFineResolutionM = 12
-	// Coarse rasters include roofs and treetops, so they need far more smoothing and a longer baseline.
-	coarseSmoothingM = 75
-	fineSmoothingM   = 15
-	coarseBaselineM  = 80
-	fineBaselineM    = 30
-
 	// Shorter links would slow the solver without changing its result.
 	minLinkLengthM = 1
+)
+
+// gradeFilter holds the length over which elevations are smoothed, and the baseline over which a grade is then measured.
+type gradeFilter struct {
+	smoothingM, baselineM float64
+}
+
+// Coarse rasters include roofs and treetops, so they need far more filtering.
+var (
+	coarseFilter = gradeFilter{smoothingM: 75, baselineM: 80}
+	fineFilter   = gradeFilter{smoothingM: 15, baselineM: 30}
 )
 
 // terrain holds an elevation for each station. The stations are the nodes of the graph, followed by the
@@ -41,6 +46,7 @@ func applyElevation(ctx context.Context, r *region.Region, edgeWays []*way, sour
 	if err := t.smooth(ctx, isKnown); err != nil {
 		return err
 	}
+	t.restoreDeadEnds(isKnown, source)
 	t.measureGrades(isKnown, edgeWays)
 	return nil
 }
@@ -128,9 +134,11 @@ func (t *terrain) collectStructure(start uint32, isVisited, isAnchor []bool) (ed
 	return edgeIndexes, anchorCount
 }
 
-func (t *terrain) isFine(edge *region.Edge) bool {
-	resolutionM := max(t.resolutionsM[edge.From], t.resolutionsM[edge.To])
-	return resolutionM > 0 && resolutionM <= maxFineResolutionM
+func (t *terrain) getFilter(edge *region.Edge) gradeFilter {
+	if resolutionM := max(t.resolutionsM[edge.From], t.resolutionsM[edge.To]); resolutionM > 0 && resolutionM <= maxFineResolutionM {
+		return fineFilter
+	}
+	return coarseFilter
 }
 
 // smooth filters the elevations along the graph. Bridges and tunnels have no weight of their own,
@@ -142,10 +150,7 @@ func (t *terrain) smooth(ctx context.Context, isKnown []bool) error {
 		if !isKnown[i] {
 			continue
 		}
-		smoothingM := float64(coarseSmoothingM)
-		if t.isFine(edge) {
-			smoothingM = fineSmoothingM
-		}
+		smoothingM := t.getFilter(edge).smoothingM
 		lengthM := max(getIntervalLengthM(edge), minLinkLengthM)
 		for interval := range int(edge.IntervalCount) {
 			first, second := t.getStation(uint32(i), interval), t.getStation(uint32(i), interval+1)

@@ -19,5 +19,5 @@ func (d *Derived[Value]) Get(r *Region) Value {
 	if !isFound {
 		getValue, _ = r.derived.LoadOrStore(d, sync.OnceValue(func() Value { return d.compute(r) }))
 	}
-	return getValue.(func() Value)() //nolint:forcetypeassert // Only this method stores under the key d.
+	return getValue.(func() Value)()
 }

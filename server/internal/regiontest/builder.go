@@ -85,7 +85,7 @@ func (b *Builder) AddMultipolygon(tags osm.Tags, outerWayIDs, innerWayIDs []int6
 }
 
 // SetElevation sets the terrain. getElevationM returns NaN where there is no data. A resolutionM of 10 or less
-// is smoothed over about 15 m, and a coarser one over about 75 m; either flattens a slope near a dead end.
+// is smoothed over about 15 m, and a coarser one over about 75 m.
 func (b *Builder) SetElevation(resolutionM float64, getElevationM func(x, y float64) float64) {
 	b.elevation = elevation.SourceFunc(func(coordinate geo.LatLng) (elevation.Sample, bool) {
 		position := ToXY(coordinate)
