@@ -26,6 +26,7 @@ var createRule = ratelimit.Rule{Name: "shares_per_account", Limit: 1000, Window:
 // Its methods refuse with ErrNotFound, ErrNotOwner or an *EndedError.
 type Store struct {
 	pool        *pgxpool.Pool
+	pingBatches *batchExecutor
 	createRates *ratelimit.Shared
 	pingRates   *ratelimit.Memory
 	now         func() time.Time
@@ -33,7 +34,10 @@ type Store struct {
 
 // NewStore returns a store that uses pool.
 func NewStore(pool *pgxpool.Pool, now func() time.Time) *Store {
-	return &Store{pool: pool, createRates: ratelimit.NewShared(pool), pingRates: ratelimit.NewMemory(pingsPerMinute), now: now}
+	return &Store{
+		pool: pool, pingBatches: &batchExecutor{pool: pool},
+		createRates: ratelimit.NewShared(pool), pingRates: ratelimit.NewMemory(pingsPerMinute), now: now,
+	}
 }
 
 // Create starts a share that expires in six hours.
@@ -82,7 +86,7 @@ func (s *Store) AddPing(ctx context.Context, accountID uuid.UUID, id string, pin
 		return &ratelimit.ExceededError{RetryAfter: delay}
 	}
 	// The row lock turns a concurrent account deletion into "no row" instead of a foreign key violation.
-	return s.writeAsOwner(ctx, accountID, id, `
+	return s.writeAsOwner(ctx, s.pingBatches, accountID, id, `
 		WITH writable AS (SELECT id FROM shares WHERE `+isWritable+` FOR KEY SHARE),
 		     misdated AS (DELETE FROM pings WHERE share_id = (SELECT id FROM writable) AND ts > greatest($3, $4) + $8::interval)
 		INSERT INTO pings (share_id, ts, lat, lng, status) SELECT id, $4, $5, $6, $7 FROM writable
@@ -91,21 +95,21 @@ func (s *Store) AddPing(ctx context.Context, accountID uuid.UUID, id string, pin
 
 // ReplaceRoute replaces the planned route.
 func (s *Store) ReplaceRoute(ctx context.Context, accountID uuid.UUID, id, polyline string) error {
-	return s.writeAsOwner(ctx, accountID, id, `UPDATE shares SET polyline = $4 WHERE `+isWritable, polyline)
+	return s.writeAsOwner(ctx, s.pool, accountID, id, `UPDATE shares SET polyline = $4 WHERE `+isWritable, polyline)
 }
 
 // End ends a live share.
 func (s *Store) End(ctx context.Context, accountID uuid.UUID, id string, reason EndReason) error {
-	return s.writeAsOwner(ctx, accountID, id, `UPDATE shares SET ended_at = $3, end_reason = $4 WHERE `+isWritable, reason)
+	return s.writeAsOwner(ctx, s.pool, accountID, id, `UPDATE shares SET ended_at = $3, end_reason = $4 WHERE `+isWritable, reason)
 }
 
 // writeAsOwner runs a statement that contains isWritable, with args from $4 on. If no row changes, it finds out why.
-func (s *Store) writeAsOwner(ctx context.Context, accountID uuid.UUID, id, statement string, args ...any) error {
+func (s *Store) writeAsOwner(ctx context.Context, database executor, accountID uuid.UUID, id, statement string, args ...any) error {
 	if !idPattern.MatchString(id) {
 		return ErrNotFound
 	}
 	now := s.now()
-	result, err := s.pool.Exec(ctx, statement, append([]any{id, accountID, now}, args...)...)
+	result, err := database.Exec(ctx, statement, append([]any{id, accountID, now}, args...)...)
 	if err != nil {
 		return fmt.Errorf("write to share: %w", err)
 	}
