@@ -12,7 +12,8 @@ type components struct {
 	// ids is indexed by node.
 	ids []uint32
 	// isOpen is indexed by id. It marks the components that are large enough to count as the street network.
-	isOpen []bool
+	isOpen    []bool
+	largestID uint32
 }
 
 // findComponents runs Kosaraju's algorithm.
@@ -85,15 +86,16 @@ func listPostorder(r *region.Region, isUsable []bool) []uint32 {
 // markOpenComponents marks every large component, and the largest one whatever its size.
 func (c *components) markOpenComponents(r *region.Region, p *profile) {
 	lengthsM := make([]float32, len(c.isOpen))
-	var maxLengthM float32
 	for i := range r.Edges {
 		if id := c.getEdgeComponent(&r.Edges[i], p); id != noComponent {
 			lengthsM[id] += r.Edges[i].LengthM
-			maxLengthM = max(maxLengthM, lengthsM[id])
+			if lengthsM[id] > lengthsM[c.largestID] {
+				c.largestID = id
+			}
 		}
 	}
 	for id, lengthM := range lengthsM {
-		c.isOpen[id] = lengthM >= min(minOpenComponentLengthM, maxLengthM)
+		c.isOpen[id] = lengthM >= min(minOpenComponentLengthM, lengthsM[c.largestID])
 	}
 }
 

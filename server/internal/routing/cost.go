@@ -154,8 +154,10 @@ func (m *costModel) getWeatherPenalty(edge *region.Edge, s span, elapsedS float3
 // pathTotals are the sums over a path that a search sees.
 type pathTotals struct {
 	lengthM, durationS float32
-	// comfortCost is the length plus the comfort penalties, and limitCost the sum of the limit penalties.
-	comfortCost, limitCost float32
+	// comfortCost is the length plus the comfort penalties, and weatherCost the part of it that depends on the weather.
+	comfortCost, weatherCost float32
+	// limitCost is the sum of the limit penalties.
+	limitCost float32
 }
 
 func (m *costModel) measurePath(p path) pathTotals {
@@ -163,7 +165,9 @@ func (m *costModel) measurePath(p path) pathTotals {
 	for _, s := range p {
 		edge := &m.region.Edges[s.edge.Index()]
 		rating, lengthM := m.profile.rateSpan(m.region, edge, s), s.getLengthM()
-		totals.comfortCost += lengthM * (1 + rating.penalty + m.getWeatherPenalty(edge, s, totals.durationS))
+		weatherCost := lengthM * m.getWeatherPenalty(edge, s, totals.durationS)
+		totals.comfortCost += lengthM*(1+rating.penalty) + weatherCost
+		totals.weatherCost += weatherCost
 		totals.limitCost += lengthM * rating.limitPenalty
 		totals.durationS += lengthM * rating.paceSPerM
 		totals.lengthM += lengthM

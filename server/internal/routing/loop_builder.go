@@ -25,6 +25,8 @@ const (
 	retracePenalty = 3
 	// Loops need no optimal legs, so their estimates use this share of the typical cost per straight metre.
 	legEstimateShare = 0.85
+	// The return leg avoids the outbound one, so it costs a little more than the way out.
+	returnEstimateFactor = 1.15
 	// A waypoint is chosen by its relative distance error, plus these weights for its bearing error and its cost per metre.
 	bearingErrorWeightPerDeg = 0.004
 	waypointCostWeight       = 0.15
@@ -52,7 +54,7 @@ type waypoint struct {
 
 // buildLoops returns the loops of every attempt, whether or not they meet the target.
 func (b *loopBuilder) buildLoops(ctx context.Context, maxTier tier) ([]*loop, error) {
-	b.goal = objective{maxTier: maxTier, comfortScale: 1, limitScale: 1}
+	b.goal = objective{maxTier: maxTier, penaltyScale: 1}
 	outbound := search{
 		costModel: b.costModel, objective: b.goal, sources: b.origin.listExits(b.region),
 		maxLengthM: maxRadiusShare * float32(b.target.DistanceM),
@@ -186,8 +188,8 @@ func (b *loopBuilder) newReturnEstimate(origin geo.Point, costPerM float32) func
 	estimateStraight := b.newStraightEstimate(origin, costPerM/legEstimateShare)
 	return func(node uint32) float32 {
 		if l := b.outboundTree.findSettledLabel(node); l != nil {
-			return AlternateGreed * l.cost
+			return returnEstimateFactor * l.cost
 		}
-		return AlternateGreed * estimateStraight(node)
+		return returnEstimateFactor * estimateStraight(node)
 	}
 }

@@ -2,6 +2,7 @@ package routing
 
 import (
 	"cmp"
+	"math"
 	"slices"
 
 	"dapple.app/server/internal/geo"
@@ -70,14 +71,18 @@ type ElevationSample struct {
 	ElevationM     *float64
 }
 
-// describeCandidates orders the routes by their excess over the persona's limits, then by comfort.
+// describeCandidates orders the routes by their excess over the persona's limits, then by the comfort score as displayed, then by length.
 func (m *costModel) describeCandidates(candidates []*candidate) Plan {
 	routes := make([]Route, len(candidates))
 	for i, c := range candidates {
 		routes[i] = m.describePath(c.path)
 	}
 	slices.SortStableFunc(routes, func(a, b Route) int {
-		return cmp.Or(cmp.Compare(a.limitCost, b.limitCost), cmp.Compare(b.ComfortScore, a.ComfortScore))
+		return cmp.Or(
+			cmp.Compare(a.limitCost, b.limitCost),
+			cmp.Compare(math.Round(b.ComfortScore), math.Round(a.ComfortScore)),
+			cmp.Compare(a.DistanceM, b.DistanceM),
+		)
 	})
 	return m.newPlan(routes)
 }

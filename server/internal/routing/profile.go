@@ -78,7 +78,7 @@ var profiles = [region.PersonaCount]profile{
 	region.Pet: {
 		persona: region.Pet, speedKph: 4, uphillSlowdown: 0.04, gradeCapPct: defaultGradeCapPct,
 		surfacePenalties: [...]float32{
-			region.SurfaceAsphalt: 0.8, region.SurfacePaved: 0.8, region.SurfaceCobbles: 0.8,
+			region.SurfaceAsphalt: 0.5, region.SurfacePaved: 0.5, region.SurfaceCobbles: 0.5,
 			region.SurfaceCompacted: 0.05, region.SurfaceGravel: 0.2, region.SurfaceSand: 0.2,
 		},
 		trafficPenalties: footTrafficPenalties, carriagewayPenalties: footCarriagewayPenalties,

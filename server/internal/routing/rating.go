@@ -15,10 +15,9 @@ const (
 	liftCostM     = 40
 	stepsSlowdown = 0.6
 
-	// The rest penalty grows with the network distance to a rest stop between these two distances.
-	restPenaltyStartM = 0
-	restPenaltyEndM   = 400
-	restPenaltyPerM   = 1.0 / 50
+	// The rest penalty grows with the network distance to a rest stop, so a gap costs the square of its length.
+	restPenaltyPerM  = 1.0 / 50
+	maxRestDistanceM = 400
 
 	// The limit penalties outweigh any comfort, so a route beyond the limits minimises its excess first.
 	// A metre over the cap counts one percent more than its excess, so that the flagged length matters too.
@@ -52,6 +51,15 @@ func (p *profile) rateSpan(r *region.Region, edge *region.Edge, s span) rating {
 	return result
 }
 
+// getFixedCost returns the cost of s without the weather, which is infinite if s is forbidden.
+func (p *profile) getFixedCost(r *region.Region, s span) float32 {
+	result := p.rateSpan(r, &r.Edges[s.edge.Index()], s)
+	if result.tier == tierForbidden {
+		return infiniteCost
+	}
+	return s.getLengthM() * (1 + result.penalty + result.limitPenalty)
+}
+
 func (p *profile) getWayPenalty(edge *region.Edge) float32 {
 	penalty := p.surfacePenalties[edge.Surface] + p.getTrafficPenalty(edge)
 	if edge.Has(region.FlagSteps) {
@@ -64,7 +72,7 @@ func (p *profile) getWayPenalty(edge *region.Edge) float32 {
 		penalty += p.raisedKerbCostM / edge.LengthM
 	}
 	if p.seeksRestStops {
-		penalty += restPenaltyPerM * (clamp(edge.RestDistanceM, restPenaltyStartM, restPenaltyEndM) - restPenaltyStartM)
+		penalty += restPenaltyPerM * min(edge.RestDistanceM, maxRestDistanceM)
 	}
 	switch edge.Kind {
 	case region.WayCrossing:

@@ -53,7 +53,10 @@ type Router struct {
 	edgeMidpoints []geo.Point
 	// components has one entry per persona and tier, up to the persona's highest tier.
 	components [region.PersonaCount][]*components
-	treePool   sync.Pool
+	// lengthLandmarks bound the length of a route. accessibleLandmarks bound its cost for Senior and Stroller,
+	// whose rest and limit penalties are too large and too uneven for a bound on length to direct a search.
+	lengthLandmarks, accessibleLandmarks *landmarks
+	treePool                             sync.Pool
 }
 
 var routers = region.NewDerived(newRouter)
@@ -81,5 +84,11 @@ func newRouter(r *region.Region) *Router {
 		})
 	}
 	group.Wait()
+
+	network := router.getTopComponents(&profiles[region.Walker])
+	router.lengthLandmarks = newLandmarks(r, network, func(s span) float32 { return s.getLengthM() })
+	router.accessibleLandmarks = newLandmarks(r, network, func(s span) float32 {
+		return min(profiles[region.Senior].getFixedCost(r, s), profiles[region.Stroller].getFixedCost(r, s))
+	})
 	return router
 }

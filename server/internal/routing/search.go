@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"math"
 
+	"dapple.app/server/internal/geo"
 	"dapple.app/server/internal/region"
 )
 
@@ -13,10 +14,10 @@ const cancellationCheckInterval = 1024
 
 var infiniteCost = float32(math.Inf(1))
 
-// objective defines what a search minimises: length + comfortScale × comfort penalties + limitScale × limit penalties.
+// objective defines what a search minimises: length + penaltyScale × penalties, on ways up to maxTier.
 type objective struct {
-	maxTier                  tier
-	comfortScale, limitScale float32
+	maxTier      tier
+	penaltyScale float32
 }
 
 // search is one A* search. It never reopens a node, so an estimate that is too high trades accuracy for speed
@@ -133,15 +134,15 @@ func (s *search) extendLabel(from *label, along span, costLimit float32) (next l
 	}
 	rating := s.profile.rateSpan(s.region, edge, travelled)
 	lengthM := along.getLengthM()
-	costPerM := 1 + s.comfortScale*rating.penalty
-	limitCost := lengthM * s.limitScale * rating.limitPenalty
+	costPerM := 1 + s.penaltyScale*rating.penalty
+	limitCost := lengthM * s.penaltyScale * rating.limitPenalty
 	if rating.tier > s.maxTier || from.cost+lengthM*costPerM+limitCost >= costLimit {
 		return label{}, false
 	}
 
 	durationS := lengthM * rating.paceSPerM
-	if s.comfortScale > 0 {
-		costPerM += s.comfortScale * s.getWeatherPenalty(edge, travelled, s.getTimeS(from.durationS+durationS/2))
+	if s.penaltyScale > 0 {
+		costPerM += s.penaltyScale * s.getWeatherPenalty(edge, travelled, s.getTimeS(from.durationS+durationS/2))
 	}
 	if s.avoided.contains(s.edgeMidpoints[along.edge.Index()]) {
 		costPerM *= 1 + s.avoidancePenalty
@@ -181,4 +182,9 @@ func (s *search) findDirectPath(start, end anchor) (path, float32) {
 		}
 	}
 	return nil, infiniteCost
+}
+
+func (r *Router) newStraightEstimate(target geo.Point, costPerM float32) func(node uint32) float32 {
+	nodes := r.region.Nodes
+	return func(node uint32) float32 { return costPerM * float32(nodes[node].Position.DistanceM(target)) }
 }

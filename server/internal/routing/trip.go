@@ -8,25 +8,6 @@ import (
 	"dapple.app/server/internal/region"
 )
 
-const (
-	// maxDetourFactor bounds a candidate by the shortest route. It is just under 1.3 to survive rounding to metres.
-	maxDetourFactor = 1.295
-	// maxForcedDetourFactor applies instead when the persona's limits force a detour beyond maxDetourFactor.
-	maxForcedDetourFactor = 1.15
-)
-
-var (
-	// When the most comfortable route is too long, the search repeats with its penalties scaled down.
-	comfortScales = [...]float32{1, 0.3, 0.08}
-	// An alternative that is too similar is searched again with the next penalty.
-	avoidancePenalties = [...]float32{0.5, 1.5}
-)
-
-var (
-	GuideGreed     float32 = 0.5
-	AlternateGreed float32 = 1.15
-)
-
 // PlanTrip returns up to three comfortable routes from start to end, and the shortest route for comparison.
 func (r *Router) PlanTrip(ctx context.Context, start, end geo.LatLng, outing Outing) (Plan, error) {
 	if err := CheckTripDistance(start, end); err != nil {
@@ -36,9 +17,9 @@ func (r *Router) PlanTrip(ctx context.Context, start, end geo.LatLng, outing Out
 	if err := planner.snapEnds(r.region.Projection.Project(start), r.region.Projection.Project(end)); err != nil {
 		return Plan{}, err
 	}
-	planner.forwardTree, planner.guideTree = r.acquireTree(), r.acquireTree()
+	planner.forwardTree, planner.backwardTree = r.acquireTree(), r.acquireTree()
 	defer r.releaseTree(planner.forwardTree)
-	defer r.releaseTree(planner.guideTree)
+	defer r.releaseTree(planner.backwardTree)
 
 	if err := planner.findShortest(ctx); err != nil {
 		return Plan{}, err
@@ -66,10 +47,9 @@ type tripPlanner struct {
 	*costModel
 	start, end anchor
 	// tier is the lowest at which start and end are connected.
-	tier     tier
-	shortest *candidate
-	// guideTree holds a backward search, whose costs to the end direct the forward searches in forwardTree.
-	forwardTree, guideTree *tree
+	tier                      tier
+	shortest                  *candidate
+	forwardTree, backwardTree *tree
 }
 
 func (t *tripPlanner) snapEnds(startPoint, endPoint geo.Point) error {
@@ -97,7 +77,7 @@ func (t *tripPlanner) findShortest(ctx context.Context) (err error) {
 	if t.start.point.DistanceM(t.end.point) < MinTripDistanceM {
 		return ErrEndpointsTooClose
 	}
-	if t.shortest, err = t.findExactly(ctx, objective{maxTier: max(t.tier, tierOverGradeCap)}); err != nil {
+	if t.shortest, err = t.findShortestWithin(ctx, max(t.tier, tierOverGradeCap)); err != nil {
 		return err
 	}
 	if t.shortest.lengthM > MaxTripDistanceM {
@@ -106,9 +86,8 @@ func (t *tripPlanner) findShortest(ctx context.Context) (err error) {
 	return nil
 }
 
-func (t *tripPlanner) findExactly(ctx context.Context, goal objective) (*candidate, error) {
-	c, err := t.findCandidate(ctx, &search{objective: goal, estimate: t.newStraightEstimate(t.end.point, 1)})
-	return c, err
+func (t *tripPlanner) findShortestWithin(ctx context.Context, maxTier tier) (*candidate, error) {
+	return t.findCandidate(ctx, &search{objective: objective{maxTier: maxTier}, estimate: t.lengthLandmarks.newBound(t.end).getCost})
 }
 
 // findCandidate runs s forward from start to end.
@@ -125,86 +104,4 @@ func (t *tripPlanner) findCandidate(ctx context.Context, s *search) (*candidate,
 		return nil, ErrNoRoute
 	}
 	return t.newCandidate(best), nil
-}
-
-func (t *tripPlanner) findCandidates(ctx context.Context) ([]*candidate, error) {
-	// baseline is the shortest route with the least excess over the persona's limits.
-	baseline := t.shortest
-	maxLengthM := maxDetourFactor * t.shortest.lengthM
-	for _, scale := range comfortScales {
-		goal := objective{maxTier: t.tier, comfortScale: scale, limitScale: 1}
-		estimate, err := t.buildGuide(ctx, goal)
-		if err != nil {
-			return nil, err
-		}
-		best, err := t.findCandidate(ctx, &search{objective: goal, estimate: estimate})
-		if err != nil {
-			return nil, err
-		}
-		if best.lengthM > maxLengthM && baseline == t.shortest && t.shortest.limitCost > 0 {
-			if baseline, err = t.findExactly(ctx, objective{maxTier: t.tier, limitScale: 1}); err != nil {
-				return nil, err
-			}
-			if baseline.lengthM > maxLengthM {
-				maxLengthM = maxForcedDetourFactor * baseline.lengthM
-			}
-		}
-		if best.lengthM <= maxLengthM {
-			return t.addAlternatives(ctx, best, goal, estimate, maxLengthM)
-		}
-	}
-	return []*candidate{baseline}, nil
-}
-
-// buildGuide searches backward from the end and returns its costs as an estimate for forward searches.
-// The backward search has to guess when each edge is reached; the forward searches then know.
-func (t *tripPlanner) buildGuide(ctx context.Context, goal objective) (func(node uint32) float32, error) {
-	straightM := float32(t.start.point.DistanceM(t.end.point))
-	meanPenalty := goal.comfortScale * (t.shortest.comfortCost/t.shortest.lengthM - 1)
-	estimateToStart := t.newStraightEstimate(t.start.point, 1+GuideGreed*meanPenalty)
-	backward := search{
-		costModel: t.costModel, objective: goal, estimate: estimateToStart, isBackward: true, originS: t.shortest.durationS,
-		sources: t.end.listExits(t.region), targets: t.start.listEntries(t.region),
-	}
-	found, cost, err := backward.run(ctx, t.guideTree)
-	if found == nil {
-		return t.newStraightEstimate(t.end.point, 1), err
-	}
-	estimateToEnd := t.newStraightEstimate(t.end.point, cost/straightM)
-	return func(node uint32) float32 {
-		if l := t.guideTree.findSettledLabel(node); l != nil {
-			return l.cost
-		}
-		// The backward search would have settled the node if a route through it were cheaper than the best one.
-		return max(cost-estimateToStart(node), estimateToEnd(node))
-	}, nil
-}
-
-// addAlternatives searches again with a penalty on the streets of the candidates found so far.
-func (t *tripPlanner) addAlternatives(
-	ctx context.Context, best *candidate, goal objective, estimate func(node uint32) float32, maxLengthM float32,
-) ([]*candidate, error) {
-	candidates, avoided := []*candidate{best}, footprints{best.footprint}
-	greedyEstimate := func(node uint32) float32 { return AlternateGreed * estimate(node) }
-	for penaltyIndex := 0; len(candidates) < maxCandidateCount && penaltyIndex < len(avoidancePenalties); {
-		next, err := t.findCandidate(ctx, &search{
-			objective: goal, estimate: greedyEstimate, avoided: avoided, avoidancePenalty: avoidancePenalties[penaltyIndex],
-		})
-		switch {
-		case err != nil:
-			return nil, err
-		case next.lengthM > maxLengthM || !next.hasSimilarExcess(best):
-			return candidates, nil
-		case t.isDistinct(next, candidates):
-			candidates, avoided = append(candidates, next), append(avoided, next.footprint)
-		default:
-			penaltyIndex++
-		}
-	}
-	return candidates, nil
-}
-
-func (r *Router) newStraightEstimate(target geo.Point, costPerM float32) func(node uint32) float32 {
-	nodes := r.region.Nodes
-	return func(node uint32) float32 { return costPerM * float32(nodes[node].Position.DistanceM(target)) }
 }

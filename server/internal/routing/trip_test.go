@@ -159,3 +159,9 @@ func TestCancelledContextStopsTheSearch(t *testing.T) {
 
 	assert.ErrorIs(t, err, context.Canceled)
 }
+
+func TestMuchLongerRouteDoesNotRankFirstForASlightlyBetterScore(t *testing.T) {
+	b := newFork(newStreet("Direct"), newFootway("Detour"), 120)
+
+	assert.Equal(t, "Direct", getForkChoice(t, b, routing.Outing{Persona: region.Walker, DepartureAt: summerMidnight}))
+}

@@ -8,7 +8,7 @@ import (
 
 const (
 	// The base weights apply under a clear sky at the reference temperature, and without a forecast.
-	baseSunPenalty   = 2
+	baseSunPenalty   = 1.5
 	baseShadePenalty = 1
 
 	// Full cloud leaves 30% of the weight, because forecast cloud often has gaps.
@@ -28,7 +28,7 @@ const (
 	maxWindPenalty    = 1.5
 
 	// Sunlit hard ground starts to heat at the first air temperature and can hurt paws from the second.
-	sunlitHardPenalty  = 3
+	sunlitHardPenalty  = 5
 	pawWarmingTempC    = 15
 	pawBurnTempC       = 25
 	sunlitRestFraction = 0.25
