@@ -35,10 +35,16 @@ test('in airplane mode, walking 60 m off the route recalculates it and the voice
   );
 
   // The walker is now beyond every tile that was on screen while online.
-  const baseTiles = page
+  const baseLayer = page
     .getByTestId('navigation-map')
-    .locator('img.leaflet-tile-loaded');
-  await expect(baseTiles.first()).toBeAttached();
+    .locator('.leaflet-tile-pane > .leaflet-layer')
+    .first();
+  await expect(
+    baseLayer.locator('.leaflet-tile-loaded').first(),
+  ).toBeAttached();
+  await expect(
+    baseLayer.locator('.leaflet-tile:not(.leaflet-tile-loaded)'),
+  ).toHaveCount(0);
 
   await walkToEnd(app);
 });

@@ -8,7 +8,6 @@ import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
 import Flag from 'lucide-react-native/icons/flag';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-
 import type { Maneuver, TurnDirection } from '../lib/guide';
 
 const TURN_ICONS: Record<TurnDirection, LucideIcon> = {

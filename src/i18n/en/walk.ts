@@ -22,6 +22,7 @@ export const walk = {
   },
   hazards: {
     steps: 'Steps',
+    stepsWithRamp: 'Steps with a ramp',
     slope: 'Steep slope',
     uphill: 'Steep {{grade}}% climb',
     downhill: 'Steep {{grade}}% descent',

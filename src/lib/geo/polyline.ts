@@ -1,5 +1,4 @@
 import { decode, encode } from '@mapbox/polyline';
-
 import type { LatLng } from '../../platform/common';
 
 const POLYLINE_PRECISION = 6;

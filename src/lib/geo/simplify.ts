@@ -1,5 +1,4 @@
 import simplify from 'simplify-js';
-
 import type { LatLng } from '../../platform/common';
 import { METERS_PER_DEGREE, getMetersPerLngDegree } from './point';
 

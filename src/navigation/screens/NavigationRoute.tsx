@@ -1,5 +1,4 @@
 import { useStore } from 'zustand';
-
 import {
   GuardianChip,
   HeartRateStat,

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-
 import { Icon, Text, Touchable } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import {
@@ -41,7 +40,7 @@ export function GuidanceCard({ guidance, action }: GuidanceCardProps) {
             <Text
               variant={isTurn ? 'display' : 'title'}
               color={foreground}
-              isTabular
+
               maxFontSizeMultiplier={MAX_TITLE_SCALE}
               style={styles.title}
             >

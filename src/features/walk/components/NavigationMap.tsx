@@ -1,7 +1,6 @@
 import Armchair from 'lucide-react-native/icons/armchair';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo } from 'react';
-
 import { BaseMap } from '../../../components/BaseMap';
 import { t } from '../../../i18n';
 import type {
@@ -15,15 +14,13 @@ import { MapDot, buildEndpointMarkers } from '../../routes';
 import type { ActiveWalk } from '../controller/activeWalk';
 import { getEndPoint, getStartPoint } from '../core/legs';
 import { getNextRestStop, getWayBack, isAwayFromLeg } from '../core/progress';
-import { WalkerMarker } from './WalkerMarker';
+import { NAVIGATION_ZOOM } from '../offline/offlineCache';
 import {
   buildLegUnderlays,
   listLinesAhead,
   type ExposureRun,
 } from './legLines';
-
-const WALKING_ZOOM = 17;
-const CYCLING_ZOOM = 16;
+import { WalkerMarker } from './WalkerMarker';
 
 interface NavigationMapProps {
   walk: ActiveWalk;
@@ -35,7 +32,7 @@ interface NavigationMapProps {
 }
 
 function getCamera({ position, legPoints, persona }: ActiveWalk): MapCamera {
-  const zoom = persona === 'cyclist' ? CYCLING_ZOOM : WALKING_ZOOM;
+  const zoom = persona === 'cyclist' ? NAVIGATION_ZOOM - 1 : NAVIGATION_ZOOM;
   return { mode: 'center', center: position ?? legPoints[0], zoom };
 }
 

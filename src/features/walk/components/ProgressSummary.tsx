@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-
 import { Stat, StatRow } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import {

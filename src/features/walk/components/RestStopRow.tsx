@@ -1,6 +1,5 @@
 import Armchair from 'lucide-react-native/icons/armchair';
 import { StyleSheet, View } from 'react-native';
-
 import { Button, IconDisc, Text } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatDistance, type Units } from '../../../lib/format';

@@ -3,7 +3,6 @@ import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Satellite from 'lucide-react-native/icons/satellite';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-
 import { Pill } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import type { ActiveWalk } from '../controller/activeWalk';

@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { getBaseTiles } from '../../../api';
 import { MapCredit } from '../../../components/BaseMap';
 import { StaticMap } from '../../../components/StaticMap';

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-
 import { Card, Divider, Stat, StatRow, Text } from '../../../components/ui';
 import { t } from '../../../i18n';
 import {

@@ -1,5 +1,4 @@
 import Svg, { Circle, Path } from 'react-native-svg';
-
 import { mapColors } from '../../../theme';
 
 const SIZE = 64;

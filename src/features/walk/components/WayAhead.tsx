@@ -1,7 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
-
 import { getManeuverIcon } from '../../../components/maneuverIcon';
 import { IconButton, ListRow, SectionHeader } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';

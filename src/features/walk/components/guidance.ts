@@ -6,10 +6,9 @@ import Pause from 'lucide-react-native/icons/pause';
 import Route from 'lucide-react-native/icons/route';
 import Satellite from 'lucide-react-native/icons/satellite';
 import Sun from 'lucide-react-native/icons/sun';
-import TreeDeciduous from 'lucide-react-native/icons/tree-deciduous';
+import Trees from 'lucide-react-native/icons/trees';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wind from 'lucide-react-native/icons/wind';
-
 import { getManeuverIcon } from '../../../components/maneuverIcon';
 import { t } from '../../../i18n';
 import { formatDistance, type Units } from '../../../lib/format';
@@ -33,7 +32,7 @@ const TURN_NOTICE_M = 150;
 const NOW_M = 8;
 
 const EXPOSURE_STYLES = {
-  shaded: { icon: TreeDeciduous, color: 'primary' },
+  shaded: { icon: Trees, color: 'primary' },
   partial: { icon: CloudSun, color: 'cold' },
   exposed: { icon: Sun, color: 'sun' },
 } as const;
@@ -55,7 +54,7 @@ export interface Guidance {
 }
 
 function getHazardNote(
-  { navigation }: ActiveWalk,
+  { navigation, persona }: ActiveWalk,
   units: Units,
 ): GuidanceNote | null {
   const hazard = getNextHazard(navigation);
@@ -63,7 +62,7 @@ function getHazardNote(
     return null;
   }
   const values = {
-    hazard: describeHazard(hazard),
+    hazard: describeHazard(hazard, persona),
     distance: formatDistance(hazard.distanceM, units),
   };
   const text = t(

@@ -1,7 +1,7 @@
 import type { Persona, Segment, WeatherHour } from '../../../api';
 import { findWeatherHour } from '../../../lib/findWeatherHour';
-import { encodePolyline, sliceLine, type LatLng } from '../../../lib/geo';
 import type { Units } from '../../../lib/format';
+import { encodePolyline, sliceLine, type LatLng } from '../../../lib/geo';
 import type { LocationErrorCode, LocationFix } from '../../../platform';
 import type { PlannedRoute } from '../../routes';
 import { getSegmentAt } from '../core/course';
@@ -132,6 +132,7 @@ export function getConditions(
 ): Conditions {
   return {
     units,
+    persona: planned.persona,
     weighting: planned.weighting,
     weather,
     isSunDown: weather ? !weather.isDay : planned.notices.includes('sun_down'),

@@ -1,4 +1,4 @@
-import type { WeatherHour, Weighting } from '../../../api';
+import type { Persona, WeatherHour, Weighting } from '../../../api';
 import { t } from '../../../i18n';
 import { formatSpokenDistance, type Units } from '../../../lib/format';
 import {
@@ -22,6 +22,7 @@ const MIN_HAZARD_DISTANCE_M = 10;
 
 export interface Conditions {
   units: Units;
+  persona: Persona;
   weighting: Weighting;
   /** Null without a forecast. */
   weather: WeatherHour | null;
@@ -67,8 +68,15 @@ export function describeComfort(
   return [describeStretch(stretch, distance), note].filter(Boolean).join(', ');
 }
 
-/** "Steps" or "Steep uphill, 9%". */
-export function describeHazard({ kind, gradePct }: Hazard): string {
+/** "Steps" or "Steep 9% climb". */
+export function describeHazard(
+  { kind, gradePct }: Hazard,
+  persona: Persona,
+): string {
+  // A stroller is only ever routed over steps that have a ramp.
+  if (kind === 'steps' && persona === 'stroller') {
+    return t('walk:hazards.stepsWithRamp');
+  }
   if (kind === 'steps' || gradePct === null) {
     return t(`walk:hazards.${kind}`);
   }
@@ -114,7 +122,7 @@ export function wordCue(cue: Cue, conditions: Conditions): string {
           ? 'walk:cues.hazardNow'
           : 'walk:cues.hazard',
         {
-          hazard: describeHazard(cue.hazard),
+          hazard: describeHazard(cue.hazard, conditions.persona),
           distance: formatSpokenDistance(cue.distanceM, units),
         },
       );

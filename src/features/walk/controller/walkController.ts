@@ -1,5 +1,4 @@
 import { createStore, useStore } from 'zustand';
-
 import { createId } from '../../../lib/createId';
 import { createEmitter } from '../../../lib/emitter';
 import type { Unsubscribe } from '../../../platform';

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import type { RecordFormat } from '../../../storage';
 import { plannedRouteSchema, routeSchema } from '../../routes';
 import type { Itinerary, Tracking } from '../core/types';

@@ -1,7 +1,9 @@
 import { getDistanceM, projectOntoLine } from '../../../lib/geo';
+import { getSegmentAt } from './course';
 import { enterLegs, getEndPoint, getPosition, getStartPoint } from './legs';
+import { countOnRoute } from './odometer';
 import { getRemaining } from './progress';
-import { createTransition } from './transition';
+import { createTransition, runSteps } from './transition';
 import type { EndReason, NavigationState, Transition } from './types';
 
 const ARRIVAL_RADIUS_M = 25;
@@ -99,6 +101,26 @@ export function advanceLeg(state: NavigationState, nowMs: number): Transition {
   );
 }
 
+/** Arrival is declared a few steps early. Counting those steps closes a loop's track and total. */
+function completeLeg(state: NavigationState, nowMs: number): Transition {
+  const [{ course }] = state.legs;
+  const { lengthM } = course.line;
+  if (
+    getRemaining(state).distanceM > 2 * ARRIVAL_RADIUS_M ||
+    state.odometer.countedAlongM === null
+  ) {
+    return createTransition(state);
+  }
+  const { exposure } = getSegmentAt(course, lengthM);
+  return createTransition(
+    { ...state, odometer: countOnRoute(state.odometer, course, lengthM) },
+    {
+      type: 'appendTrack',
+      point: { ...getEndPoint(course), timestampMs: nowMs, exposure },
+    },
+  );
+}
+
 export function detectArrival(
   state: NavigationState,
   nowMs: number,
@@ -122,7 +144,10 @@ export function detectArrival(
   ) {
     return createTransition(state);
   }
-  return arrive(state, nowMs);
+  return runSteps(state, [
+    current => completeLeg(current, nowMs),
+    current => arrive(current, nowMs),
+  ]);
 }
 
 /** Asks whether to finish when the walker comes back to the start other than along the planned route. */

@@ -1,5 +1,4 @@
 import Flatbush from 'flatbush';
-
 import type { Corridor } from '../../../api/types';
 import { findFirstIndex } from '../../../lib/findFirstIndex';
 import {

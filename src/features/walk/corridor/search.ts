@@ -1,5 +1,4 @@
 import FlatQueue from 'flatqueue';
-
 import { getDistanceM, type LatLng } from '../../../lib/geo';
 import { getSlot, type CorridorGraph } from './graph';
 import type { EdgePosition } from './snap';

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { createStore, useStore } from 'zustand';
-
 import {
   memoizePerServices,
   useServices,

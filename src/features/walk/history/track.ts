@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import { decodePolyline, encodePolyline, getDistanceM } from '../../../lib/geo';
 import type { TrackPoint } from '../core/types';
 

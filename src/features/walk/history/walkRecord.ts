@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import type { RecordFormat } from '../../../storage';
 import { PERSONAS } from '../../profile';
 import { plannedRouteSchema } from '../../routes';

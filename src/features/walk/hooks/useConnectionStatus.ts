@@ -1,5 +1,4 @@
 import { useEffect, useState } from 'react';
-
 import { useIsOnline, useServices } from '../../../services';
 import type { ConnectionStatus } from '../components/StatusPills';
 import { useOfflineState } from '../offline/offlineCache';

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-
 import type { Corridor } from '../../../api';
 import type { FileStore } from '../../../platform';
 import {

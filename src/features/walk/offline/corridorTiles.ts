@@ -11,15 +11,16 @@ import {
   projectToWorld,
   unprojectFromWorld,
 } from '../../../lib/mercator';
-import { OFFLINE_TILE_ZOOMS, type TileCoordinate } from '../../../platform';
+import type { TileCoordinate } from '../../../platform';
 
 // Less than the width of the smallest tile, so no tile along the line is skipped.
-const SAMPLE_INTERVAL_M = 150;
+const SAMPLE_INTERVAL_M = 100;
 
 /** Lists the tiles within `radiusM` of `line`, those nearest to it first. */
 export function listCorridorTiles(
   line: MeasuredLine,
   radiusM: number,
+  zooms: readonly number[],
 ): TileCoordinate[] {
   const nearest = new Map<
     string,
@@ -31,7 +32,7 @@ export function listCorridorTiles(
     alongM += SAMPLE_INTERVAL_M
   ) {
     const point = getPointAt(line, alongM);
-    for (const z of OFFLINE_TILE_ZOOMS) {
+    for (const z of zooms) {
       const northWest = getTileAt(
         movePoint(point, 315, radiusM * Math.SQRT2),
         z,

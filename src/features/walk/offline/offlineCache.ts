@@ -1,7 +1,7 @@
 import { createStore, useStore } from 'zustand';
-
 import { getBaseTiles, getShadowTiles } from '../../../api';
 import { decodePolyline, measureLine } from '../../../lib/geo';
+import { OFFLINE_TILE_ZOOMS } from '../../../platform';
 import {
   memoizePerServices,
   useServices,
@@ -15,8 +15,9 @@ import { readCorridor, writeCorridor } from './corridorFile';
 import { listCorridorTiles } from './corridorTiles';
 
 const CORRIDOR_RADIUS_M = 1_000;
-// Shadows are out of date within the hour, so only those beside the route are worth the download.
-const SHADOW_RADIUS_M = 200;
+// Shadows and full-detail tiles are worth the download only where the screen is likely to be.
+const NEAR_RADIUS_M = 200;
+export const NAVIGATION_ZOOM = 17;
 // A corridor's shade is computed from its departure time, so an older one is downloaded again.
 const MAX_CORRIDOR_AGE_MS = 30 * 60_000;
 
@@ -81,7 +82,7 @@ function createOfflineCache(services: Services) {
     }
   }
 
-  /** Resolves to whether every base tile is cached. The map is usable without shadows. */
+  /** Resolves to whether the whole corridor is covered. The map is usable without the tiles near the route. */
   async function loadTiles(
     planned: PlannedRoute,
     signal: AbortSignal,
@@ -89,7 +90,7 @@ function createOfflineCache(services: Services) {
     const line = measureLine(decodePolyline(planned.route.polyline));
     const base = {
       source: getBaseTiles(serverUrl),
-      tiles: listCorridorTiles(line, CORRIDOR_RADIUS_M),
+      tiles: listCorridorTiles(line, CORRIDOR_RADIUS_M, OFFLINE_TILE_ZOOMS),
     };
     const { missingCount } = await tileCache.prefetch(base.source, base.tiles, {
       signal,
@@ -99,11 +100,17 @@ function createOfflineCache(services: Services) {
         serverUrl,
         store.getState().departureMs || clock.now(),
       ),
-      tiles: listCorridorTiles(line, SHADOW_RADIUS_M),
+      tiles: listCorridorTiles(line, NEAR_RADIUS_M, OFFLINE_TILE_ZOOMS),
     };
-    await tileCache.prefetch(shadows.source, shadows.tiles, { signal });
+    const sharp = {
+      source: base.source,
+      tiles: listCorridorTiles(line, NEAR_RADIUS_M, [NAVIGATION_ZOOM]),
+    };
+    for (const { source, tiles } of [shadows, sharp]) {
+      await tileCache.prefetch(source, tiles, { signal });
+    }
     if (!signal.aborted) {
-      await tileCache.evict([base, shadows]);
+      await tileCache.evict([base, shadows, sharp]);
     }
     return missingCount === 0;
   }

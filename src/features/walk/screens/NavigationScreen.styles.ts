@@ -15,6 +15,7 @@ export const useStyles = createStyles(({ colors }) => ({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
+  hidden: { display: 'none' },
   mapButtons: { position: 'absolute', right: spacing.md, gap: spacing.sm },
   mapButtonRow: { flexDirection: 'row' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

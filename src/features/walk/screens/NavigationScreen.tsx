@@ -1,12 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-
 import { useBackHandler } from '../../../components/ui';
 import { useIsOnline, useServices } from '../../../services';
 import { updateProfile, useProfile } from '../../profile';
-import { useActiveWalk, useWalkController } from '../controller/walkController';
+import { useWalkController } from '../controller/walkController';
 import { useConnectionStatus } from '../hooks/useConnectionStatus';
 import { useStopActions } from '../hooks/useStopActions';
+import { useVisibleWalk } from '../hooks/useVisibleWalk';
 import { useOfflineState } from '../offline/offlineCache';
 import { NavigationView, type NavigationSlots } from './NavigationScreen.view';
 
@@ -17,7 +17,7 @@ const MAX_SHADOW_AGE_MS = 45 * 60_000;
 export function NavigationScreen(slots: NavigationSlots) {
   const services = useServices();
   const controller = useWalkController();
-  const walk = useActiveWalk();
+  const walk = useVisibleWalk();
   const { units, voiceOn } = useProfile();
   const isOnline = useIsOnline();
   const { departureMs: cachedShadowMs } = useOfflineState();
@@ -62,7 +62,10 @@ export function NavigationScreen(slots: NavigationSlots) {
         setIsConfirmingEnd(false);
         controller.dismissEarlyReturn();
       }}
-      onEnd={controller.end}
+      onEnd={() => {
+        setIsConfirmingEnd(false);
+        controller.end();
+      }}
       onGoToBench={() => {
         setIsSheetExpanded(false);
         goToBench();

@@ -7,7 +7,6 @@ import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
 import { StatusBarScrim } from '../../../components/BaseMap';
 import {
   Button,
@@ -23,14 +22,14 @@ import {
 } from '../../../lib/format';
 import { spacing, TOUCH_TARGET, useIsLargeText } from '../../../theme';
 import { needsGentleRoute } from '../../routes';
+import { getGuidance } from '../components/guidance';
 import { GuidanceCard } from '../components/GuidanceCard';
+import { listExposureRuns } from '../components/legLines';
 import { NavigationMap } from '../components/NavigationMap';
 import { ProgressSummary } from '../components/ProgressSummary';
 import { RestStopRow } from '../components/RestStopRow';
 import { StatusPills, type ConnectionStatus } from '../components/StatusPills';
 import { WayAhead } from '../components/WayAhead';
-import { getGuidance } from '../components/guidance';
-import { listExposureRuns } from '../components/legLines';
 import type { ActiveWalk } from '../controller/activeWalk';
 import { useStyles } from './NavigationScreen.styles';
 
@@ -136,7 +135,7 @@ export function NavigationView(props: NavigationViewProps) {
           guidance={guidance}
           action={guidance.kind === 'status' ? undefined : cardAction}
         />
-        <View style={styles.pills}>
+        <View style={[styles.pills, props.isSheetExpanded && styles.hidden]}>
           {props.statusChips}
           <StatusPills walk={walk} connectionStatus={props.connectionStatus} />
         </View>

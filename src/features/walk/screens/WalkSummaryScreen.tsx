@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-
 import { showToast } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { useNow, useServices } from '../../../services';

@@ -4,7 +4,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-
 import {
   Banner,
   Button,
