@@ -36,7 +36,7 @@ test('a Stroller loop from a street with no gentle way out flags every steep seg
   );
   await app.pressButton('Details');
   await expect(page.getByTestId('flagged-part').first()).toContainText(
-    /(up|down)hill at \d+%/,
+    /(up|down)hill, up to \d+%/,
   );
 });
 

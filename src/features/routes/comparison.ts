@@ -54,16 +54,20 @@ export function getCandidateLabels(
       ? findSoleMaximum(candidates.map(({ route }) => -route.distanceM))
       : -1;
   const remainingLabels: CandidateLabel[] = ['balanced', 'alternative'];
-  return candidates.map((_candidate, index) => {
+  return candidates.map(({ route, shortest }, index) => {
     if (index === exposureIndex) {
       return metric === 'sun' ? 'mostSun' : 'mostShade';
     }
     if (index === 0) {
       return 'bestOverall';
     }
-    return index === directIndex
-      ? 'mostDirect'
-      : (remainingLabels.shift() ?? 'alternative');
+    if (index === directIndex) {
+      const isDirect =
+        !shortest ||
+        route.distanceM - shortest.distanceM <= MAX_DIRECT_DETOUR_M;
+      return isDirect ? 'mostDirect' : 'shorter';
+    }
+    return remainingLabels.shift() ?? 'alternative';
   });
 }
 

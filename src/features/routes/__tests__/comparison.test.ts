@@ -42,6 +42,15 @@ describe('getCandidateLabels', () => {
     ]);
   });
 
+  test('calls a candidate shorter, not most direct, when a shorter route exists', () => {
+    const shortest = { distanceM: 900, durationS: 675, shadePct: 20 };
+    expect(getLabels({ shortest })).toEqual([
+      'mostShade',
+      'balanced',
+      'shorter',
+    ]);
+  });
+
   test('calls no loop direct', () => {
     expect(getLabels({ mode: 'loop' })).toEqual([
       'mostShade',

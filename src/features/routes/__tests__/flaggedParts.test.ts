@@ -71,11 +71,11 @@ test('steps are not flagged for a Walker', () => {
   ).toEqual([]);
 });
 
-test('a part is explained with its length, grade, place and nearest seat', () => {
+test('a part is explained with its length, grade, position and nearest seat', () => {
   expect(
     describeFirst(buildPlanned([FLAT, createSlope(60, 8), FLAT], {}, [280])),
   ).toEqual({
-    title: '60 m uphill at 8%',
+    title: '60 m uphill, up to 8%',
     message:
       'On Castle Hill, 200 m from the start. There’s a seat just after it.',
   });
@@ -83,7 +83,7 @@ test('a part is explained with its length, grade, place and nearest seat', () =>
 
 test('a grade just over the cap never reads as the cap', () => {
   expect(describeFirst(buildPlanned([createSlope(60, -5.2)])).title).toBe(
-    '60 m downhill at 6%',
+    '60 m downhill, up to 6%',
   );
 });
 

@@ -11,7 +11,7 @@ import Svg, {
   Stop,
   Text as SvgText,
 } from 'react-native-svg';
-import type { Route } from '../../../api';
+import type { Route, RouteAmenity } from '../../../api';
 import { IconDisc } from '../../../components/ui';
 import { clamp } from '../../../lib/clamp';
 import { fonts, mapColors, useTheme } from '../../../theme';
@@ -26,6 +26,8 @@ import { roundGradePct, type FlaggedPart } from '../flaggedParts';
 import { AMENITY_ICONS } from './amenityIcons';
 
 const REST_ICON_SIZE = 24;
+/** A stop with no room for an icon is drawn as a dot, unless an icon would partly cover it. */
+const MIN_DOT_OFFSET = REST_ICON_SIZE / 2 + 4;
 const PLOT_TOP = 22;
 const PLOT_BOTTOM = 72;
 const PLOT_HEIGHT = 86;
@@ -79,6 +81,14 @@ export function ElevationChart({
       x: clamp(getX((part.startM + part.endM) / 2), box.left, box.right),
       y: Math.min(...points.map(point => point.y)) - 8,
     }));
+  const getStopX = (stop: RouteAmenity) => getX(stop.distanceAlongM);
+  const iconStops = thinByGap(restStops, getStopX, REST_ICON_SIZE + 4);
+  const dotStops = restStops.filter(stop =>
+    iconStops.every(
+      iconStop =>
+        Math.abs(getStopX(iconStop) - getStopX(stop)) > MIN_DOT_OFFSET,
+    ),
+  );
   const cursorElevationM =
     cursorM === null ? null : getElevationAt(elevationProfile, cursorM);
 
@@ -170,10 +180,10 @@ export function ElevationChart({
                 stroke={colors.track}
                 strokeWidth={3}
               />
-              {restStops.map((stop, index) => (
+              {dotStops.map((stop, index) => (
                 <Circle
                   key={index}
-                  cx={getX(stop.distanceAlongM)}
+                  cx={getStopX(stop)}
                   cy={trackY}
                   r={2.5}
                   fill={colors.success}
@@ -201,16 +211,12 @@ export function ElevationChart({
                 />
               )}
             </Svg>
-            {thinByGap(
-              restStops,
-              stop => getX(stop.distanceAlongM),
-              REST_ICON_SIZE + 4,
-            ).map((stop, index) => (
+            {iconStops.map((stop, index) => (
               <View
                 key={index}
                 style={[
                   styles.restStop,
-                  { left: getX(stop.distanceAlongM) - REST_ICON_SIZE / 2 },
+                  { left: getStopX(stop) - REST_ICON_SIZE / 2 },
                 ]}
               >
                 <IconDisc

@@ -24,7 +24,7 @@ export function MapDot({ color, size = 22, isHollow, icon: Glyph }: DotProps) {
         {
           width: size,
           height: size,
-          borderWidth: Glyph ? 2 : size / 7,
+          borderWidth: size / (Glyph ? 11 : 7),
           backgroundColor: color,
         },
       ]}
