@@ -5,7 +5,7 @@ import type { CommandResult, StopChoice } from '../protocol/messages';
 const STOP_REQUESTS: Record<StopChoice, StopRequest> = {
   coffee: { type: 'category', category: 'coffee' },
   water: { type: 'category', category: 'water' },
-  restroom: { type: 'category', category: 'restroom' },
+  restroom: { type: 'category', category: 'toilets' },
   home: { type: 'home' },
 };
 
