@@ -47,9 +47,12 @@ export function createFakeSecureStorage(
 
 /** Stores each file in `backend`, with its path as the key. */
 export function createFakeFileStore(backend: KeyValueStorage): FileStore {
+  const getPrefix = (directory: string) =>
+    directory === '' ? '' : `${directory}/`;
+
   async function listDescendants(directory: string): Promise<string[]> {
     return (await backend.getAllKeys()).filter(key =>
-      key.startsWith(`${directory}/`),
+      key.startsWith(getPrefix(directory)),
     );
   }
 
@@ -65,7 +68,7 @@ export function createFakeFileStore(backend: KeyValueStorage): FileStore {
       return [
         ...new Set(
           paths.map(path =>
-            path.slice(directory.length + 1).replace(/\/.*/, ''),
+            path.slice(getPrefix(directory).length).replace(/\/.*/, ''),
           ),
         ),
       ];

@@ -17,8 +17,9 @@ body,
   flex-direction: column;
 }
 
-/* A phone's scroll indicators take no space. */
+/* A phone has no focus outline, and its scroll indicators take no space. */
 * {
+  outline: none;
   scrollbar-width: none;
 }
 

@@ -49,7 +49,7 @@ export const BREED_ROWS: BreedRow[] = [
   [27, 'Cane Corso', 'flat', 'light', 'giant', ['Italian Mastiff']],
   [28, 'Cavalier King Charles Spaniel', 'flat', 'light', 'small'],
   [29, 'Cavapoo', 'regular', 'dense', 'small'],
-  [30, 'Chihuahua', 'flat', 'light', 'small'],
+  [30, 'Chihuahua', 'flat', 'light', 'small', ['Chiwawa']],
   [31, 'Chinese Crested', 'regular', 'light', 'small'],
   [32, 'Chow Chow', 'flat', 'heavy', 'medium'],
   [33, 'Cockapoo', 'regular', 'dense', 'small'],
@@ -114,7 +114,7 @@ export const BREED_ROWS: BreedRow[] = [
   [85, 'Shar Pei', 'flat', 'light', 'medium'],
   [86, 'Shetland Sheepdog', 'regular', 'heavy', 'small', ['Sheltie']],
   [87, 'Shiba Inu', 'regular', 'dense', 'small'],
-  [88, 'Shih Tzu', 'flat', 'dense', 'small'],
+  [88, 'Shih Tzu', 'flat', 'dense', 'small', ['Shihtzu']],
   [89, 'Siberian Husky', 'regular', 'heavy', 'medium'],
   [
     90,

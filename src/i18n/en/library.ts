@@ -31,7 +31,7 @@ export const library = {
   more: 'More for {{name}}',
   actions: {
     repeat: 'Repeat',
-    repeatHint: 'The same way, with the shade and weather for now',
+    repeatHint: 'The same way, in today’s weather',
     addFavourite: 'Add to favourites',
     removeFavourite: 'Remove from favourites',
     rename: 'Rename',

@@ -16,9 +16,9 @@ export const pets = {
     title: 'Warm for your {{breed}}',
     titleMixed: 'Warm for your dog',
     message:
-      'It will feel like {{temperature}}. Take water, go slowly and turn back if your dog pants hard.',
+      'It will reach {{temperature}}. Take water, go slowly and turn back if your dog pants hard.',
     messageFlatFace:
-      'It will feel like {{temperature}}, and flat-faced dogs overheat quickly. Take water, go slowly and turn back if your dog pants hard.',
+      'It will reach {{temperature}}, and flat-faced dogs overheat quickly. Take water, go slowly and turn back if your dog pants hard.',
     action: 'Choose a cooler time',
   },
   asphalt: {
@@ -34,11 +34,11 @@ export const pets = {
   surfaces: {
     title: 'Under paw',
     soft: 'Grass and earth',
-    hard: 'Other hard ground',
+    hard: 'Paving or shaded asphalt',
     sunlitAsphalt: 'Sunlit asphalt',
   },
   spoken: {
-    heat: 'It feels like {{temperature}}, which is warm for your dog. Slow down and offer water.',
+    heat: 'It has reached {{temperature}}, which is warm for your dog. Slow down and offer water.',
     asphalt:
       'The asphalt here is in the sun and may be hot for paws. Use the verge if you can.',
   },

@@ -5,7 +5,7 @@ export const settings = {
     persona: 'Plan for',
     dog: 'Dog',
     bikeLights: 'Bike lights',
-    bikeLightsHint: 'Include hours after dark when cycling',
+    bikeLightsHint: 'Suggest rides after dark',
     season: 'Season',
   },
   seasons: {
@@ -17,11 +17,11 @@ export const settings = {
     title: 'Guidance',
     units: 'Units',
     voice: 'Voice guidance',
-    voiceHint: 'Speak turns and comfort reminders',
+    voiceHint: 'Turns and comfort reminders',
   },
   notice: {
     title: 'Daily notice',
-    hint: 'The best hour for your favourite walk',
+    hint: 'Today’s best hour to go out',
     time: 'Notice time',
     blocked:
       'Notifications are off for Dapple, so the daily notice can’t reach you.',
@@ -29,9 +29,9 @@ export const settings = {
   data: {
     title: 'Your data',
     export: 'Export everything',
-    exportHint: 'Routes, walks and badges as a JSON file',
+    exportHint: 'Routes, walks, badges (JSON)',
     exportWalk: 'Export a walk',
-    exportWalkHint: 'Its track as a GPX file',
+    exportWalkHint: 'Its track, for other apps (GPX)',
     noWalks: 'Finish a walk first',
     olderWalks: 'Export an older walk from its menu in the Library.',
     delete: 'Delete local data',
@@ -57,7 +57,7 @@ export const settings = {
   credits: {
     maps: {
       title: '© OpenStreetMap contributors',
-      description: 'Maps and places, under the Open Database Licence',
+      description: 'Maps and places, under the ODbL',
     },
     weather: {
       title: 'Open-Meteo',

@@ -139,6 +139,7 @@ export function LibraryView({
         {isLibraryEmpty ? (
           <EmptyState
             illustration={<FoldedMapIllustration />}
+            style={styles.emptyLibrary}
             title={t('empty.title')}
             message={t('empty.message')}
             action={planAction}

@@ -63,8 +63,7 @@ export function DataSection(props: DataProps & SheetProps & { units: Units }) {
               <ActivityIndicator color={colors.primary} />
             ) : undefined
           }
-          disabled={isExporting}
-          onPress={onExport}
+          onPress={isExporting ? undefined : onExport}
         />
         <ListRow
           icon={Route}
@@ -72,16 +71,18 @@ export function DataSection(props: DataProps & SheetProps & { units: Units }) {
           subtitle={t(
             walks.length > 0 ? 'data.exportWalkHint' : 'data.noWalks',
           )}
-          disabled={walks.length === 0}
-          onPress={() => onOpenSheetChange('exportWalk')}
+          onPress={
+            walks.length > 0 ? () => onOpenSheetChange('exportWalk') : undefined
+          }
         />
         <ListRow
           icon={Trash}
-          tone="danger"
+          tone={hasActiveWalk ? 'neutral' : 'danger'}
           title={t('data.delete')}
           subtitle={hasActiveWalk ? t('data.deleteBlocked') : undefined}
-          disabled={hasActiveWalk}
-          onPress={() => onOpenSheetChange('deleteData')}
+          onPress={
+            hasActiveWalk ? undefined : () => onOpenSheetChange('deleteData')
+          }
         />
       </ListCard>
       <ModalSheet
