@@ -90,7 +90,7 @@ module.exports = {
     'build/',
     'server/',
     'src/api/schema.ts',
-    'storybook.requires.ts',
+    'storybook.requires.js',
   ],
   settings: { 'import/resolver': { typescript: true } },
   rules: {

@@ -1,5 +1,4 @@
 import 'react-native-get-random-values';
-import { NativeModules } from 'react-native';
 import { registerApp } from '../../src/app/registerApp';
 import {
   createNativePlatform,
@@ -7,15 +6,13 @@ import {
 } from '../../src/platform/native';
 import { createApiServices } from '../../src/services';
 import { createFakePushGateway } from '../fakes/platform/notifications';
+import { getDevServerUrl } from './devServerUrl';
 
 // The entry point of debug builds: the real device, and the dev server on the machine that runs Metro.
-const metroHost = new URL(NativeModules.SourceCode.getConstants().scriptURL)
-  .hostname;
-
 registerApp(
   {
     ...createNativePlatform(),
-    ...createApiServices(`http://${metroHost}:8080`),
+    ...createApiServices(getDevServerUrl()),
     pushGateway: createFakePushGateway(),
   },
   hideLaunchScreen,

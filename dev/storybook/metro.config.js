@@ -1,0 +1,15 @@
+const { resolve } = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const {
+  withStorybook,
+} = require('@storybook/react-native/metro/withStorybook');
+
+const config = mergeConfig(getDefaultConfig(resolve(__dirname, '../..')), {
+  // A debug build always asks for the phone entry point. This server answers with Storybook's.
+  server: {
+    rewriteRequestUrl: url =>
+      url.replace('/dev/phone/index.', '/dev/storybook/index.'),
+  },
+});
+
+module.exports = withStorybook(config, { configPath: __dirname, useJs: true });
