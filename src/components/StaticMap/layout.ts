@@ -18,6 +18,9 @@ export interface StaticMapLayout {
   project(position: LatLng): Point;
 }
 
+// A narrower map draws the next zoom level at half size, so that labels do not cover the route.
+const SMALL_MAP_WIDTH_DP = 200;
+
 /** Frames the non-empty `points` in `size`, `inset` dp from each edge, and lists the tiles that cover it. */
 export function computeLayout(
   points: readonly LatLng[],
@@ -26,7 +29,8 @@ export function computeLayout(
 ): StaticMapLayout {
   const padding = { top: inset, right: inset, bottom: inset, left: inset };
   const fitted = fitPoints(points, size, padding);
-  const z = Math.max(Math.round(fitted.zoom), 0);
+  const zoomOffset = size.width < SMALL_MAP_WIDTH_DP ? 1 : 0;
+  const z = Math.max(Math.round(fitted.zoom) + zoomOffset, 0);
   // A whole number of dp per tile avoids hairline gaps between tiles.
   const tileSize = Math.floor(TILE_SIZE_DP * 2 ** (fitted.zoom - z));
   const zoom = z + Math.log2(tileSize / TILE_SIZE_DP);

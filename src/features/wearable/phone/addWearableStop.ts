@@ -1,3 +1,4 @@
+import { capitalize } from '../../../lib/guide';
 import type { Services } from '../../../services';
 import { requestStop, type StopRequest } from '../../stops';
 import type { CommandResult, StopChoice } from '../protocol/messages';
@@ -18,7 +19,7 @@ export async function addWearableStop(
     case 'added':
       return {
         status: 'stop_added',
-        name: outcome.stop.name,
+        name: capitalize(outcome.stop.name),
         addedDurationS: outcome.addedDurationS,
       };
     // The next state shows these: the walk is heading back, or has ended.
