@@ -10,6 +10,8 @@ import (
 	"dapple.app/server/internal/weather"
 )
 
+const equalExcessFactor = 1.03
+
 // Plan is the answer to a routing request.
 type Plan struct {
 	// Routes has one to three entries, best first.
@@ -77,9 +79,12 @@ func (m *costModel) describeCandidates(candidates []*candidate) Plan {
 	for i, c := range candidates {
 		routes[i] = m.describePath(c.path)
 	}
+	leastExcess := slices.MinFunc(routes, func(a, b Route) int { return cmp.Compare(a.limitCost, b.limitCost) }).limitCost
+	// Routes over the same slope differ slightly by rounding, which must not decide their order.
+	equalExcess := leastExcess * equalExcessFactor
 	slices.SortStableFunc(routes, func(a, b Route) int {
 		return cmp.Or(
-			cmp.Compare(a.limitCost, b.limitCost),
+			cmp.Compare(max(a.limitCost, equalExcess), max(b.limitCost, equalExcess)),
 			cmp.Compare(math.Round(b.ComfortScore), math.Round(a.ComfortScore)),
 			cmp.Compare(a.DistanceM, b.DistanceM),
 		)

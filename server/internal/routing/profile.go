@@ -69,8 +69,8 @@ var profiles = [region.PersonaCount]profile{
 	region.Senior: {
 		persona: region.Senior, speedKph: 3.4, uphillSlowdown: 0.06, gradeCapPct: accessibleGradeCapPct, highestTier: tierSteps,
 		surfacePenalties: [...]float32{
-			region.SurfaceCobbles: 2, region.SurfaceCompacted: 0.1, region.SurfaceGravel: 1,
-			region.SurfaceDirt: 0.7, region.SurfaceGrass: 1, region.SurfaceSand: 6,
+			region.SurfaceCobbles: 3, region.SurfaceCompacted: 0.1, region.SurfaceGravel: 1,
+			region.SurfaceDirt: 0.7, region.SurfaceGrass: 1, region.SurfaceSand: 8,
 		},
 		trafficPenalties: footTrafficPenalties, carriagewayPenalties: footCarriagewayPenalties,
 		stepsPenalty: 5, roughPenalty: 3, raisedKerbCostM: 250, seeksRestStops: true,
@@ -87,7 +87,7 @@ var profiles = [region.PersonaCount]profile{
 	region.Stroller: {
 		persona: region.Stroller, speedKph: 4.2, uphillSlowdown: 0.06, gradeCapPct: accessibleGradeCapPct, highestTier: tierOverGradeCap,
 		surfacePenalties: [...]float32{
-			region.SurfaceCobbles: 2, region.SurfaceCompacted: 0.1, region.SurfaceGravel: 2,
+			region.SurfaceCobbles: 3, region.SurfaceCompacted: 0.1, region.SurfaceGravel: 2,
 			region.SurfaceDirt: 1, region.SurfaceGrass: 2, region.SurfaceSand: 10,
 		},
 		trafficPenalties: footTrafficPenalties, carriagewayPenalties: footCarriagewayPenalties,

@@ -15,9 +15,9 @@ const (
 	liftCostM     = 40
 	stepsSlowdown = 0.6
 
-	// The rest penalty grows with the network distance to a rest stop, so a gap costs the square of its length.
-	restPenaltyPerM  = 1.0 / 50
-	maxRestDistanceM = 400
+	// The rest penalty grows with the network distance to a rest stop, so one long gap costs more than two short ones.
+	restPenaltyPerM  = 1.0 / 25
+	maxRestDistanceM = 200
 
 	// The limit penalties outweigh any comfort, so a route beyond the limits minimises its excess first.
 	// A metre over the cap counts one percent more than its excess, so that the flagged length matters too.

@@ -23,7 +23,7 @@ var (
 	// When the most comfortable route is too long, the search repeats with its penalties scaled down.
 	penaltyScales = [...]float32{1, 0.3, 0.08}
 	// An alternative that is too similar is searched again with the next penalty.
-	avoidancePenalties = [...]float32{0.5, 1.5}
+	avoidancePenalties = [...]float32{0.5, 1.5, 4}
 )
 
 func (t *tripPlanner) findCandidates(ctx context.Context) ([]*candidate, error) {
