@@ -8,7 +8,7 @@ import {
   waitUntilReadyOffline,
   walkToEnd,
 } from '../support/walking';
-import { getDistanceM } from '../../src/lib/geo';
+import { decodePolyline, getDistanceM } from '../../src/lib/geo';
 
 const ARRIVAL_RADIUS_M = 25;
 
@@ -20,12 +20,11 @@ function getPosition(app: AppDriver) {
 async function walkUntilStrainIs72(app: AppDriver) {
   await app.launch({ profile: { maxHeartRateBpm: 180 }, weather: 20 });
   await pairStrap(app, 154);
-  await generateRoute(app, { to: '12 Main Street' });
+  const { routes } = await generateRoute(app, { to: '12 Main Street' });
   await startWalk(app);
   await waitUntilReadyOffline(app);
-  const start = await getPosition(app);
   await followRoute(app, 240);
-  return start;
+  return decodePolyline(routes[0].polyline)[0];
 }
 
 test('at strain 72 the prompt appears once, and Accept leads back to the start offline', async ({
