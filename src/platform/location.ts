@@ -37,7 +37,7 @@ export interface TrackingNotice {
 export interface BackgroundTracking {
   /**
    * Starts tracking, or updates the ongoing notification when already started.
-   * The first call must be made while the app is visible.
+   * On Android the first call rejects unless the app is visible.
    */
   start(notice: TrackingNotice): Promise<void>;
   stop(): Promise<void>;

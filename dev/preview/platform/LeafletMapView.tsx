@@ -19,6 +19,9 @@ const containerStyle = {
   background: mapColors.land,
 } as const;
 
+// Leaflet draws nothing until it has a view, so a map whose camera starts free shows the world.
+const WORLD_VIEW = { center: { lat: 30, lng: 0 }, zoom: 2 };
+
 /** The preview's stand-in for the phone's map. Leaflet cannot rotate, so north is always up. */
 export function LeafletMapView(props: MapViewProps) {
   const {
@@ -82,7 +85,10 @@ export function LeafletMapView(props: MapViewProps) {
 
   const northUpCamera =
     camera.mode === 'center' ? { ...camera, headingDeg: 0 } : camera;
-  const target = size && resolveCamera(northUpCamera, size, padding);
+  const target =
+    size &&
+    (resolveCamera(northUpCamera, size, padding) ??
+      (hasView ? null : WORLD_VIEW));
   const lat = target?.center.lat;
   const lng = target?.center.lng;
   const zoom = target?.zoom;

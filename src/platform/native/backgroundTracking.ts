@@ -1,7 +1,7 @@
 import notifee, {
   type AndroidForegroundServiceType,
 } from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { BackgroundTracking } from '../location';
 import { escapeHtml, prepareAndroidOptions } from './notificationChannels';
 
@@ -25,14 +25,26 @@ export function createBackgroundTracking(
       }),
   );
 
+  let isStarted = false;
   return {
     async start({ title, body }) {
+      // Android would refuse later, inside the service, and that crashes the app.
+      if (!isStarted && AppState.currentState !== 'active') {
+        throw new Error(
+          'A foreground service cannot start while the app is hidden',
+        );
+      }
+      isStarted = true;
+      const sharedOptions = await prepareAndroidOptions('tracking');
+      if (!isStarted) {
+        return;
+      }
       await notifee.displayNotification({
         id: NOTIFICATION_ID,
         title: escapeHtml(title),
         body: escapeHtml(body),
         android: {
-          ...(await prepareAndroidOptions('tracking')),
+          ...sharedOptions,
           asForegroundService: true,
           foregroundServiceTypes: [serviceType],
           ongoing: true,
@@ -42,8 +54,11 @@ export function createBackgroundTracking(
       });
     },
     async stop() {
-      finishTask();
-      await notifee.stopForegroundService();
+      if (isStarted) {
+        isStarted = false;
+        finishTask();
+        await notifee.stopForegroundService();
+      }
     },
   };
 }

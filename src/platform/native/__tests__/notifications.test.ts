@@ -3,7 +3,7 @@ import notifee, {
   EventType,
   type Event,
 } from '@notifee/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { createFakeClock } from '../../../../dev/fakes/platform';
 import type { LocalNotification } from '../../notifications';
 import { createBackgroundTracking } from '../backgroundTracking';
@@ -59,6 +59,7 @@ const emitBackgroundEvent = (event: Event) =>
 
 beforeEach(() => {
   jest.clearAllMocks();
+  AppState.currentState = 'active';
   jest.replaceProperty(Platform, 'OS', 'android');
 });
 
@@ -132,13 +133,14 @@ describe('notifications', () => {
 });
 
 describe('background tracking', () => {
+  const NOTICE = { title: 'Walking', body: '1 km to go' };
   const createTracking = () =>
     createBackgroundTracking(
       AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION,
     );
 
   test('starts a foreground service of type location on Android', async () => {
-    await createTracking().start({ title: 'Walking', body: '1 km to go' });
+    await createTracking().start(NOTICE);
     expect(getDisplayed().android).toMatchObject({
       asForegroundService: true,
       foregroundServiceTypes: [8],
@@ -147,6 +149,7 @@ describe('background tracking', () => {
 
   test('stop ends the service and its task', async () => {
     const tracking = createTracking();
+    await tracking.start(NOTICE);
     const task = jest
       .mocked(notifee.registerForegroundService)
       .mock.calls[0][0]({});
@@ -155,9 +158,28 @@ describe('background tracking', () => {
     expect(notifee.stopForegroundService).toHaveBeenCalled();
   });
 
+  test('refuses to start while the app is hidden', async () => {
+    AppState.currentState = 'background';
+    await expect(createTracking().start(NOTICE)).rejects.toThrow('hidden');
+  });
+
+  test('updates a running service while the app is hidden', async () => {
+    const tracking = createTracking();
+    await tracking.start(NOTICE);
+    AppState.currentState = 'background';
+    await tracking.start({ ...NOTICE, body: '500 m to go' });
+    expect(getDisplayed().body).toBe('500 m to go');
+  });
+
+  test('a stop that overtakes a start leaves no service running', async () => {
+    const tracking = createTracking();
+    await Promise.all([tracking.start(NOTICE), tracking.stop()]);
+    expect(notifee.displayNotification).not.toHaveBeenCalled();
+  });
+
   test('shows no notification on iOS', async () => {
     jest.replaceProperty(Platform, 'OS', 'ios');
-    await createTracking().start({ title: 'Walking', body: '1 km to go' });
+    await createTracking().start(NOTICE);
     expect(notifee.displayNotification).not.toHaveBeenCalled();
   });
 });

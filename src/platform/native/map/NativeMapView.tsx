@@ -88,6 +88,8 @@ export function NativeMapView(props: MapViewProps) {
             onPress?.(fromNativeLatLng(event.nativeEvent.coordinate))
           }
           onPanDrag={onUserPan && (() => onUserPan())}
+          // Reports a pinch as well, but only on Google Maps.
+          onRegionChangeStart={(_, { isGesture }) => isGesture && onUserPan?.()}
           onRegionChangeComplete={reportCenter}
         >
           <TileLayer source={baseTiles} isOffline={isOffline} isBase />
