@@ -92,7 +92,7 @@ export const stops = {
   failures: {
     offline: {
       title: 'Stops need a connection.',
-      message: 'Your guidance keeps working, and so does Home.',
+      message: 'Your guidance and Home still work.',
     },
     nothing_nearby: {
       title: 'No {{what}} nearby',
@@ -113,7 +113,7 @@ export const stops = {
     },
     failed: {
       title: 'The search didn’t work',
-      message: 'Your route hasn’t changed. Try again in a moment.',
+      message: 'Your route is unchanged. Try again.',
     },
     undo_failed: {
       title: 'The stop couldn’t be removed',
@@ -125,11 +125,11 @@ export const stops = {
     },
     no_speech: {
       title: 'Didn’t hear anything',
-      message: 'Hold the phone closer and try again, or choose below.',
+      message: 'Hold the phone closer and try again.',
     },
     microphone_denied: {
       title: 'The microphone is off for Dapple',
-      message: 'Allow it in Settings to ask by voice, or choose below.',
+      message: 'Allow it to ask by voice, or choose below.',
     },
     speech_unavailable: {
       title: 'Voice isn’t available right now',

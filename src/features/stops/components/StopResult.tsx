@@ -120,14 +120,16 @@ export function StopResult({ phase, units, ...actions }: StopResultProps) {
         </View>
       )}
       <View style={styles.actions}>
-        <Button
-          variant="neutral"
-          icon={Undo2}
-          label={t('ui:undo')}
-          disabled={isChanging}
-          onPress={actions.onUndo}
-          style={styles.undoButton}
-        />
+        {chosen.stop.reachedAtMs === null && (
+          <Button
+            variant="neutral"
+            icon={Undo2}
+            label={t('ui:undo')}
+            disabled={isChanging}
+            onPress={actions.onUndo}
+            style={styles.undoButton}
+          />
+        )}
         <Button
           label={t('common:done')}
           isLoading={isChanging}
