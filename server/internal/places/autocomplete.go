@@ -16,6 +16,7 @@ import (
 
 const (
 	maxSuggestionCount = 8
+	minPostcode        = 1000
 	// maxCorrectionCount bounds the size of the tsquery for one word.
 	maxCorrectionCount = 100
 )
@@ -88,8 +89,13 @@ func (s *Store) runQueries(ctx context.Context, queries []query, near *geo.LatLn
 	if near != nil {
 		position, distanceScale = projectToMercator(*near), distanceScaleM/getMercatorUnitM(*near)
 	}
+	isCompleteAddress := func(found match) bool { return found.isComplete && found.Kind == region.PlaceAddress }
 	for _, current := range queries {
 		number, _ := parseNumberRange(current.houseNumber)
+		// Once an address is found, the slow readings that take its postcode as the number, or no number, add nothing.
+		if (number == 0 || number >= minPostcode) && slices.ContainsFunc(matches, isCompleteAddress) {
+			continue
+		}
 		houseNumber := pgtype.Int4{Int32: int32(number), Valid: current.houseNumber != ""} //nolint:gosec // At most 6 digits.
 		candidates, err := s.queryPlaces(ctx, searchSQL, current.formatFilter(), current.formatExactName(), position, distanceScale, houseNumber)
 		if err != nil {
@@ -97,9 +103,6 @@ func (s *Store) runQueries(ctx context.Context, queries []query, near *geo.LatLn
 		}
 		for _, candidate := range candidates {
 			matches = append(matches, current.scorePlace(candidate))
-		}
-		if slices.ContainsFunc(matches, func(found match) bool { return found.isComplete && found.Kind == region.PlaceAddress }) {
-			break // The other readings would add only worse matches.
 		}
 	}
 	return matches, nil

@@ -31,6 +31,7 @@ func newAddressStore(t *testing.T) *Store {
 		newPOI("Bean & Barge", "amenity=cafe", locate(0, -600)),
 		newPOI("Main Street Pharmacy", "amenity=pharmacy", locate(1, 1)),
 		newPOI("Torstraße", "highway=bus_stop", locate(0, 800)),
+		newAddress("Torstraße", "12/1", locate(30, 900)),
 		newAddress("Unmapped Yard", "7", locate(0, -700)),
 	)...)
 }
@@ -48,7 +49,9 @@ func TestAutocompleteGivesTheSameFirstResultForEverySpelling(t *testing.T) {
 			"Torstrase 12", "Trostraße 12", "Trostr. 12", "Torstraße 12 10119",
 		},
 		"Torstraße 12a":             {"Torstraße 12a", "Torstraße 12 A", "12A Torstr"},
-		"Torstraße 20-24":           {"Torstraße 20-24", "Torstraße 22"},
+		"Torstraße 20-24":           {"Torstraße 20-24", "Torstraße 20 – 24", "Torstraße 22"},
+		"Torstraße 12/1":            {"Torstraße 12/1"},
+		"Straße 136 12":             {"Straße 136 12"},
 		"Rosenthaler Straße 12":     {"Rosenthaler Str. 12", "Rosenthalerstrasse 12", "Rosentaler Straße 12"},
 		"Müllerstraße 12":           {"Mullerstrasse 12", "Muellerstr 12", "Mu\u0308llerstraße 12"},
 		"12 Park Avenue":            {"12 Park Ave", "Park Av. 12"},

@@ -11,11 +11,9 @@ const (
 	maxTokenCount = 14
 	// maxNumberCount is how many numbers are tried as the house number, as in "Straße des 17. Juni 100".
 	maxNumberCount = 2
-	// maxRangeWidth tells the second half of a range such as "12-14" from a postcode.
-	maxRangeWidth = 20
 )
 
-var houseNumberPattern = regexp.MustCompile(`^\d{1,5}[a-z]?$`)
+var houseNumberPattern = regexp.MustCompile(`^\d{1,5}[a-z]?([/-]\d{1,5}[a-z]?)?$`)
 
 // query is one reading of the search text.
 type query struct {
@@ -29,7 +27,7 @@ type query struct {
 
 // parseQueries returns the readings of text: each number in turn as the house number, and then all words.
 func parseQueries(text string) []query {
-	tokens := joinHouseNumbers(tokenize(text))
+	tokens := joinNumberSuffixes(tokenize(text))
 	tokens = tokens[:min(len(tokens), maxTokenCount)]
 	if len(tokens) == 0 {
 		return nil
@@ -43,22 +41,13 @@ func parseQueries(text string) []query {
 	return append(queries, query{words: tokens})
 }
 
-// joinHouseNumbers reads "12 a" as "12a" and "12-14" as "12".
-func joinHouseNumbers(tokens []string) (joined []string) {
+// joinNumberSuffixes reads "12 a" as "12a". In the two tokens "12 B" alone, the letter is the start of a street name.
+func joinNumberSuffixes(tokens []string) (joined []string) {
 	for index, token := range tokens {
-		if index == 0 || !houseNumberPattern.MatchString(tokens[index-1]) {
-			joined = append(joined, token)
-			continue
-		}
-		previousNumber, _ := parseNumberRange(tokens[index-1])
-		number, _ := parseNumberRange(token)
-		// In "12 B", the letter is more likely the start of a street name than a suffix.
 		isSuffix := len(token) == 1 && token >= "a" && token <= "d" && len(tokens) > 2
-		isRangeEnd := houseNumberPattern.MatchString(token) && number > previousNumber && number-previousNumber <= maxRangeWidth
-		switch {
-		case isSuffix:
+		if isSuffix && index > 0 && houseNumberPattern.MatchString(tokens[index-1]) {
 			joined[len(joined)-1] += token
-		case !isRangeEnd:
+		} else {
 			joined = append(joined, token)
 		}
 	}
@@ -66,7 +55,7 @@ func joinHouseNumbers(tokens []string) (joined []string) {
 }
 
 // formatAlternatives returns the tsquery that matches the word at index, among the terms that start with marker.
-// A word holds only letters and digits, so it needs no escaping.
+// A word holds no quote or backslash, so it needs no escaping.
 func (q query) formatAlternatives(index int, marker string) string {
 	alternatives := "'" + marker + q.words[index] + "'"
 	if index == len(q.words)-1 {

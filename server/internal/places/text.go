@@ -15,12 +15,12 @@ var (
 	// letterReplacer handles the letters that Unicode does not decompose, and joins the parts around an apostrophe.
 	letterReplacer = strings.NewReplacer(
 		"ß", "ss", "æ", "ae", "œ", "oe", "ø", "o", "ł", "l", "đ", "d", "ð", "d", "þ", "th", "ı", "i", "ς", "σ",
-		"'s", "s", "’s", "s", "&", " and ",
+		"'s", "s", "’s", "s", "&", " and ", "–", "-",
 	)
 	umlautReplacer = strings.NewReplacer("ä", "ae", "ö", "oe", "ü", "ue", "å", "aa", "ø", "oe")
 
-	// tokenPattern matches an ordinal (5th), a number with an optional letter (12, 12a) or a word.
-	tokenPattern = regexp.MustCompile(`\d+(?:st|nd|rd|th)\b|\d+[a-z]\b|\d+|[\pL\pM]+`)
+	// tokenPattern matches an ordinal (5th), a house number (12, 12a, 12-14, 12/1) or a word.
+	tokenPattern = regexp.MustCompile(`\d+(?:st|nd|rd|th)\b|\d+[a-z]? ?[/-] ?\d+[a-z]?\b|\d+[a-z]\b|\d+|[\pL\pM]+`)
 )
 
 // tokenize folds case and accents and splits text at punctuation and between words and numbers.
@@ -33,9 +33,8 @@ func tokenize(text string) []string {
 	}, letterReplacer.Replace(strings.ToLower(norm.NFKD.String(text))))
 	tokens := tokenPattern.FindAllString(folded, -1)
 	for index, token := range tokens {
-		if characters := []rune(token); len(characters) > maxTokenLength {
-			tokens[index] = string(characters[:maxTokenLength])
-		}
+		characters := []rune(strings.ReplaceAll(token, " ", ""))
+		tokens[index] = string(characters[:min(len(characters), maxTokenLength)])
 	}
 	return tokens
 }

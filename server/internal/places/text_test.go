@@ -77,12 +77,12 @@ func TestTwoEditsAreNotWithinOneEdit(t *testing.T) {
 	}
 }
 
-// Words are placed inside a tsquery unescaped, so they must never hold anything but letters and digits.
+// Words are placed inside a tsquery unescaped, so they must never hold a quote or a backslash.
 func FuzzParseQueries(f *testing.F) {
 	for _, seed := range []string{"12 Main St", "Torstr. 12-14 a", "a' | 'b\\", "\x00\xff", "1 2 3 a b"} {
 		f.Add(seed)
 	}
-	wordPattern := regexp.MustCompile(`^[\pL\pM\d]{1,65}$`)
+	wordPattern := regexp.MustCompile(`^[\pL\pM\d/-]{1,65}$`)
 	f.Fuzz(func(t *testing.T, text string) {
 		queries := parseQueries(text)
 		require.LessOrEqual(t, len(queries), 3)
