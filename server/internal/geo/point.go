@@ -28,6 +28,12 @@ func (p Point) BearingDeg(other Point) float64 {
 	return math.Mod(math.Atan2(dx, dy)/RadiansPerDegree+360, 360)
 }
 
+// Move returns the point distanceM from p towards bearingDeg. A negative distanceM moves the opposite way.
+func (p Point) Move(bearingDeg, distanceM float64) Point {
+	east, north := math.Sincos(bearingDeg * RadiansPerDegree)
+	return NewPoint(float64(p.X)+east*distanceM, float64(p.Y)+north*distanceM)
+}
+
 // Interpolate returns the point at fraction (0 to 1) of the segment from p to other.
 func (p Point) Interpolate(other Point, fraction float64) Point {
 	dx, dy := p.VectorTo(other)

@@ -53,8 +53,8 @@ func (c *collector) addBuilding(feature *osm.Feature) {
 		return
 	}
 	heightM, isTagged := parseBuildingHeightM(tags)
-	// A negative layer alone also marks an ordinary building under a bridge.
-	if tags.Is("location", "underground") || tags.Is("building:levels", "0") && !isTagged && !tags.Is("building", "roof") || isUnderground(tags) && !isTagged {
+	// A negative layer also marks an ordinary building under a bridge, which then tends to have a height.
+	if tags.Is("location", "underground") || isUnderground(tags) && !isTagged {
 		return
 	}
 	c.tables.Buildings = append(c.tables.Buildings, region.Building{

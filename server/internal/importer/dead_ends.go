@@ -5,7 +5,6 @@ import (
 	"slices"
 
 	"dapple.app/server/internal/elevation"
-	"dapple.app/server/internal/geo"
 	"dapple.app/server/internal/region"
 )
 
@@ -71,9 +70,9 @@ func (t *terrain) followToJunction(arc region.Arc, isKnown []bool) (chain []regi
 // measureOutwardSlope returns the rise per metre of the raster towards a dead end and, where it has data, beyond it.
 func (t *terrain) measureOutwardSlope(source elevation.Source, node uint32, inward region.DirectedEdge, halfBaselineM float64) float64 {
 	position := t.region.Nodes[node].Position
-	east, north := math.Sincos(measureStartBearingDeg(t.region, inward) * geo.RadiansPerDegree)
+	bearingDeg := measureStartBearingDeg(t.region, inward)
 	sampleAt := func(inwardM float64) (elevation.Sample, bool) {
-		return source.SampleAt(t.region.Projection.Unproject(geo.NewPoint(float64(position.X)+east*inwardM, float64(position.Y)+north*inwardM)))
+		return source.SampleAt(t.region.Projection.Unproject(position.Move(bearingDeg, inwardM)))
 	}
 	inner, hasInner := sampleAt(halfBaselineM)
 	for _, outwardM := range [...]float64{halfBaselineM, 0} {

@@ -85,6 +85,16 @@ func TestSidewalkOfANarrowStreetIsNotPlacedInsideABuilding(t *testing.T) {
 	assert.EqualValues(t, 0, r.Profiles.MeasureShade(r.Edges[0].GetSamples(region.SideLeft), noonSun))
 }
 
+func TestWayDrawnOnAWallIsOutdoors(t *testing.T) {
+	b := regiontest.NewBuilder()
+	b.AddWay(parseTags("highway=footway"), xy{0, 0}, xy{100, 0})
+	b.AddRectangle(parseTags("building=yes height=12"), xy{0, 0}, xy{100, 30})
+
+	r := b.Build(t)
+
+	assert.EqualValues(t, 0, r.Profiles.MeasureShade(r.Edges[0].GetSamples(region.SideCenter), noonSun))
+}
+
 func TestRoofedWaysAreShaded(t *testing.T) {
 	for tags, expected := range map[string]float32{"tunnel=yes": 1, "tunnel=building_passage": 1, "covered=yes": 1, "covered=no": 0} {
 		t.Run(tags, func(t *testing.T) {

@@ -13,6 +13,8 @@ const (
 	maxContinuationAngleDeg = 45
 	// The direction of an edge at a node is taken over this length, to ignore small kinks.
 	bearingLengthM = 10
+	// Where a mapper saw a slope and the raster shows less than this, the raster has missed it.
+	minVisibleSlopePct = 3
 
 	noContinuation = region.DirectedEdge(math.MaxUint32)
 )
@@ -108,24 +110,28 @@ func measureStartBearingDeg(r *region.Region, directed region.DirectedEdge) floa
 	return points[0].BearingDeg(geo.LocateOffset(points, bearingLengthM).Point)
 }
 
-// applyInclines replaces the computed grade where a way has a numeric incline tag. A lift's floor is level.
+// applyInclines corrects the computed grades with what the tags of each way say.
 func applyInclines(r *region.Region, edgeWays []*way) {
 	for i, w := range edgeWays {
-		edge := &r.Edges[i]
-		var gradePct float32
-		switch {
+		switch edge := &r.Edges[i]; {
 		case w.hasIncline:
-			gradePct = roundGradePct(w.inclinePct)
 			edge.Flags |= region.FlagHasGrade | region.FlagGradeTagged
-		case w.template.Kind != region.WayLift:
-			continue
+			setUniformGrade(r, edge, roundGradePct(w.inclinePct))
+		case w.template.Kind == region.WayLift:
+			setUniformGrade(r, edge, 0)
+		case w.isSloped && math.Abs(float64(edge.SteepestGradePct)) < minVisibleSlopePct:
+			edge.Flags &^= region.FlagHasGrade
+			setUniformGrade(r, edge, 0)
 		}
-		intervals := r.GetIntervals(edge)
-		for interval := range intervals {
-			intervals[interval].GradePct = gradePct
-		}
-		summarizeGrades(edge, intervals)
 	}
+}
+
+func setUniformGrade(r *region.Region, edge *region.Edge, gradePct float32) {
+	intervals := r.GetIntervals(edge)
+	for i := range intervals {
+		intervals[i].GradePct = gradePct
+	}
+	edge.SteepestGradePct, edge.MeanGradePct = gradePct, gradePct
 }
 
 // roundGradePct rounds to the precision that is displayed, so that a grade over a cap never reads as equal to it.

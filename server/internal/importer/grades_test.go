@@ -156,6 +156,14 @@ func TestInclineWithoutANumberKeepsTheRaster(t *testing.T) {
 	assert.InDelta(t, 8, getInterval(t, buildRoad(t, "incline=up", coarseResolutionM, getSlopeM), 505).GradePct, 0.05)
 }
 
+func TestMappedSlopeThatTheRasterMissesIsUnknownRatherThanFlat(t *testing.T) {
+	for _, tags := range []string{"incline=up", "highway=steps ramp:stroller=yes"} {
+		r := buildRoad(t, tags, coarseResolutionM, func(float64) float64 { return 100 })
+
+		assert.False(t, requireEdge(t, r, xy{505, 0}).Has(region.FlagHasGrade), tags)
+	}
+}
+
 func TestGradeIsUnknownWithoutElevation(t *testing.T) {
 	assert.False(t, buildWay(t, "highway=path").Has(region.FlagHasGrade))
 }

@@ -9,9 +9,13 @@ import (
 
 // listOutlines returns the rings of p as ways, without the parts that run from one end of steps to the other.
 // Such a part climbs the same height, so keeping it would hide the staircase.
-func (p plaza) listOutlines(steps []osm.Path) []*way {
+func (p plaza) listOutlines(steps []osm.Path, isJunction func(osm.NodeIndex) bool) []*way {
 	var outlines []*way
 	for _, ring := range p.rings {
+		// Most holes are flower beds and kiosks that no way leads to.
+		if isHole := geo.MeasureSignedArea(ring.Points) < 0; isHole && !slices.ContainsFunc(ring.Nodes, isJunction) {
+			continue
+		}
 		isBesideSteps := make([]bool, len(ring.Nodes)-1)
 		for _, flight := range steps {
 			markSegmentsBesideSteps(isBesideSteps, ring, flight)

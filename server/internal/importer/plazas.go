@@ -93,7 +93,7 @@ func listPlazaWays(c *collector, isJunction func(osm.NodeIndex) bool) []*way {
 				walls, ownSteps = append(walls, steps[i].Points), append(ownSteps, steps[i])
 			}
 		}
-		ways = append(ways, p.listOutlines(ownSteps)...)
+		ways = append(ways, p.listOutlines(ownSteps, isJunction)...)
 		ways = append(ways, p.planChords(p.listEntrances(isJunction), func(start, end geo.Point) bool {
 			return p.contains(start.Interpolate(end, 0.5)) && !crossesAny(start, end, walls) && !passesNearAny(start, end, ownSteps)
 		})...)

@@ -1,15 +1,17 @@
 package importer
 
 import (
-	"math"
-
 	"dapple.app/server/internal/geo"
 	"dapple.app/server/internal/region"
 	"dapple.app/server/internal/shade"
 )
 
-// People walk about this far from a wall.
-const wallClearanceM = 0.8
+const (
+	// People walk about this far from a wall.
+	wallClearanceM = 0.8
+	// A point this close to a wall was drawn on it, as the outline of a plaza usually is.
+	onWallToleranceM = 0.3
+)
 
 // placeProbes numbers the shade samples of edges and amenities, and returns their positions.
 func placeProbes(r *region.Region, edgeWays []*way, isAmenityCovered []bool) []shade.Probe {
@@ -24,7 +26,7 @@ func placeProbes(r *region.Region, edgeWays []*way, isAmenityCovered []bool) []s
 	}
 	for i := range r.Amenities {
 		r.Amenities[i].Sample = uint32(len(probes))
-		probes = append(probes, shade.Probe{Position: r.Amenities[i].Position, IsCovered: isAmenityCovered[i]})
+		probes = append(probes, shade.Probe{Position: moveOffWalls(r, r.Amenities[i].Position), IsCovered: isAmenityCovered[i]})
 	}
 	return probes
 }
@@ -36,11 +38,9 @@ func appendEdgeProbes(probes []shade.Probe, r *region.Region, edge *region.Edge,
 		center := geo.LocateOffset(points, getIntervalOffsetM(edge, interval))
 		position := center.Point
 		if rightOffsetM != 0 {
-			east, north := math.Sincos(geo.GetBearingDeg(points, center) * geo.RadiansPerDegree)
-			sidewalk := geo.NewPoint(float64(position.X)+north*rightOffsetM, float64(position.Y)-east*rightOffsetM)
-			position = stopBeforeWalls(r, position, sidewalk)
+			position = stopBeforeWalls(r, position, position.Move(geo.GetBearingDeg(points, center)+90, rightOffsetM))
 		}
-		probes = append(probes, shade.Probe{Position: position, IsCovered: edge.Has(region.FlagTunnel | region.FlagCovered)})
+		probes = append(probes, shade.Probe{Position: moveOffWalls(r, position), IsCovered: edge.Has(region.FlagTunnel | region.FlagCovered)})
 	}
 	return probes
 }
@@ -62,6 +62,20 @@ func stopBeforeWalls(r *region.Region, center, sidewalk geo.Point) geo.Point {
 		}
 	}
 	return center.Interpolate(sidewalk, max(clearM-wallClearanceM, 0)/offsetM)
+}
+
+// moveOffWalls moves a position on a wall to the outside, where it would otherwise count as indoors half of the time.
+func moveOffWalls(r *region.Region, position geo.Point) geo.Point {
+	for i := range r.BuildingIndex.Search(geo.NewRectAround(position, onWallToleranceM)) {
+		for _, ring := range r.GetRings(r.Buildings[i].Rings) {
+			points := r.GetFeaturePoints(ring)
+			if nearest, distanceM := geo.LocateNearest(points, position); distanceM < onWallToleranceM {
+				// Rings keep their building on the left.
+				return nearest.Point.Move(geo.GetBearingDeg(points, nearest)+90, wallClearanceM)
+			}
+		}
+	}
+	return position
 }
 
 // populateScene adds the buildings, trees and woods of r to scene.

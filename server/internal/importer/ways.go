@@ -23,6 +23,8 @@ type way struct {
 	sideOffsetM float64
 	inclinePct  float64
 	hasIncline  bool
+	// isSloped marks a ramp, or a way tagged with the direction of a slope but not its size.
+	isSloped bool
 }
 
 // highwayClass holds the defaults of a highway value.
@@ -110,6 +112,7 @@ func describeWay(tags osm.Tags) (w way, isUsable bool) {
 	}
 	w.template = edge
 	w.inclinePct, w.hasIncline = osm.ParseInclinePct(tags["incline"])
+	w.isSloped = edge.Has(region.FlagRamp) || !edge.Has(region.FlagSteps) && tags.Is("incline", "up", "down", "up/down", "yes", "steep")
 	return w, access != 0
 }
 
