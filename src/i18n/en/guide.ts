@@ -20,7 +20,7 @@ export const guide = {
     uTurn: 'turn back',
   },
   unnamedWays: {
-    street: 'the street',
+    street: 'the side road',
     sidewalk: 'the pavement',
     crossing: 'the crossing',
     path: 'the path',
@@ -36,6 +36,7 @@ export const guide = {
     turn: '{{turn}} onto {{way}}',
     turnAndTake: '{{turn}} and take {{way}}',
     turnAndStay: '{{turn}} to stay on {{way}}',
+    turnAcrossPlaza: '{{turn}} across {{way}}',
     turnAcross: 'cross, then {{turn}}',
     cross: 'cross {{crossed}} and continue on {{way}}',
     crossUnnamed: 'cross over and continue on {{way}}',

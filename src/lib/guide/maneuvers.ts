@@ -18,6 +18,7 @@ import {
 // A walker follows a bend of the same street without being told, up to this angle.
 const MIN_SAME_STREET_TURN_DEG = 55;
 const MIN_TURN_DEG = 30;
+const MIN_U_TURN_DEG = 160;
 // A corner is a decision only when another way leaves within this distance.
 const JUNCTION_RADIUS_M = 12;
 // The way that a maneuver names is the one that covers most of this distance.
@@ -30,7 +31,7 @@ const MIN_RENAMED_STREET_M = 250;
 // A change of name or side this near another maneuver is part of that maneuver.
 const MIN_MANEUVER_GAP_M = 40;
 // The first and last metres only link an address to its street.
-const END_MARGIN_M = 12;
+const END_MARGIN_M = 15;
 
 export type TurnDirection =
   | 'straight'
@@ -67,13 +68,13 @@ export function getTurnDirection(angleDeg: number): TurnDirection {
   if (size < MIN_TURN_DEG) {
     return 'straight';
   }
-  if (size >= 160) {
+  if (size >= MIN_U_TURN_DEG) {
     return 'uTurn';
   }
   if (size >= 130) {
     return angleDeg < 0 ? 'sharpLeft' : 'sharpRight';
   }
-  if (size >= 55) {
+  if (size >= 48) {
     return angleDeg < 0 ? 'left' : 'right';
   }
   return angleDeg < 0 ? 'slightLeft' : 'slightRight';
@@ -118,8 +119,7 @@ function classifyBend(route: MeasuredRoute, bend: Bend): Decision | null {
   if (endM < END_MARGIN_M || startM > route.line.lengthM - END_MARGIN_M) {
     return null;
   }
-  const direction = getTurnDirection(angleDeg);
-  const isReversal = direction === 'uTurn' && startM === endM;
+  const isReversal = Math.abs(angleDeg) >= MIN_U_TURN_DEG && startM === endM;
   if (!isReversal && !hasJunction(route, bend)) {
     return null;
   }
@@ -140,7 +140,7 @@ function classifyBend(route: MeasuredRoute, bend: Bend): Decision | null {
   ) {
     return {
       type: 'turn',
-      direction,
+      direction: getTurnDirection(angleDeg),
       isAcrossStreet: crossing !== undefined,
       isSameStreet,
       startM,
@@ -200,6 +200,14 @@ function isRedundant(maneuver: Maneuver, previous: Maneuver): boolean {
   );
 }
 
+/** "To stay on" is right only for the street that the walker was last told. */
+function relateToPrevious(maneuver: Maneuver, previous: Maneuver): Maneuver {
+  const { streetName } = maneuver.way;
+  const isSameStreet =
+    streetName !== '' && streetName === previous.way.streetName;
+  return maneuver.type === 'turn' ? { ...maneuver, isSameStreet } : maneuver;
+}
+
 /** Returns the real decisions along `route`, from `depart` to `arrive`. */
 export function buildManeuvers(route: MeasuredRoute): Maneuver[] {
   const { line } = route;
@@ -233,7 +241,9 @@ export function buildManeuvers(route: MeasuredRoute): Maneuver[] {
     if (previous && isRedundant(maneuver, previous)) {
       previous.endM = maneuver.endM;
     } else {
-      maneuvers.push(maneuver);
+      maneuvers.push(
+        previous ? relateToPrevious(maneuver, previous) : maneuver,
+      );
     }
   });
   return maneuvers;

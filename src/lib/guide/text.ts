@@ -30,6 +30,12 @@ function phraseTurn(maneuver: Extract<Maneuver, { type: 'turn' }>): string {
       way: t(`guide:unnamedWays.${way.wayKind}`),
     });
   }
+  if (way.wayKind === 'plaza' && !isSameStreet) {
+    phrase = t('guide:maneuvers.turnAcrossPlaza', {
+      turn,
+      way: getWayName(way),
+    });
+  }
   return isAcrossStreet
     ? t('guide:maneuvers.turnAcross', { turn: phrase })
     : phrase;
