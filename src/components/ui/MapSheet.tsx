@@ -25,8 +25,7 @@ import {
 } from './sheetParts';
 import { Touchable } from './Touchable';
 
-/** The collapsed sheet leaves the rest of the screen to the map, even under large text. */
-const MAX_COLLAPSED_SHARE = 0.66;
+const DEFAULT_MAX_COLLAPSED_SHARE = 0.66;
 /** The expanded sheet stops below the buttons that float on the map. */
 const FLOATING_BUTTON_ROW_HEIGHT = TOUCH_TARGET + spacing.xl;
 const HANDLE_HIT_SLOP = (TOUCH_TARGET - SHEET_HANDLE_HEIGHT) / 2;
@@ -40,6 +39,8 @@ interface MapSheetProps {
   footer?: ReactNode;
   isExpanded?: boolean;
   onExpandedChange?: (isExpanded: boolean) => void;
+  /** The most of the screen's height that the collapsed sheet covers, 0–1. A taller summary scrolls. */
+  maxCollapsedShare?: number;
   /** The part of the screen's height that the expanded sheet leaves to the map, 0–1. */
   expandedMapShare?: number;
   /** How far the content scrolls when the sheet expands, to make room for the details. */
@@ -65,6 +66,7 @@ export function MapSheet({
   footer,
   isExpanded = false,
   onExpandedChange,
+  maxCollapsedShare = DEFAULT_MAX_COLLAPSED_SHARE,
   expandedMapShare = 0,
   expandedScrollOffset = 0,
   onHeightChange,
@@ -89,7 +91,7 @@ export function MapSheet({
   const contentHeight = SHEET_HANDLE_HEIGHT + summaryHeight + footerHeight;
   const maxCollapsedHeight = Math.max(
     SHEET_HANDLE_HEIGHT,
-    Math.round(screenHeight * MAX_COLLAPSED_SHARE),
+    Math.round(screenHeight * maxCollapsedShare),
   );
   const collapsedHeight = Math.min(contentHeight, maxCollapsedHeight);
   const mapHeight = Math.max(

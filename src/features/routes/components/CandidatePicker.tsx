@@ -64,10 +64,14 @@ export function CandidatePicker({
             >
               {label}
             </Text>
-            <Text variant="heading" isTabular>
-              {value}
-              <Text variant="caption" color="textSecondary">{` ${unit}`}</Text>
-            </Text>
+            <View style={styles.figure}>
+              <Text variant="heading" isTabular>
+                {value}
+              </Text>
+              <Text variant="caption" color="textSecondary">
+                {unit}
+              </Text>
+            </View>
             <Text variant="caption" color="textSecondary">
               {comfort}
             </Text>
@@ -87,6 +91,12 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.button,
     borderWidth: 1,
     borderColor: colors.border,
+  },
+  figure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 3,
   },
   equalWidth: { flex: 1 },
   wideCard: {

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BaseMap, StatusBarScrim } from '../../../components/BaseMap';
 import { Button, MapSheet, SegmentedControl } from '../../../components/ui';
@@ -7,7 +7,7 @@ import { useTranslation } from '../../../i18n';
 import type { Units } from '../../../lib/format';
 import type { LatLng } from '../../../lib/geo';
 import type { MapCamera } from '../../../platform';
-import { spacing, useIsLargeText } from '../../../theme';
+import { spacing } from '../../../theme';
 import type { EndpointField, RouteDraft } from '../builderStore';
 import {
   BuilderStatusBanner,
@@ -25,6 +25,7 @@ import {
 } from '../components/MapPicker';
 import { PersonaPicker } from '../components/PersonaPicker';
 import { resolveDepartureMs } from '../departure';
+import { useIsSpaceLimited } from '../hooks/useIsSpaceLimited';
 import { styles } from './RouteBuilderScreen.styles';
 
 const MODES = ['ab', 'loop'] as const;
@@ -33,8 +34,8 @@ const PICK_ZOOM = 17;
 const MAP_MARGIN = 40;
 /** Room for a floating banner of three lines. */
 const BANNER_CLEARANCE = 80;
-/** On a shorter screen a floating banner would hide the map. */
-const MIN_HEIGHT_FOR_FLOATING_BANNER = 760;
+/** The form matters more than the map, so it may cover most of a small screen. */
+const MAX_FORM_SHARE = 0.8;
 
 export interface RouteBuilderViewProps {
   draft: RouteDraft;
@@ -154,18 +155,14 @@ export function RouteBuilderView(props: RouteBuilderViewProps) {
   const { draft, nowMs, startPosition, endPosition, status, pick } = props;
   const { t } = useTranslation('routes');
   const { top } = useSafeAreaInsets();
-  const isLargeText = useIsLargeText();
+  const isSpaceLimited = useIsSpaceLimited();
   const [sheetHeight, setSheetHeight] = useState(0);
-  const { height } = useWindowDimensions();
-  const isBannerFloating =
-    status !== null &&
-    !pick &&
-    !isLargeText &&
-    height >= MIN_HEIGHT_FOR_FLOATING_BANNER;
+  const margin = isSpaceLimited ? spacing.md : MAP_MARGIN;
+  const isBannerFloating = status !== null && !pick && !isSpaceLimited;
   const padding = {
-    top: top + MAP_MARGIN + (isBannerFloating ? BANNER_CLEARANCE : 0),
+    top: top + margin + (isBannerFloating ? BANNER_CLEARANCE : 0),
     right: MAP_MARGIN,
-    bottom: sheetHeight + MAP_MARGIN,
+    bottom: sheetHeight + margin,
     left: MAP_MARGIN,
   };
   const pickedField = pick?.field;
@@ -205,6 +202,7 @@ export function RouteBuilderView(props: RouteBuilderViewProps) {
       {pick && <CenterPin padding={padding} />}
       {isBannerFloating && banner}
       <MapSheet
+        maxCollapsedShare={pick ? undefined : MAX_FORM_SHARE}
         onHeightChange={setSheetHeight}
         summary={
           pick ? (

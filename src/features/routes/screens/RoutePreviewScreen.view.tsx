@@ -21,6 +21,7 @@ import { PreviewMap } from '../components/PreviewMap';
 import { RouteDetails } from '../components/RouteDetails';
 import { RouteSummary } from '../components/RouteSummary';
 import { listFlaggedParts } from '../flaggedParts';
+import { useIsSpaceLimited } from '../hooks/useIsSpaceLimited';
 import type { Freshness } from '../hooks/usePreviewChoices';
 import type { PlannedRoute } from '../plannedRoute';
 import { styles } from './RoutePreviewScreen.styles';
@@ -111,6 +112,7 @@ export function RoutePreviewView(props: RoutePreviewViewProps) {
   const { t } = useTranslation('routes');
   const { top } = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
+  const isSpaceLimited = useIsSpaceLimited();
   const [sheetHeight, setSheetHeight] = useState(0);
   const [pickerHeight, setPickerHeight] = useState(0);
   const [lastInspection, setInspection] = useState<Inspection | null>(null);
@@ -127,6 +129,25 @@ export function RoutePreviewView(props: RoutePreviewViewProps) {
   const hasPicker =
     choices.candidates.length > 1 &&
     selected.id !== choices.flaggedShortest?.id;
+  const notices = (
+    <>
+      <FlagNotices
+        choices={choices}
+        selected={selected}
+        flaggedParts={flaggedParts}
+        isRepeat={props.isRepeat}
+        units={units}
+        onSelect={onSelect}
+      />
+      {props.advisories}
+      <PlanNotices
+        notices={selected.notices}
+        freshness={freshness}
+        nowMs={props.nowMs}
+        onRetry={props.onRetry}
+      />
+    </>
+  );
   const picker = hasPicker && (
     <View onLayout={event => setPickerHeight(event.nativeEvent.layout.height)}>
       <CandidatePicker
@@ -170,12 +191,13 @@ export function RoutePreviewView(props: RoutePreviewViewProps) {
         onExpandedChange={onExpandedChange}
         expandedMapShare={isLargeText ? 0 : EXPANDED_MAP_SHARE}
         expandedScrollOffset={
-          hasPicker && !isLargeText ? pickerHeight + spacing.sm : 0
+          hasPicker && !isSpaceLimited ? pickerHeight + spacing.sm : 0
         }
         onHeightChange={setSheetHeight}
         summary={
           <>
-            {!isLargeText && picker}
+            {/* Where not everything fits, a warning must be in sight before the user can press Start. */}
+            {isSpaceLimited ? notices : picker}
             <RouteSummary
               planned={selected}
               comparison={describeComparison(
@@ -188,23 +210,7 @@ export function RoutePreviewView(props: RoutePreviewViewProps) {
               isExpanded={isExpanded}
               onToggleDetails={() => onExpandedChange(!isExpanded)}
             />
-            <FlagNotices
-              choices={choices}
-              selected={selected}
-              flaggedParts={flaggedParts}
-              isRepeat={props.isRepeat}
-              units={units}
-              onSelect={onSelect}
-            />
-            {props.advisories}
-            <PlanNotices
-              notices={selected.notices}
-              freshness={freshness}
-              nowMs={props.nowMs}
-              onRetry={props.onRetry}
-            />
-            {/* Under large text the cards are tall, and must not push a warning out of sight. */}
-            {isLargeText && picker}
+            {isSpaceLimited ? picker : notices}
           </>
         }
         footer={
