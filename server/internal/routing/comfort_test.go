@@ -58,10 +58,10 @@ func TestWeatherScalesComfortScoreInFullSun(t *testing.T) {
 		hour          weather.Hour
 		expectedScore float64
 	}{
-		"reference day": {weather.Hour{FeelsC: new(28.0), UV: new(6.0), CloudPct: new(0.0)}, 40},
-		"overcast":      {weather.Hour{FeelsC: new(28.0), UV: new(6.0), CloudPct: new(100.0)}, 69},
-		"high UV":       {weather.Hour{FeelsC: new(28.0), UV: new(11.0), CloudPct: new(0.0)}, 34.8},
-		"mild":          {weather.Hour{FeelsC: new(20.0), UV: new(6.0), CloudPct: new(0.0)}, 52.6},
+		"reference day": {weather.Hour{FeelsC: new(28.0), UV: new(6.0), CloudPct: new(0.0)}, 33.3},
+		"overcast":      {weather.Hour{FeelsC: new(28.0), UV: new(6.0), CloudPct: new(100.0)}, 62.5},
+		"high UV":       {weather.Hour{FeelsC: new(28.0), UV: new(11.0), CloudPct: new(0.0)}, 28.6},
+		"mild":          {weather.Hour{FeelsC: new(20.0), UV: new(6.0), CloudPct: new(0.0)}, 45.5},
 	} {
 		t.Run(name, func(t *testing.T) {
 			plan := planTrip(t, b, forkStart, forkEnd, newOutingInWeather(region.Walker, summerNoon, test.hour))

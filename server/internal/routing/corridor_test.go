@@ -65,7 +65,7 @@ func TestCorridorCostsSunMoreThanShade(t *testing.T) {
 
 	corridor := buildCorridor(t, b, forkEnd, region.Walker)
 
-	assert.Equal(t, routing.CorridorSlot{CostPerM: 2.5}, findCorridorEdge(corridor, "Sunlit").Slots[0])
+	assert.Equal(t, routing.CorridorSlot{CostPerM: 3}, findCorridorEdge(corridor, "Sunlit").Slots[0])
 	assert.Equal(t, routing.CorridorSlot{CostPerM: 1, ShadeShare: 1}, findCorridorEdge(corridor, "Tunnel").Slots[0])
 }
 

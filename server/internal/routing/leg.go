@@ -41,7 +41,7 @@ func (l *leg) getDurationS() float32 { return l.lengthM * l.rating.paceSPerM }
 
 // splitIntoLegs divides p at every point of its geometry, and further so that no leg exceeds maxLegLengthM.
 func (r *Router) splitIntoLegs(p path) []leg {
-	legs := make([]leg, 0, 2*len(p)+int(p.measureLengthM()/maxLegLengthM))
+	legs := make([]leg, 0, 3*len(p)+int(p.measureLengthM()/maxLegLengthM))
 	var points []geo.Point
 	for _, s := range p {
 		if s.isEmpty() {

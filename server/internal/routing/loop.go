@@ -16,6 +16,8 @@ const (
 	maxLoopError = 0.148
 	// A loop this close to the target needs no further attempt.
 	goodLoopError = 0.03
+	// A loop with at most this defect makes other shapes unnecessary.
+	goodLoopDefect = 0.15
 	// Above this share a route is an out-and-back, not a loop.
 	maxRetracedShare = 0.45
 	// A loop is offered only if its defects are at most this much worse than those of the best loop.
@@ -27,6 +29,14 @@ const (
 // LoopTarget is the length of a loop. Exactly one field is positive.
 type LoopTarget struct {
 	DistanceM, DurationS float64
+}
+
+// getRatio returns the distance or the duration of c divided by the target's.
+func (t LoopTarget) getRatio(c *candidate) float32 {
+	if t.DurationS > 0 {
+		return c.durationS / float32(t.DurationS)
+	}
+	return c.lengthM / float32(t.DistanceM)
 }
 
 // LoopLengthError reports that no loop is within 15% of the target.
@@ -59,42 +69,38 @@ func (r *Router) PlanLoop(ctx context.Context, start geo.LatLng, target LoopTarg
 	builder := &loopBuilder{costModel: model, origin: origin, target: target, outboundTree: r.acquireTree(), legTree: r.acquireTree()}
 	defer r.releaseTree(builder.outboundTree)
 	defer r.releaseTree(builder.legTree)
+	loops, err := builder.findLoops(ctx)
+	if err != nil {
+		return Plan{}, err
+	}
+	if candidates := r.selectLoops(loops); len(candidates) > 0 {
+		return model.describeCandidates(candidates), nil
+	}
+	if len(loops) == 0 {
+		return Plan{}, r.explainMissingLoop(point, model.profile)
+	}
+	nearest := slices.MinFunc(loops, func(a, b *loop) int { return cmp.Compare(a.getTargetError(), b.getTargetError()) })
+	return Plan{}, &LoopLengthError{NearestDistanceM: clamp(float64(nearest.lengthM), MinLoopDistanceM, MaxLoopDistanceM)}
+}
+
+// findLoops returns the loops of the lowest tier that meets the target, or else all loops that it came across.
+func (b *loopBuilder) findLoops(ctx context.Context) ([]*loop, error) {
 	var missed []*loop
-	for maxTier := range model.profile.highestTier + 1 {
-		loops, err := builder.buildLoops(ctx, maxTier)
-		if err != nil {
-			return Plan{}, err
-		}
-		if candidates := r.selectLoops(loops); len(candidates) > 0 {
-			return model.describeCandidates(candidates), nil
+	for maxTier := range b.profile.highestTier + 1 {
+		loops, err := b.buildLoops(ctx, maxTier, b.target)
+		if err != nil || slices.ContainsFunc(loops, (*loop).meetsTarget) {
+			return loops, err
 		}
 		missed = append(missed, loops...)
 	}
-	return Plan{}, builder.explainMissedTarget(ctx, point, missed)
-}
-
-// explainMissedTarget returns a LoopLengthError with the length of the nearest loop, if there is one.
-func (b *loopBuilder) explainMissedTarget(ctx context.Context, point geo.Point, missed []*loop) error {
-	targetM := b.target.DistanceM
-	for {
-		missed = slices.DeleteFunc(missed, func(l *loop) bool {
-			return l.lengthM < MinLoopDistanceM*(1-maxLoopError) || l.lengthM > MaxLoopDistanceM*(1+maxLoopError)
-		})
-		if len(missed) > 0 {
-			nearest := slices.MinFunc(missed, func(a, b *loop) int {
-				return cmp.Compare(abs(float64(a.lengthM)-targetM), abs(float64(b.lengthM)-targetM))
-			})
-			return &LoopLengthError{NearestDistanceM: clamp(float64(nearest.lengthM), MinLoopDistanceM, MaxLoopDistanceM)}
-		}
-		if b.target.DistanceM >= MaxLoopDistanceM {
-			return b.explainMissingLoop(point, b.profile)
-		}
-		b.target = LoopTarget{DistanceM: min(b.target.DistanceM*loopGrowthFactor, MaxLoopDistanceM)}
+	for distanceM := b.target.DistanceM; len(missed) == 0 && distanceM < MaxLoopDistanceM; {
+		distanceM = min(distanceM*loopGrowthFactor, MaxLoopDistanceM)
 		var err error
-		if missed, err = b.buildLoops(ctx, b.profile.highestTier); err != nil {
-			return err
+		if missed, err = b.buildLoops(ctx, b.profile.highestTier, LoopTarget{DistanceM: distanceM}); err != nil {
+			return nil, err
 		}
 	}
+	return missed, nil
 }
 
 func (r *Router) explainMissingLoop(point geo.Point, p *profile) error {
@@ -122,6 +128,13 @@ type loop struct {
 
 func (l *loop) getTargetError() float32 { return abs(l.targetRatio - 1) }
 
+func (l *loop) meetsTarget() bool { return l.getTargetError() <= maxLoopError }
+
+// isBeyondLimits reports whether no valid target distance could be met by l.
+func (l *loop) isBeyondLimits() bool {
+	return l.lengthM < MinLoopDistanceM*(1-maxLoopError) || l.lengthM > MaxLoopDistanceM*(1+maxLoopError)
+}
+
 // getDefect adds up how far l is from a loop of the right length that never retraces itself.
 func (l *loop) getDefect() float32 {
 	return 2*max(l.getTargetError()-goodLoopError, 0) + l.retracedShare
@@ -134,7 +147,7 @@ func (l *loop) getRank() float32 {
 
 // selectLoops returns the best distinct loops among those within maxLoopError of the target.
 func (r *Router) selectLoops(loops []*loop) []*candidate {
-	loops = slices.DeleteFunc(slices.Clone(loops), func(l *loop) bool { return l.getTargetError() > maxLoopError })
+	loops = slices.DeleteFunc(slices.Clone(loops), func(l *loop) bool { return !l.meetsTarget() })
 	slices.SortStableFunc(loops, func(a, b *loop) int { return cmp.Compare(a.getRank(), b.getRank()) })
 	var selected []*candidate
 	for _, l := range loops {
@@ -144,43 +157,4 @@ func (r *Router) selectLoops(loops []*loop) []*candidate {
 		}
 	}
 	return selected
-}
-
-// removeSpurs cuts out every U-turn, and every detour under maxSpurLengthM that returns to the node where it left.
-func removeSpurs(r *region.Region, p path, maxSpurLengthM float32) path {
-	result := make(path, 0, len(p))
-	// arrivalIndexes maps a node to the index of the span in result that last arrived at it.
-	arrivalIndexes := make(map[uint32]int, len(p))
-	for _, s := range p[:len(p)-1] {
-		node := getHeadNode(r, s.edge)
-		if index, isVisited := arrivalIndexes[node]; isVisited && index < len(result) && getHeadNode(r, result[index].edge) == node {
-			spur := result[index+1:]
-			isUTurn := len(spur) == 1 && spur[0].edge == s.edge.Reverse()
-			if isUTurn || s.getLengthM()+spur.measureLengthM() < maxSpurLengthM {
-				result = result[:index+1]
-				continue
-			}
-		}
-		arrivalIndexes[node] = len(result)
-		result = append(result, s)
-	}
-	return append(result, p[len(p)-1])
-}
-
-// measureRetracedM returns the length of p that lies on ways it has already travelled.
-func measureRetracedM(p path) float32 {
-	var retracedM float32
-	firstSpans := make(map[uint32]span, len(p))
-	for _, s := range p {
-		first, isTravelled := firstSpans[s.edge.Index()]
-		switch {
-		case s.isEmpty():
-		case !isTravelled:
-			firstSpans[s.edge.Index()] = s
-		case first.edge != s.edge || s.endM > first.startM:
-			// A loop that returns from the other end of its first edge continues that edge and does not retrace it.
-			retracedM += min(s.getLengthM(), first.getLengthM())
-		}
-	}
-	return retracedM
 }

@@ -11,8 +11,8 @@ import (
 const (
 	loopDirectionCount  = 6
 	maxLoopAttemptCount = 4
-	// A loop is a triangle of the origin and two waypoints, which are this far apart as seen from the origin.
-	waypointSeparationDeg = 60
+	// When an attempt gives no new loop, the next one turns by this angle.
+	retryTurnDeg = 20
 	// The network distance to a waypoint, as a share of the loop's length.
 	initialRadiusShare = 0.32
 	minRadiusShare     = 0.1
@@ -32,15 +32,21 @@ const (
 	waypointCostWeight       = 0.15
 )
 
+// A loop is a triangle of the origin and two waypoints, which are one of these angles apart as seen from the origin.
+// Narrow and wide triangles suit valleys and shores, and are tried only when the regular one gives no good loop.
+var waypointSeparationsDeg = [...]float32{60, 20, 130}
+
 // loopBuilder holds the state of one loop request.
 type loopBuilder struct {
 	*costModel
 	origin anchor
-	target LoopTarget
-	goal   objective
+	// target is what the request asks for. aim differs from it only while looking for the nearest length to offer.
+	target, aim LoopTarget
+	goal        objective
 	// outboundTree holds the comfortable ways from the origin to all waypoints.
 	outboundTree, legTree *tree
 	waypoints             []waypoint
+	triedNodePairs        map[[2]uint32]bool
 }
 
 // waypoint is a node that a loop can turn at.
@@ -53,11 +59,11 @@ type waypoint struct {
 }
 
 // buildLoops returns the loops of every attempt, whether or not they meet the target.
-func (b *loopBuilder) buildLoops(ctx context.Context, maxTier tier) ([]*loop, error) {
-	b.goal = objective{maxTier: maxTier, penaltyScale: 1}
+func (b *loopBuilder) buildLoops(ctx context.Context, maxTier tier, aim LoopTarget) ([]*loop, error) {
+	b.aim, b.goal = aim, objective{maxTier: maxTier, penaltyScale: 1}
 	outbound := search{
 		costModel: b.costModel, objective: b.goal, sources: b.origin.listExits(b.region),
-		maxLengthM: maxRadiusShare * float32(b.target.DistanceM),
+		maxLengthM: maxRadiusShare * float32(b.aim.DistanceM),
 	}
 	if _, _, err := outbound.run(ctx, b.outboundTree); err != nil {
 		return nil, err
@@ -68,31 +74,43 @@ func (b *loopBuilder) buildLoops(ctx context.Context, maxTier tier) ([]*loop, er
 	}
 
 	var loops []*loop
-	tried := make(map[[2]uint32]bool)
-	for directionIndex := range loopDirectionCount {
-		bearingDeg := float32(directionIndex) * 360 / loopDirectionCount
-		radiusShare := float32(initialRadiusShare)
-		for range maxLoopAttemptCount {
-			first, second := b.selectWaypointPair(bearingDeg, radiusShare*float32(b.target.DistanceM))
-			if tried[[2]uint32{first.node, second.node}] {
-				bearingDeg += waypointSeparationDeg / 3
-				continue
-			}
-			tried[[2]uint32{first.node, second.node}] = true
-			l, err := b.buildLoop(ctx, first, second)
+	b.triedNodePairs = make(map[[2]uint32]bool)
+	for _, separationDeg := range waypointSeparationsDeg {
+		for directionIndex := range loopDirectionCount {
+			found, err := b.buildLoopsTowards(ctx, float32(directionIndex)*360/loopDirectionCount, separationDeg)
 			if err != nil {
 				return nil, err
 			}
-			if l == nil {
-				bearingDeg += waypointSeparationDeg / 3
-				continue
-			}
-			loops = append(loops, l)
-			if l.getTargetError() <= goodLoopError {
-				break
-			}
-			radiusShare = clamp(radiusShare/l.targetRatio, minRadiusShare, maxRadiusShare)
+			loops = append(loops, slices.DeleteFunc(found, (*loop).isBeyondLimits)...)
 		}
+		if slices.ContainsFunc(loops, func(l *loop) bool { return l.getDefect() <= goodLoopDefect }) {
+			break
+		}
+	}
+	return loops, nil
+}
+
+// buildLoopsTowards builds a loop in one direction, measures it, and rescales it until it meets the target.
+func (b *loopBuilder) buildLoopsTowards(ctx context.Context, bearingDeg, separationDeg float32) ([]*loop, error) {
+	var loops []*loop
+	radiusShare := float32(initialRadiusShare)
+	for range maxLoopAttemptCount {
+		radiusM := radiusShare * float32(b.aim.DistanceM)
+		first := b.selectWaypoint(bearingDeg, radiusM)
+		l, err := b.buildLoop(ctx, first, b.selectWaypoint(first.bearingDeg+separationDeg, radiusM))
+		if err != nil {
+			return nil, err
+		}
+		if l == nil {
+			bearingDeg += retryTurnDeg
+			continue
+		}
+		loops = append(loops, l)
+		ratio := b.aim.getRatio(l.candidate)
+		if abs(ratio-1) <= goodLoopError {
+			break
+		}
+		radiusShare = clamp(radiusShare/ratio, minRadiusShare, maxRadiusShare)
 	}
 	return loops, nil
 }
@@ -116,11 +134,6 @@ func (b *loopBuilder) collectWaypoints() {
 	}
 }
 
-func (b *loopBuilder) selectWaypointPair(bearingDeg, radiusM float32) (first, second waypoint) {
-	first = b.selectWaypoint(bearingDeg, radiusM)
-	return first, b.selectWaypoint(first.bearingDeg+waypointSeparationDeg, radiusM)
-}
-
 func (b *loopBuilder) selectWaypoint(bearingDeg, radiusM float32) waypoint {
 	bestIndex, bestScore := 0, infiniteCost
 	for i, w := range b.waypoints {
@@ -142,8 +155,14 @@ func measureTurnDeg(fromDeg, toDeg float32) float32 {
 	return difference
 }
 
-// buildLoop connects the origin, first and second. It returns nil if they form no loop.
+// buildLoop connects the origin, first and second. It returns nil if they were tried before or form no loop.
 func (b *loopBuilder) buildLoop(ctx context.Context, first, second waypoint) (*loop, error) {
+	nodePair := [2]uint32{first.node, second.node}
+	if b.triedNodePairs[nodePair] {
+		return nil, nil
+	}
+	b.triedNodePairs[nodePair] = true
+
 	costPerM := legEstimateShare * min(first.costPerStraightMeter, second.costPerStraightMeter)
 	p := b.outboundTree.tracePath(b.region, first.node)
 	p, err := b.appendLeg(ctx, p, []span{newNodeTarget(b.region, second.node)},
@@ -156,16 +175,13 @@ func (b *loopBuilder) buildLoop(ctx context.Context, first, second waypoint) (*l
 		return nil, err
 	}
 
-	p = removeSpurs(b.region, p, maxSpurShare*min(float32(b.target.DistanceM), p.measureLengthM()))
+	p = removeSpurs(b.region, p, maxSpurShare*min(float32(b.aim.DistanceM), p.measureLengthM()))
 	lengthM, retracedM := p.measureLengthM(), measureRetracedM(p)
 	if retracedM >= maxRetracedShare*lengthM {
 		return nil, nil
 	}
-	l := &loop{candidate: b.newCandidate(p), targetRatio: lengthM / float32(b.target.DistanceM), retracedShare: retracedM / lengthM}
-	if b.target.DurationS > 0 {
-		l.targetRatio = l.durationS / float32(b.target.DurationS)
-	}
-	return l, nil
+	c := b.newCandidate(p)
+	return &loop{candidate: c, targetRatio: b.target.getRatio(c), retracedShare: retracedM / lengthM}, nil
 }
 
 // appendLeg extends p to one of targets, avoiding the streets that p has used. It returns nil if none is reachable.
@@ -173,7 +189,7 @@ func (b *loopBuilder) appendLeg(ctx context.Context, p path, targets []span, est
 	leg := search{
 		costModel: b.costModel, objective: b.goal, estimate: estimate,
 		sources: []span{newNodeSource(b.region, getHeadNode(b.region, p[len(p)-1].edge))}, targets: targets,
-		maxLengthM: float32(b.target.DistanceM), originS: b.measurePath(p).durationS,
+		maxLengthM: float32(b.aim.DistanceM), originS: b.measurePath(p).durationS,
 		avoided: footprints{b.newPathFootprint(p)}, avoidancePenalty: retracePenalty,
 	}
 	found, _, err := leg.run(ctx, b.legTree)

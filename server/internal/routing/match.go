@@ -39,6 +39,8 @@ func checkAccess(l *leg, persona region.Persona) error {
 	switch {
 	case l.lengthM <= offsetToleranceM || l.edge.GetAccess(l.span.edge.IsReversed()).Has(persona):
 		return nil
+	case l.lengthM <= maxOverhangM && profiles[persona].mayUse(l.edge):
+		return nil // So short a leg can match the other arm of a one-way fork.
 	case persona == region.Stroller && l.edge.Has(region.FlagSteps):
 		return ErrNoStepFreeRoute
 	default:

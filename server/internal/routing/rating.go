@@ -30,16 +30,19 @@ type rating struct {
 	// penalty is the discomfort per metre. limitPenalty is the cost per metre of exceeding strict limits.
 	penalty, limitPenalty float32
 	paceSPerM             float32
-	tier                  tier
+	// steepestGradePct is positive uphill in the direction of travel.
+	steepestGradePct float32
+	tier             tier
 }
 
 // rateSpan rates travel along s, which lies on edge.
 func (p *profile) rateSpan(r *region.Region, edge *region.Edge, s span) rating {
 	grade := measureGrade(r, edge, s, p.gradeCapPct)
 	result := rating{
-		penalty:   p.getWayPenalty(edge) + gradeWeight*grade.meanExcessPct,
-		paceSPerM: p.getPaceSPerM(edge, grade.meanPct),
-		tier:      p.getTier(edge, s.edge.IsReversed(), grade.steepestPct),
+		penalty:          p.getWayPenalty(edge) + gradeWeight*grade.meanExcessPct,
+		paceSPerM:        p.getPaceSPerM(edge, grade.meanPct),
+		steepestGradePct: grade.steepestPct,
+		tier:             p.getTier(edge, s.edge.IsReversed(), grade.steepestPct),
 	}
 	switch result.tier {
 	case tierOverGradeCap:

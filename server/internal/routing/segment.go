@@ -90,7 +90,7 @@ func (m *costModel) getRunKey(l *leg) runKey {
 	kind := classifyWay(l.edge)
 	return runKey{
 		hazards: hazards{
-			isOverGradeCap: m.profile.isOverGradeCap(m.measureSteepestGradePct(l)),
+			isOverGradeCap: m.profile.isOverGradeCap(l.rating.steepestGradePct),
 			isGradeUnknown: !l.edge.Has(region.FlagHasGrade),
 			hasSteps:       l.edge.Has(region.FlagSteps),
 			isRough:        isRough(l.edge),
@@ -99,10 +99,6 @@ func (m *costModel) getRunKey(l *leg) runKey {
 		},
 		name: l.edge.Name, kind: kind, surface: classifySurface(l.edge.Surface), side: orientSide(l.side, l.span.edge),
 	}
-}
-
-func (m *costModel) measureSteepestGradePct(l *leg) float32 {
-	return measureGrade(m.region, l.edge, l.span, m.profile.gradeCapPct).steepestPct
 }
 
 func (m *costModel) newSegment(key runKey, legs []leg) Segment {
@@ -118,7 +114,7 @@ func (m *costModel) newSegment(key runKey, legs []leg) Segment {
 		segment.LengthM += float64(l.lengthM)
 		segment.DurationS += float64(l.getDurationS())
 		shelteredM += float64(l.lengthM * m.measureShelter(l.edge, l.span, l.side))
-		if gradePct := float64(m.measureSteepestGradePct(l)); abs(gradePct) > abs(steepestPct) {
+		if gradePct := float64(l.rating.steepestGradePct); abs(gradePct) > abs(steepestPct) {
 			steepestPct = gradePct
 		}
 	}

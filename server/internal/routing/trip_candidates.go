@@ -15,6 +15,8 @@ const (
 	alternativePenaltyScale = 0.25
 	// Alternatives need not be optimal, and an estimate this much too high halves their search.
 	alternativeEstimateFactor = 1.3
+	// The last part of a route is not avoided: every alternative needs it, and the search would flood the area looking for a way round.
+	avoidedShare = 0.88
 	// An alternative that would rank first by its score may cost this much more than the best route.
 	maxOutrankingCostFactor = 1.06
 )
@@ -84,7 +86,7 @@ func (t *tripPlanner) addAlternatives(
 	s := search{
 		objective: objective{maxTier: t.tier, penaltyScale: alternativePenaltyScale},
 		estimate:  estimator.newEstimate(alternativePenaltyScale, alternativeEstimateFactor),
-		avoided:   footprints{best.footprint},
+		avoided:   footprints{t.newAvoidedFootprint(best)},
 	}
 	for penaltyIndex := 0; len(candidates) < maxCandidateCount && penaltyIndex < len(avoidancePenalties); {
 		s.avoidancePenalty = avoidancePenalties[penaltyIndex]
@@ -97,13 +99,21 @@ func (t *tripPlanner) addAlternatives(
 		case !t.isDistinct(next, candidates):
 			penaltyIndex++
 		case isNeedlessDetour(next, best):
-			s.avoided = append(s.avoided, next.footprint)
+			s.avoided = append(s.avoided, t.newAvoidedFootprint(next))
 			penaltyIndex++
 		default:
-			candidates, s.avoided = append(candidates, next), append(s.avoided, next.footprint)
+			candidates, s.avoided = append(candidates, next), append(s.avoided, t.newAvoidedFootprint(next))
 		}
 	}
 	return candidates, nil
+}
+
+func (t *tripPlanner) newAvoidedFootprint(c *candidate) *footprint {
+	spanCount := 0
+	for lengthM := float32(0); lengthM < avoidedShare*c.lengthM; spanCount++ {
+		lengthM += c.path[spanCount].getLengthM()
+	}
+	return t.newPathFootprint(c.path[:spanCount])
 }
 
 // isNeedlessDetour reports whether c would rank above best for a gain in score that is not worth its extra length.

@@ -8,7 +8,7 @@ import (
 
 const (
 	// The base weights apply under a clear sky at the reference temperature, and without a forecast.
-	baseSunPenalty   = 1.5
+	baseSunPenalty   = 2
 	baseShadePenalty = 1
 
 	// Full cloud leaves 30% of the weight, because forecast cloud often has gaps.
