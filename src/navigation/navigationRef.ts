@@ -40,8 +40,10 @@ export function replaceStackWhenReady<Name extends keyof RootStackParamList>(
   name: Name,
   params?: RootStackParamList[Name],
 ): void {
-  runWhenReady(services, () =>
-    getNavigationRef(services).dispatch(({ routes: [firstRoute] }) =>
+  runWhenReady(services, () => {
+    const navigationRef = getNavigationRef(services);
+    const [firstRoute] = navigationRef.getRootState().routes;
+    navigationRef.dispatch(
       CommonActions.reset({
         index: 1,
         routes: [
@@ -49,6 +51,6 @@ export function replaceStackWhenReady<Name extends keyof RootStackParamList>(
           { name, params },
         ],
       }),
-    ),
-  );
+    );
+  });
 }

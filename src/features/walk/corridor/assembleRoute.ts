@@ -30,9 +30,9 @@ export function assembleRoute(line: MeasuredLine, parts: RouteParts): Route {
     polyline: encodePolyline(line.points),
     distanceM: Math.round(line.lengthM),
     durationS: Math.round(sumSegments(segment => segment.durationS)),
-    shadePct:
-      sumSegments(({ lengthM, shadePct }) => lengthM * shadePct) /
-      sumSegments(({ lengthM }) => lengthM),
+    shadePct: Math.round(
+      sumSegments(({ lengthM, shadePct }) => lengthM * shadePct) / line.lengthM,
+    ),
     maxGradePct: hasGrades
       ? Math.max(...segments.map(({ gradePct }) => Math.abs(gradePct ?? 0)))
       : null,

@@ -1,6 +1,11 @@
 import type { CorridorAmenity, Route } from '../../../api/types';
 import { findFirstIndex } from '../../../lib/findFirstIndex';
-import { getDistanceM, getPointAt, type LatLng } from '../../../lib/geo';
+import {
+  getDistanceM,
+  getPointAt,
+  type LatLng,
+  type MeasuredLine,
+} from '../../../lib/geo';
 import type { Span } from '../../../lib/guide';
 import type { Course } from '../core/course';
 import { listAmenitiesByDistance, type AmenityNeed } from './amenities';
@@ -122,6 +127,33 @@ function listRejoinDistancesM({
   ];
 }
 
+/** Ends a detour where it first meets `line` for good, so that the guide has no second turn onto it. */
+function trimOverlap(
+  graph: CorridorGraph,
+  detour: SearchResult<number>,
+  line: MeasuredLine,
+): SearchResult<number> {
+  const traversals = [...detour.traversals];
+  let rejoinM = detour.value;
+  for (const { edge, fromM, toM } of [...traversals].reverse()) {
+    const earlierM = rejoinM - Math.abs(toM - fromM);
+    const gapM = getDistanceM(
+      getPointAt(graph.getEdgeLine(edge), fromM),
+      getPointAt(line, earlierM),
+    );
+    if (earlierM < 0 || gapM > ON_EDGE_RADIUS_M) {
+      break;
+    }
+    traversals.pop();
+    rejoinM = earlierM;
+  }
+  return {
+    traversals,
+    lengthM: detour.lengthM - (detour.value - rejoinM),
+    value: rejoinM,
+  };
+}
+
 /** The most comfortable way back onto `window`. Returns null when the corridor has none. */
 export function routeToRejoin(
   graph: CorridorGraph,
@@ -145,12 +177,11 @@ export function routeToRejoin(
     metric: 'comfort',
     directM: getDistanceM(from, getPointAt(line, window.startM)),
   });
-  return (
-    result && {
-      ...toConnection(graph, result, departureMs),
-      rejoinM: result.value,
-    }
-  );
+  if (result === null) {
+    return null;
+  }
+  const detour = trimOverlap(graph, result, line);
+  return { ...toConnection(graph, detour, departureMs), rejoinM: detour.value };
 }
 
 export interface NearestAmenity {

@@ -288,6 +288,7 @@ describe('after the app is killed', () => {
   it('abandons a walk that was left for 2 hours', async () => {
     await startGridWalk(services);
     await walkGrid(services, [0, 0], [0, 200]);
+    await services.clock.advance(10_000);
     await restartApp(121 * MINUTE_MS);
     expect(getActiveWalk(services)).toBeNull();
     expect(await readLatestWalk()).toMatchObject({
