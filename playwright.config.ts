@@ -10,7 +10,6 @@ const reuseExistingServer = process.env.REUSE_SERVERS === '1';
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '**/*.spec.ts',
-  globalSetup: './e2e/support/warmPreview.ts',
   forbidOnly: Boolean(process.env.CI),
   workers: 1,
   reporter: 'list',
@@ -34,6 +33,6 @@ export default defineConfig({
       timeout: SERVER_START_TIMEOUT_MS,
       reuseExistingServer,
     },
-    { ...preview, reuseExistingServer },
+    { ...preview, timeout: SERVER_START_TIMEOUT_MS, reuseExistingServer },
   ],
 });

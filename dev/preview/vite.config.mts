@@ -1,6 +1,6 @@
-import { transformAsync } from '@babel/core';
 import { resolve } from 'node:path';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig } from 'vite';
+import { createWorkletsPlugin } from './workletsPlugin.mts';
 
 const ROOT_DIRECTORY = import.meta.dirname;
 const BUILD_DIRECTORY = resolve(ROOT_DIRECTORY, '../../build');
@@ -20,50 +20,17 @@ const EXTENSIONS = [
   '.json',
 ];
 
-const WORKLET_PACKAGES =
-  /node_modules\/(react-native-(reanimated|worklets|gesture-handler)|@gorhom\/bottom-sheet)\//;
+const workletsPlugin = createWorkletsPlugin(
+  resolve(BUILD_DIRECTORY, 'worklets'),
+);
 
-/** Runs the Babel plugin that Reanimated needs, on the files that can contain a worklet. */
-function createWorkletsPlugin(): Plugin {
-  return {
-    name: 'worklets',
-    enforce: 'pre',
-    transform: {
-      filter: {
-        id: /^[^\0].*\.[jt]sx?(\?|$)/,
-        code: /worklet|reanimated|gesture-handler/,
-      },
-      async handler(code, id) {
-        const [filename] = id.split('?');
-        if (
-          /node_modules|\/build\/vite\//.test(filename) &&
-          !WORKLET_PACKAGES.test(filename)
-        ) {
-          return null;
-        }
-        const result = await transformAsync(code, {
-          filename,
-          babelrc: false,
-          configFile: false,
-          parserOpts: {
-            plugins: /\.tsx?$/.test(filename) ? ['jsx', 'typescript'] : ['jsx'],
-          },
-          plugins: ['react-native-worklets/plugin'],
-          retainLines: true,
-        });
-        return { code: result?.code ?? code, map: null };
-      },
-    },
-  };
-}
-
-export default defineConfig({
+export default defineConfig(({ command }) => ({
   root: ROOT_DIRECTORY,
   cacheDir: resolve(BUILD_DIRECTORY, 'vite'),
   appType: 'mpa',
   clearScreen: false,
-  plugins: [createWorkletsPlugin()],
-  define: { __DEV__: 'true', global: 'globalThis' },
+  plugins: [workletsPlugin],
+  define: { __DEV__: String(command === 'serve'), global: 'globalThis' },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: EXTENSIONS,
@@ -76,8 +43,25 @@ export default defineConfig({
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
       resolve: { extensions: EXTENSIONS },
-      plugins: [createWorkletsPlugin()],
+      plugins: [workletsPlugin],
+    },
+  },
+  // Tests and screenshots use a build, which loads and renders several times faster than the dev server's modules.
+  build: {
+    outDir: resolve(BUILD_DIRECTORY, 'preview'),
+    emptyOutDir: true,
+    minify: false,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: {
+      input: PAGES.map(page => resolve(ROOT_DIRECTORY, page)),
+      moduleTypes: { '.js': 'jsx' },
+      checks: { pluginTimings: false },
+      // The pages import the device emulation for its side effects, which must run before the app's modules.
+      output: { strictExecutionOrder: true },
+      onLog: (level, log, handleLog) =>
+        log.code === 'MODULE_LEVEL_DIRECTIVE' || handleLog(level, log),
     },
   },
   server: { host: '127.0.0.1', strictPort: true },
-});
+}));

@@ -2,7 +2,11 @@ import concurrently from 'concurrently';
 import { describeDevServer, describePreview, getPort } from './environment';
 
 const server = describeDevServer(getPort('SERVER_PORT', 8080));
-const preview = describePreview(getPort('PREVIEW_PORT', 5173), server.url);
+const preview = describePreview(
+  getPort('PREVIEW_PORT', 5173),
+  server.url,
+  'sources',
+);
 const metroPort = getPort('METRO_PORT', 8081);
 
 concurrently(

@@ -3,7 +3,7 @@ import { delimiter, join } from 'node:path';
 
 export const PREVIEW_CONFIG_PATH = 'dev/preview/vite.config.mts';
 
-/** The first start compiles the server and imports the sample town. */
+/** A first start compiles the server, imports the sample town and builds the preview. */
 export const SERVER_START_TIMEOUT_MS = 600_000;
 
 export function getPort(variableName: string, defaultPort: number): number {
@@ -22,11 +22,19 @@ export function describeDevServer(port: number, databaseName = '') {
   };
 }
 
-/** The command and variables that serve the browser preview on `port`. */
-export function describePreview(port: number, serverUrl: string) {
+/** The command and variables that serve the browser preview on `port`, from its sources or from a new build. */
+export function describePreview(
+  port: number,
+  serverUrl: string,
+  mode: 'sources' | 'build',
+) {
+  const config = `--config ${PREVIEW_CONFIG_PATH}`;
   return {
     url: `http://localhost:${port}`,
-    command: `vite --config ${PREVIEW_CONFIG_PATH} --port ${port}`,
+    command:
+      mode === 'sources'
+        ? `vite ${config} --port ${port}`
+        : `vite build ${config} --logLevel warn && vite preview ${config} --port ${port}`,
     env: { VITE_SERVER_URL: serverUrl },
   };
 }

@@ -1,9 +1,9 @@
 import { chromium, type Page } from '@playwright/test';
 import concurrently from 'concurrently';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
-import { createServer } from 'vite';
+import { build, preview, type InlineConfig } from 'vite';
 import type {} from '../preview/stories/handle';
 import {
   describeDevServer,
@@ -65,6 +65,17 @@ async function startDevServer() {
     await sleep(500);
   }
   return { url: server.url, stop: () => command.kill() };
+}
+
+async function startPreview() {
+  const config: InlineConfig = {
+    configFile: PREVIEW_CONFIG_PATH,
+    logLevel: 'warn',
+    build: { outDir: resolve('build/stories') },
+    preview: { port: getPort('PREVIEW_PORT', 5373), strictPort: false },
+  };
+  await build(config);
+  return preview(config);
 }
 
 async function captureStory(
@@ -132,21 +143,14 @@ async function main() {
     ? { url: options['server-url'], stop: () => {} }
     : await startDevServer();
   process.env.VITE_SERVER_URL = server.url;
-  const preview = await createServer({
-    configFile: PREVIEW_CONFIG_PATH,
-    logLevel: 'warn',
-    server: {
-      port: getPort('PREVIEW_PORT', 5373),
-      strictPort: false,
-      watch: null,
-    },
-  });
   try {
-    await preview.listen();
-    await captureStories(preview.resolvedUrls?.local[0] ?? '', positionals[0]);
+    const previewServer = await startPreview();
+    await captureStories(
+      previewServer.resolvedUrls?.local[0] ?? '',
+      positionals[0],
+    ).finally(() => previewServer.close());
   } finally {
     server.stop();
-    await preview.close();
   }
 }
 

@@ -12,4 +12,5 @@ export const server = describeDevServer(
 export const preview = describePreview(
   getPort('PREVIEW_PORT', 5273),
   server.url,
+  'build',
 );
