@@ -42,12 +42,12 @@ export function replaceStackWhenReady<Name extends keyof RootStackParamList>(
 ): void {
   runWhenReady(services, () => {
     const navigationRef = getNavigationRef(services);
-    const [firstRoute] = navigationRef.getRootState().routes;
+    const firstRoutes = navigationRef.getRootState()?.routes.slice(0, 1) ?? [];
     navigationRef.dispatch(
       CommonActions.reset({
-        index: 1,
+        index: firstRoutes.length,
         routes: [
-          { key: firstRoute.key, name: firstRoute.name },
+          ...firstRoutes.map(route => ({ key: route.key, name: route.name })),
           { name, params },
         ],
       }),
