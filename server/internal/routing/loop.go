@@ -22,9 +22,14 @@ const (
 	maxRetracedShare = 0.45
 	// A loop is offered only if its defects are at most this much worse than those of the best loop.
 	maxExtraDefect = 0.12
-	// When a target has no loop at all, the nearest length is searched by multiplying it by this factor.
-	loopGrowthFactor = 2.5
+	// maxNearAimFactor is the last of fallbackAimFactors that is tried once any loop is known.
+	maxNearAimFactor     = 1.6
+	maxConfirmationCount = 3
 )
+
+// When the target is missed, the search aims at these multiples of it. The first two often hit it after all,
+// in networks too sparse for rescaling to converge. The rest look for any length to offer.
+var fallbackAimFactors = [...]float64{0.6, maxNearAimFactor, 4, 10, 25}
 
 // LoopTarget is the length of a loop. Exactly one field is positive.
 type LoopTarget struct {
@@ -79,8 +84,29 @@ func (r *Router) PlanLoop(ctx context.Context, start geo.LatLng, target LoopTarg
 	if len(loops) == 0 {
 		return Plan{}, r.explainMissingLoop(point, model.profile)
 	}
-	nearest := slices.MinFunc(loops, func(a, b *loop) int { return cmp.Compare(a.getTargetError(), b.getTargetError()) })
-	return Plan{}, &LoopLengthError{NearestDistanceM: clamp(float64(nearest.lengthM), MinLoopDistanceM, MaxLoopDistanceM)}
+	nearestM, err := builder.findNearestDistanceM(ctx, loops)
+	if err != nil {
+		return Plan{}, err
+	}
+	return Plan{}, &LoopLengthError{NearestDistanceM: nearestM}
+}
+
+// findNearestDistanceM returns the length of the loop in missed that is nearest to the target. The waypoints depend on the
+// target, so a request for that length can miss the loop again; a length that is confirmed to succeed takes precedence.
+func (b *loopBuilder) findNearestDistanceM(ctx context.Context, missed []*loop) (float64, error) {
+	slices.SortStableFunc(missed, func(a, b *loop) int { return cmp.Compare(a.getTargetError(), b.getTargetError()) })
+	distancesM := make([]float64, len(missed))
+	for i, l := range missed {
+		distancesM[i] = clamp(math.Round(float64(l.lengthM)), MinLoopDistanceM, MaxLoopDistanceM)
+	}
+	distancesM = slices.Compact(distancesM)
+	for _, distanceM := range distancesM[:min(len(distancesM), maxConfirmationCount)] {
+		b.target = LoopTarget{DistanceM: distanceM}
+		if loops, err := b.findLoops(ctx); err != nil || slices.ContainsFunc(loops, (*loop).meetsTarget) {
+			return distanceM, err
+		}
+	}
+	return distancesM[0], nil
 }
 
 // findLoops returns the loops of the lowest tier that meets the target, or else all loops that it came across.
@@ -93,12 +119,16 @@ func (b *loopBuilder) findLoops(ctx context.Context) ([]*loop, error) {
 		}
 		missed = append(missed, loops...)
 	}
-	for distanceM := b.target.DistanceM; len(missed) == 0 && distanceM < MaxLoopDistanceM; {
-		distanceM = min(distanceM*loopGrowthFactor, MaxLoopDistanceM)
-		var err error
-		if missed, err = b.buildLoops(ctx, b.profile.highestTier, LoopTarget{DistanceM: distanceM}); err != nil {
+	for _, factor := range fallbackAimFactors {
+		if factor > maxNearAimFactor && len(missed) > 0 {
+			break
+		}
+		aim := LoopTarget{DistanceM: min(factor*b.target.DistanceM, MaxLoopDistanceM)}
+		loops, err := b.buildLoops(ctx, b.profile.highestTier, aim)
+		if err != nil {
 			return nil, err
 		}
+		missed = append(missed, loops...)
 	}
 	return missed, nil
 }

@@ -40,7 +40,7 @@ var waypointSeparationsDeg = [...]float32{60, 20, 130}
 type loopBuilder struct {
 	*costModel
 	origin anchor
-	// target is what the request asks for. aim differs from it only while looking for the nearest length to offer.
+	// target is what the request asks for. aim differs from it only after the target has been missed.
 	target, aim LoopTarget
 	goal        objective
 	// outboundTree holds the comfortable ways from the origin to all waypoints.
