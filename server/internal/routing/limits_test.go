@@ -249,3 +249,11 @@ func TestRestStopsSayWhetherTheyAreShaded(t *testing.T) {
 
 	assert.Equal(t, []bool{true, false}, []bool{stops[0].IsShaded, stops[1].IsShaded})
 }
+
+func TestBenchesDoNotLeadOntoABusyRoadWithoutSidewalks(t *testing.T) {
+	b := newFork(newStreet("Direct", "highway", "primary", "sidewalk", "no"), newFootway("Detour"), 100)
+	addBenches(b, -8, 300, 500, 700)
+	runForStrictPersonas(t, func(t *testing.T, outing routing.Outing) {
+		assert.Equal(t, "Detour", getForkChoice(t, b, outing))
+	})
+}

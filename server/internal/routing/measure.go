@@ -4,15 +4,10 @@ import (
 	"context"
 	"fmt"
 	"math"
+	"slices"
 
 	"dapple.app/server/internal/geo"
 	"dapple.app/server/internal/region"
-)
-
-const (
-	// A destination counts as unreachable beyond this multiple of the furthest straight distance, plus the margin.
-	maxWalkingDistanceFactor = 3
-	walkingDistanceMarginM   = 1000
 )
 
 // MeasurePolylineShade returns the share of polyline (0 to 1) that is in shade for each of outings. Darkness counts as shade.
@@ -63,55 +58,29 @@ func (r *Router) MeasureAreaShade(center geo.LatLng, radiusM float64, outings []
 	return shares, nil
 }
 
-// MeasureWalkingDistances returns the network distance in metres from origin to each of destinations, including the
-// distance from each point to its way. It is +Inf for a destination that persona cannot reach, or only by steps for Senior.
+// MeasureWalkingDistances returns the length in metres of the shortest route from origin to each of destinations,
+// including the distance from each point to its way. It is +Inf for a destination that persona cannot reach.
 func (r *Router) MeasureWalkingDistances(
 	ctx context.Context, origin geo.LatLng, destinations []geo.LatLng, persona region.Persona,
 ) ([]float64, error) {
-	model := r.newCostModel(Outing{Persona: persona}, origin)
 	originPoint := r.region.Projection.Project(origin)
-	start, isFound := r.snapToOpenComponent(originPoint, model.profile)
-	if !isFound && !r.isCovered(originPoint) {
+	if !r.isCovered(originPoint) {
 		return nil, ErrStartOutsideCoverage
 	}
-	distancesM := make([]float64, len(destinations))
-	var furthestM float64
-	for i, destination := range destinations {
-		distancesM[i], furthestM = math.Inf(1), max(furthestM, origin.DistanceM(destination))
-	}
-	if !isFound {
-		return distancesM, nil
-	}
+	planner := &tripPlanner{costModel: r.newCostModel(Outing{Persona: persona}, origin), forwardTree: r.acquireTree()}
+	defer r.releaseTree(planner.forwardTree)
 
-	t := r.acquireTree()
-	defer r.releaseTree(t)
-	s := search{
-		costModel: model, objective: objective{maxTier: tierOverGradeCap}, sources: start.listExits(r.region),
-		maxLengthM: float32(min(maxWalkingDistanceFactor*furthestM+walkingDistanceMarginM, MaxTripDistanceM)),
-	}
-	if _, _, err := s.run(ctx, t); err != nil {
-		return nil, err
-	}
+	distancesM := slices.Repeat([]float64{math.Inf(1)}, len(destinations))
 	for i, destination := range destinations {
 		point := r.region.Projection.Project(destination)
-		for _, end := range r.listAnchors(point, model.profile) {
-			if end.component == start.component {
-				distancesM[i] = originPoint.DistanceM(start.point) + float64(s.findCostTo(t, start, end)) + end.point.DistanceM(point)
-			}
+		if planner.snapEnds(originPoint, point) != nil {
+			continue
 		}
+		shortest, err := planner.findShortestWithin(ctx, planner.getShortestTier())
+		if err != nil {
+			return nil, err
+		}
+		distancesM[i] = originPoint.DistanceM(planner.start.point) + float64(shortest.lengthM) + planner.end.point.DistanceM(point)
 	}
 	return distancesM, nil
-}
-
-// findCostTo returns the cost of reaching end in t, which s has filled from start.
-func (s *search) findCostTo(t *tree, start, end anchor) float32 {
-	_, cost := s.findDirectPath(start, end)
-	for _, entry := range end.listEntries(s.region) {
-		if from := t.findSettledLabel(getTailNode(s.region, entry.edge)); from != nil {
-			if last, isUsable := s.extendTerminal(from, entry); isUsable {
-				cost = min(cost, last.cost)
-			}
-		}
-	}
-	return cost
 }

@@ -41,6 +41,8 @@ type profile struct {
 var (
 	footTrafficPenalties     = [...]float32{region.TrafficLight: 0.05, region.TrafficModerate: 0.1, region.TrafficBusy: 0.2}
 	footCarriagewayPenalties = [...]float32{region.TrafficLight: 0.1, region.TrafficModerate: 1, region.TrafficBusy: 3}
+	// These outweigh the large rest and paw penalties, so that neither leads into traffic.
+	cautiousCarriagewayPenalties = [...]float32{region.TrafficLight: 0.3, region.TrafficModerate: 4, region.TrafficBusy: 12}
 )
 
 var profiles = [region.PersonaCount]profile{
@@ -72,16 +74,16 @@ var profiles = [region.PersonaCount]profile{
 			region.SurfaceCobbles: 3, region.SurfaceCompacted: 0.1, region.SurfaceGravel: 1,
 			region.SurfaceDirt: 0.7, region.SurfaceGrass: 1, region.SurfaceSand: 8,
 		},
-		trafficPenalties: footTrafficPenalties, carriagewayPenalties: footCarriagewayPenalties,
+		trafficPenalties: footTrafficPenalties, carriagewayPenalties: cautiousCarriagewayPenalties,
 		stepsPenalty: 5, roughPenalty: 3, raisedKerbCostM: 250, seeksRestStops: true,
 	},
 	region.Pet: {
 		persona: region.Pet, speedKph: 4, uphillSlowdown: 0.04, gradeCapPct: defaultGradeCapPct,
 		surfacePenalties: [...]float32{
-			region.SurfaceAsphalt: 0.5, region.SurfacePaved: 0.5, region.SurfaceCobbles: 0.5,
-			region.SurfaceCompacted: 0.05, region.SurfaceGravel: 0.2, region.SurfaceSand: 0.2,
+			region.SurfaceAsphalt: 1.5, region.SurfacePaved: 1.5, region.SurfaceCobbles: 1.5,
+			region.SurfaceGravel: 0.2, region.SurfaceSand: 0.2,
 		},
-		trafficPenalties: footTrafficPenalties, carriagewayPenalties: footCarriagewayPenalties,
+		trafficPenalties: footTrafficPenalties, carriagewayPenalties: cautiousCarriagewayPenalties,
 		stepsPenalty: 1, roughPenalty: 0.1,
 	},
 	region.Stroller: {
@@ -90,7 +92,7 @@ var profiles = [region.PersonaCount]profile{
 			region.SurfaceCobbles: 3, region.SurfaceCompacted: 0.1, region.SurfaceGravel: 2,
 			region.SurfaceDirt: 1, region.SurfaceGrass: 2, region.SurfaceSand: 10,
 		},
-		trafficPenalties: footTrafficPenalties, carriagewayPenalties: footCarriagewayPenalties,
+		trafficPenalties: footTrafficPenalties, carriagewayPenalties: cautiousCarriagewayPenalties,
 		stepsPenalty: 30, roughPenalty: 4, raisedKerbCostM: 400, seeksRestStops: true,
 	},
 }

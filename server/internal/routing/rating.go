@@ -6,7 +6,7 @@ const (
 	// gradeWeight is the penalty per percent over the grade cap.
 	gradeWeight = 0.15
 	// A street with separately mapped sidewalks must lose to them even when its samples are shadier.
-	separateSidewalkPenalty = 3
+	separateSidewalkPenalty = 5
 	footDiscouragedPenalty  = 0.6
 	serviceWayPenalty       = 0.1
 	dismountPenalty         = 3

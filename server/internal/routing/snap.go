@@ -14,6 +14,8 @@ const (
 	MaxSnapDistanceM = 500
 	// A point is more likely to mean the ground than a bridge, tunnel or staircase at a similar distance.
 	offGroundSnapCostM = 25
+	// A pedestrian starts on a street's separately mapped sidewalk, which is at most about this far from its centre.
+	carriagewaySnapCostM = 15
 	// snapSlackM is how much further than the nearest way a point may move to reach another component.
 	// It is small, so that a route never silently starts at the far end of a staircase.
 	snapSlackM = 15
@@ -29,7 +31,7 @@ type anchor struct {
 	edgeIndex uint32
 	offsetM   float32
 	point     geo.Point
-	// costM is the distance from the requested point, plus offGroundSnapCostM where it applies.
+	// costM is the distance from the requested point, plus getSnapCostM.
 	costM     float64
 	component uint32
 }
@@ -96,10 +98,7 @@ func (r *Router) collectAnchors(point geo.Point, p *profile, radiusM float64) []
 		}
 		candidate := anchor{
 			edgeIndex: edgeIndex, offsetM: roundToNode(edge, float32(position.OffsetM)),
-			point: position.Point, costM: distanceM, component: component,
-		}
-		if edge.Has(region.FlagBridge | region.FlagTunnel | region.FlagSteps) {
-			candidate.costM += offGroundSnapCostM
+			point: position.Point, costM: distanceM + getSnapCostM(edge, p), component: component,
 		}
 		if i := slices.IndexFunc(anchors, func(a anchor) bool { return a.component == component }); i < 0 {
 			anchors = append(anchors, candidate)
@@ -109,6 +108,17 @@ func (r *Router) collectAnchors(point geo.Point, p *profile, radiusM float64) []
 	}
 	slices.SortStableFunc(anchors, func(a, b anchor) int { return cmp.Compare(a.costM, b.costM) })
 	return anchors
+}
+
+func getSnapCostM(edge *region.Edge, p *profile) float64 {
+	switch {
+	case edge.Has(region.FlagBridge | region.FlagTunnel | region.FlagSteps):
+		return offGroundSnapCostM
+	case edge.Sidewalk == region.SidewalkSeparate && p.persona != region.Cyclist:
+		return carriagewaySnapCostM
+	default:
+		return 0
+	}
 }
 
 func roundToNode(edge *region.Edge, offsetM float32) float32 {

@@ -72,12 +72,14 @@ func (t *tripPlanner) snapEnds(startPoint, endPoint geo.Point) error {
 	return ErrNoRoute
 }
 
-// findShortest finds the shortest route that the persona may use: any grade, but steps only if there is no other way.
+// getShortestTier returns the limits of the shortest route: any grade, but steps only if there is no other way.
+func (t *tripPlanner) getShortestTier() tier { return max(t.tier, tierOverGradeCap) }
+
 func (t *tripPlanner) findShortest(ctx context.Context) (err error) {
 	if t.start.point.DistanceM(t.end.point) < MinTripDistanceM {
 		return ErrEndpointsTooClose
 	}
-	if t.shortest, err = t.findShortestWithin(ctx, max(t.tier, tierOverGradeCap)); err != nil {
+	if t.shortest, err = t.findShortestWithin(ctx, t.getShortestTier()); err != nil {
 		return err
 	}
 	if t.shortest.lengthM > MaxTripDistanceM {

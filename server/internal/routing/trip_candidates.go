@@ -23,7 +23,7 @@ const (
 
 var (
 	// When the most comfortable route is too long, the search repeats with its penalties scaled down.
-	penaltyScales = [...]float32{1, 0.3, 0.08}
+	penaltyScales = [...]float32{1, 0.3, 0.1, 0.035}
 	// An alternative that is too similar is searched again with the next penalty.
 	avoidancePenalties = [...]float32{0.5, 1.5, 4}
 )

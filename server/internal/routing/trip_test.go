@@ -165,3 +165,9 @@ func TestMuchLongerRouteDoesNotRankFirstForASlightlyBetterScore(t *testing.T) {
 
 	assert.Equal(t, "Direct", getForkChoice(t, b, routing.Outing{Persona: region.Walker, DepartureAt: summerMidnight}))
 }
+
+func TestPedestrianSnapsToTheSeparateSidewalkOfAStreet(t *testing.T) {
+	b := newFork(newStreet("Street", "sidewalk", "separate"), newFootway("Sidewalk", "footway", "sidewalk"), 9)
+
+	assert.Equal(t, xy{200, 9}, roundToXY(planTrip(t, b, xy{200, 0}, forkEnd, newOuting(region.Walker)).Routes[0].Points[0]))
+}

@@ -28,9 +28,11 @@ const (
 	maxWindPenalty    = 1.5
 
 	// Sunlit hard ground starts to heat at the first air temperature and can hurt paws from the second.
-	sunlitHardPenalty  = 5
-	pawWarmingTempC    = 15
-	pawBurnTempC       = 25
+	sunlitHardPenalty = 6
+	pawWarmingTempC   = 15
+	pawBurnTempC      = 25
+
+	// Senior and Stroller pay this fraction of the sun penalty again on ways with no shaded rest stop.
 	sunlitRestFraction = 0.25
 )
 
