@@ -43,6 +43,15 @@ export function findCrossing(route: MeasuredRoute, range: Span) {
   );
 }
 
+/** How far the walker moves sideways between two opposite corners, or else the distance between them. */
+function getOffsetM(bend: Bend, corner: Bend): number {
+  const isSidestep = bend.angleDeg * corner.angleDeg < 0;
+  const angleDeg = isSidestep
+    ? Math.min(90, Math.max(Math.abs(bend.angleDeg), Math.abs(corner.angleDeg)))
+    : 90;
+  return (corner.startM - bend.endM) * Math.sin((angleDeg * Math.PI) / 180);
+}
+
 function isSameMovement(
   route: MeasuredRoute,
   bend: Bend,
@@ -52,7 +61,7 @@ function isSameMovement(
     return false;
   }
   return (
-    corner.startM - bend.endM <= MAX_OFFSET_M ||
+    getOffsetM(bend, corner) < MAX_OFFSET_M ||
     (Math.abs(bend.angleDeg + corner.angleDeg) < MAX_CROSSING_ANGLE_DEG &&
       findCrossing(route, { startM: bend.endM, endM: corner.startM }) !==
         undefined)

@@ -18,9 +18,12 @@ import {
 // A walker follows a bend of the same street without being told, up to this angle.
 const MIN_SAME_STREET_TURN_DEG = 55;
 const MIN_TURN_DEG = 30;
+const MIN_FULL_TURN_DEG = 48;
+const MIN_SHARP_TURN_DEG = 130;
 const MIN_U_TURN_DEG = 160;
-// A corner is a decision only when another way leaves within this distance.
-const JUNCTION_RADIUS_M = 12;
+const OPEN_WAY_KINDS: Way['wayKind'][] = ['sidewalk', 'plaza'];
+// A corner is a decision when another way leaves within this distance.
+const JUNCTION_RADIUS_M = 20;
 // The way that a maneuver names is the one that covers most of this distance.
 const WAY_SAMPLE_M = 60;
 // A shorter sidestep across a street is evident on the spot.
@@ -71,10 +74,10 @@ export function getTurnDirection(angleDeg: number): TurnDirection {
   if (size >= MIN_U_TURN_DEG) {
     return 'uTurn';
   }
-  if (size >= 130) {
+  if (size >= MIN_SHARP_TURN_DEG) {
     return angleDeg < 0 ? 'sharpLeft' : 'sharpRight';
   }
-  if (size >= 48) {
+  if (size >= MIN_FULL_TURN_DEG) {
     return angleDeg < 0 ? 'left' : 'right';
   }
   return angleDeg < 0 ? 'slightLeft' : 'slightRight';
@@ -114,13 +117,21 @@ function hasJunction({ junctionsM }: MeasuredRoute, bend: Bend): boolean {
   );
 }
 
+/**
+ * A pavement rounds a street corner with no junction in the map, and a square has no edges to
+ * follow. The walker still sees other ways there, as wherever the name or kind of way changes.
+ */
+function looksLikeChoice(bend: Bend, before: Way, after: Way): boolean {
+  const isEnclosed =
+    before.streetName === after.streetName &&
+    before.wayKind === after.wayKind &&
+    !OPEN_WAY_KINDS.includes(after.wayKind);
+  return !isEnclosed && Math.abs(bend.angleDeg) >= MIN_FULL_TURN_DEG;
+}
+
 function classifyBend(route: MeasuredRoute, bend: Bend): Decision | null {
   const { startM, endM, angleDeg } = bend;
   if (endM < END_MARGIN_M || startM > route.line.lengthM - END_MARGIN_M) {
-    return null;
-  }
-  const isReversal = Math.abs(angleDeg) >= MIN_U_TURN_DEG && startM === endM;
-  if (!isReversal && !hasJunction(route, bend)) {
     return null;
   }
   const before = getWay(route, {
@@ -128,6 +139,14 @@ function classifyBend(route: MeasuredRoute, bend: Bend): Decision | null {
     endM: startM,
   });
   const after = getWay(route, { startM: endM, endM: endM + WAY_SAMPLE_M / 2 });
+  const isReversal = Math.abs(angleDeg) >= MIN_U_TURN_DEG && startM === endM;
+  if (
+    !isReversal &&
+    !hasJunction(route, bend) &&
+    !looksLikeChoice(bend, before, after)
+  ) {
+    return null;
+  }
   const isSameStreet =
     before.streetName !== '' && before.streetName === after.streetName;
   const crossing =

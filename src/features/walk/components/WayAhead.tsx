@@ -1,5 +1,6 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { getManeuverIcon } from '../../../components/maneuverIcon';
 import { IconButton, ListRow, SectionHeader } from '../../../components/ui';
@@ -10,6 +11,8 @@ import type { ActiveWalk } from '../controller/activeWalk';
 import { listManeuversAhead } from '../core/progress';
 
 const LISTED_MANEUVER_COUNT = 6;
+// The list is mostly hidden and rounds its distances, so drawing it on every fix would waste battery.
+const REDRAW_INTERVAL_M = 10;
 
 interface WayAheadProps {
   walk: ActiveWalk;
@@ -17,8 +20,7 @@ interface WayAheadProps {
   onRemoveStop: (stopId: string) => void;
 }
 
-/** The pending stops and the next few turns. */
-export function WayAhead({ walk, units, onRemoveStop }: WayAheadProps) {
+function WayAheadList({ walk, units, onRemoveStop }: WayAheadProps) {
   const { t } = useTranslation('walk');
   const pendingStops = walk.stops.filter(stop => stop.reachedAtMs === null);
   return (
@@ -60,3 +62,15 @@ export function WayAhead({ walk, units, onRemoveStop }: WayAheadProps) {
     </>
   );
 }
+
+function isSameList(previous: WayAheadProps, next: WayAheadProps): boolean {
+  return (
+    previous.units === next.units &&
+    previous.walk.navigation.legs === next.walk.navigation.legs &&
+    Math.floor(previous.walk.legProgressM / REDRAW_INTERVAL_M) ===
+      Math.floor(next.walk.legProgressM / REDRAW_INTERVAL_M)
+  );
+}
+
+/** The pending stops and the next few turns. */
+export const WayAhead = memo(WayAheadList, isSameList);

@@ -52,6 +52,28 @@ describe('buildManeuvers', () => {
     ).toEqual([]);
   });
 
+  it.each<[string, Partial<Leg>, Partial<Leg>]>([
+    [
+      'a pavement rounds a street corner',
+      { wayKind: 'sidewalk' },
+      { wayKind: 'sidewalk' },
+    ],
+    [
+      'the way turns within a square',
+      { wayKind: 'plaza' },
+      { wayKind: 'plaza' },
+    ],
+    ['the street changes its name', {}, MILL],
+  ])('announces a turn with no junction where %s', (_name, before, after) => {
+    const legs = [
+      { ...MAIN, ...before },
+      { ...MAIN, ...after, bearingDeg: 90 },
+    ];
+    expect(listInstructions(legs, { junctionIndexes: [] })).toEqual([
+      expect.stringMatching(/^Turn right/),
+    ]);
+  });
+
   it('says nothing at a gentle bend of the same street', () => {
     expect(listInstructions([MAIN, { ...MAIN, bearingDeg: 40 }])).toEqual([]);
   });
