@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-
 import type { Schemas } from '../../src/api';
 import type { AppDriver } from '../support/AppDriver';
 import { generateRoute } from '../support/planning';

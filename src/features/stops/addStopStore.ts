@@ -1,5 +1,4 @@
 import { createStore } from 'zustand';
-
 import type { Place } from '../../api';
 import { t } from '../../i18n';
 import type { RecognitionErrorCode } from '../../platform';

@@ -1,5 +1,4 @@
 import Mic from 'lucide-react-native/icons/mic';
-
 import { Button } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';

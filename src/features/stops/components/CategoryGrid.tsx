@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-
 import type { PlaceCategory } from '../../../api';
 import { Icon, Text, Touchable } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';

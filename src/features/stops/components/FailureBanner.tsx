@@ -3,7 +3,6 @@ import Ear from 'lucide-react-native/icons/ear';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-
 import { Banner } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { describeFailure, type Failure } from '../stopText';

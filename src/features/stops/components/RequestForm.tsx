@@ -3,7 +3,6 @@ import House from 'lucide-react-native/icons/house';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-
 import {
   ConfirmDialog,
   IconButton,

@@ -1,6 +1,5 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { View } from 'react-native';
-
 import type { Place } from '../../../api';
 import {
   Button,

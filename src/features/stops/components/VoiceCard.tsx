@@ -8,7 +8,6 @@ import Animated, {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-
 import { Icon, IconButton, Text, Touchable } from '../../../components/ui';
 import { t } from '../../../i18n';
 import {

@@ -10,7 +10,6 @@ import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Toilet from 'lucide-react-native/icons/toilet';
 import Trees from 'lucide-react-native/icons/trees';
 import Utensils from 'lucide-react-native/icons/utensils';
-
 import type { PlaceCategory } from '../../../api';
 
 const CATEGORY_ICONS: Record<PlaceCategory, LucideIcon> = {

@@ -1,5 +1,4 @@
 import Fuse from 'fuse.js';
-
 import type { PlaceCategory } from '../../../api/types';
 import { convertSpokenNumbers } from './spokenNumbers';
 import {

@@ -1,5 +1,4 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
-
 import type { Place } from '../../../api';
 import { BaseMap } from '../../../components/BaseMap';
 import type { ChosenStop } from '../addStop';

@@ -1,5 +1,4 @@
 import { useStore } from 'zustand';
-
 import { useIsOnline, useServices } from '../../../services';
 import { useUnits } from '../../profile';
 import { getAddStopStore } from '../addStopStore';
