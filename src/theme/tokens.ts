@@ -132,20 +132,20 @@ export type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 
 const darkColors: Colors = {
-  background: '#0D1017',
-  card: '#181D27',
+  background: '#0D1118',
+  card: '#171C26',
   fill: '#242B38',
   track: '#272E3C',
   thumb: '#414B5E',
-  border: '#29303E',
+  border: '#2A3140',
   borderStrong: '#465062',
   scrim: 'rgba(0, 0, 0, 0.6)',
 
-  text: '#F2F4F8',
-  textSecondary: '#A3ACBB',
+  text: '#F1F3F6',
+  textSecondary: '#A3ACBA',
   onFill: '#FFFFFF',
 
-  primary: '#93A9FF',
+  primary: '#8FA6FF',
   primaryFill: '#3A5EF5',
   primaryTint: '#1D2750',
   primarySoft: '#3A4A94',
@@ -155,7 +155,7 @@ const darkColors: Colors = {
   successTint: '#12302A',
   warning: '#FBC56B',
   warningTint: '#352812',
-  danger: '#FF9C9C',
+  danger: '#FF9B9B',
   dangerTint: '#3B1C20',
   dangerFill: '#C62828',
 

@@ -65,9 +65,7 @@ export function CandidatePicker({
               {label}
             </Text>
             <View style={styles.figure}>
-              <Text variant="heading" isTabular>
-                {value}
-              </Text>
+              <Text variant="heading" isTabular>{`${value} `}</Text>
               <Text variant="caption" color="textSecondary">
                 {unit}
               </Text>
@@ -96,7 +94,6 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: 3,
   },
   equalWidth: { flex: 1 },
   wideCard: {
