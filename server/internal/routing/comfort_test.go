@@ -164,29 +164,29 @@ func TestSunlitAsphaltExcludesShadedLength(t *testing.T) {
 	assert.InDelta(t, 600, planTrip(t, b, forkStart, forkEnd, newOuting(region.Pet)).Routes[0].SunlitAsphaltM, 10)
 }
 
-// newHalfShadedStreet runs east. Low buildings shade only its south sidewalk, from westX to eastX.
-func newHalfShadedStreet(tags osm.Tags, westX, eastX float64) *regiontest.Builder {
+// newHalfShadedStreet runs east. Low buildings shade only its south sidewalk, as far as eastX.
+func newHalfShadedStreet(tags osm.Tags, eastX float64) *regiontest.Builder {
 	b := regiontest.NewBuilder()
 	b.AddWay(tags, forkStart, forkEnd)
-	b.AddRectangle(osm.Tags{"building": "yes", "height": "12"}, xy{westX, -20}, xy{eastX, -8})
+	b.AddRectangle(osm.Tags{"building": "yes", "height": "12"}, xy{0, -20}, xy{eastX, -8})
 	return b
 }
 
 func TestSideIsTheShadedOneRelativeToTravel(t *testing.T) {
-	b := newHalfShadedStreet(newStreet("High Street"), 0, 1000)
+	b := newHalfShadedStreet(newStreet("High Street"), 1000)
 
 	assert.Equal(t, []region.Side{region.SideRight}, listSides(planTrip(t, b, forkStart, forkEnd, newOuting(region.Walker)).Routes[0]))
 	assert.Equal(t, []region.Side{region.SideLeft}, listSides(planTrip(t, b, forkEnd, forkStart, newOuting(region.Walker)).Routes[0]))
 }
 
 func TestSideIsTheOnlySidewalk(t *testing.T) {
-	b := newHalfShadedStreet(newStreet("High Street", "sidewalk", "left"), 0, 1000)
+	b := newHalfShadedStreet(newStreet("High Street", "sidewalk", "left"), 1000)
 
 	assert.Equal(t, []region.Side{region.SideLeft}, listSides(planTrip(t, b, forkStart, forkEnd, newOuting(region.Walker)).Routes[0]))
 }
 
 func TestCyclistKeepsToTheCarriageway(t *testing.T) {
-	b := newHalfShadedStreet(newStreet("High Street"), 0, 1000)
+	b := newHalfShadedStreet(newStreet("High Street"), 1000)
 
 	route := planTrip(t, b, forkStart, forkEnd, newOuting(region.Cyclist)).Routes[0]
 
@@ -196,7 +196,7 @@ func TestCyclistKeepsToTheCarriageway(t *testing.T) {
 
 func TestStreetIsCrossedOnlyForAtLeast100MetresOfShade(t *testing.T) {
 	listSidesWithTreesOver := func(lengthM float64) []region.Side {
-		b := newHalfShadedStreet(newStreet("High Street"), 0, 700)
+		b := newHalfShadedStreet(newStreet("High Street"), 700)
 		b.AddWay(osm.Tags{"natural": "tree_row"}, xy{1000 - lengthM, 3}, xy{1000, 3})
 		return listSides(planTrip(t, b, forkStart, forkEnd, newOuting(region.Walker)).Routes[0])
 	}

@@ -4,7 +4,7 @@ import "context"
 
 const (
 	// The backward search expects each remaining metre to have this share of the shortest route's penalties.
-	// That is not a strict lower bound: it visits less than half the nodes for routes that cost under 1% more.
+	// That is not a strict lower bound: it visits less than half the nodes for routes that cost about 1% more.
 	expectedPenaltyShare = 0.5
 	// Senior and Stroller have an exact bound on their other penalties, so only the weather is an expectation.
 	expectedWeatherShare = 0.7
