@@ -28,7 +28,7 @@ const (
 	maxWindPenalty    = 1.5
 
 	// Sunlit hard ground starts to heat at the first air temperature and can hurt paws from the second.
-	sunlitHardPenalty = 6
+	sunlitHardPenalty = 10
 	pawWarmingTempC   = 15
 	pawBurnTempC      = 25
 
