@@ -1,4 +1,4 @@
 module.exports = {
   stories: ['../../src/**/*.stories.tsx'],
-  deviceAddons: ['@storybook/addon-ondevice-controls'],
+  deviceAddons: [],
 };

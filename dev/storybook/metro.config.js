@@ -12,4 +12,7 @@ const config = mergeConfig(getDefaultConfig(resolve(__dirname, '../..')), {
   },
 });
 
+// Storybook reports usage to its makers unless this is set.
+process.env.STORYBOOK_DISABLE_TELEMETRY = 'true';
+
 module.exports = withStorybook(config, { configPath: __dirname, useJs: true });
