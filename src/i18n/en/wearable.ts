@@ -32,7 +32,7 @@ export const wearable = {
   },
   endConfirmation: {
     title: 'End this walk?',
-    message: 'Your phone ends it too.',
+    message: 'It also ends on your phone.',
     confirm: 'End walk',
     cancel: 'Keep going',
   },

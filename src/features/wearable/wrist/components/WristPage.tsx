@@ -22,7 +22,8 @@ interface WristDialogProps {
   iconColor?: ColorName;
   title: string;
   message: string;
-  isMessageSmall?: boolean;
+  /** Keeps a long text and its buttons on the smallest screen with no scrolling. */
+  isCompact?: boolean;
   /** `RoundButton`s. */
   children?: ReactNode;
 }
@@ -35,11 +36,13 @@ export function WristDialog(props: WristDialogProps) {
     message,
     children,
   } = props;
+  const scaleLimit = props.isCompact && { maxFontSizeMultiplier: 1.1 };
   return (
     <WristPage>
       {Glyph && <Glyph size={children ? 22 : 30} color={colors[iconColor]} />}
       <View aria-live="polite" style={styles.text}>
         <WristText
+          {...scaleLimit}
           role="heading"
           variant="bodyStrong"
           numberOfLines={3}
@@ -48,8 +51,9 @@ export function WristDialog(props: WristDialogProps) {
           {title}
         </WristText>
         <WristText
-          variant={props.isMessageSmall ? 'caption' : 'detail'}
-          style={!props.isMessageSmall && styles.message}
+          {...scaleLimit}
+          variant={props.isCompact ? 'caption' : 'detail'}
+          style={!props.isCompact && styles.message}
           color="textSecondary"
         >
           {message}

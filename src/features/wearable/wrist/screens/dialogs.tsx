@@ -40,7 +40,7 @@ export function ReturnPrompt({ onConfirm, onCancel }: QuestionProps) {
       iconColor="heat"
       title={t('guardian:prompt.title')}
       message={t('ui:disclaimer')}
-      isMessageSmall
+      isCompact
     >
       <RoundButton
         icon={X}
