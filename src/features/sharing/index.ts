@@ -1,0 +1,5 @@
+export { OpenShareRow, ShareButton, ShareChip } from './components/shareControls';
+export { ShareNotice } from './components/ShareNotice';
+export { ShareViewerScreen } from './screens/ShareViewerScreen';
+export { ShareWalkScreen } from './screens/ShareWalkScreen';
+export { startSharing } from './startSharing';

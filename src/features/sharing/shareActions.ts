@@ -1,0 +1,44 @@
+import { showToast } from '../../components/ui';
+import { t } from '../../i18n';
+import type { Services } from '../../services';
+import { callWithSession } from '../auth';
+import { encodeWayAhead, getActiveWalk, getWalkController } from '../walk';
+import type { Audience } from './core/shareState';
+import { deliverWrites } from './delivery';
+import { dispatchShareAction, getShareState } from './shareStore';
+
+/**
+ * Shares the walk in progress, or else the next walk, with `plannedPolyline` as its route until it starts.
+ * Any earlier link is revoked. Rejects with an `ApiError`.
+ */
+export async function createShare(services: Services, audience: Audience, plannedPolyline = ''): Promise<void> {
+  const controller = getWalkController(services);
+  const walk = getActiveWalk(services);
+  const walkId = controller.getWalkId();
+  const polyline = walk ? encodeWayAhead(walk) : plannedPolyline;
+  const nowMs = services.clock.now();
+  const { id, url } = await callWithSession(services, sessionToken =>
+    services.shares.createShare(sessionToken, { ...audience, walkId, polyline }),
+  );
+  dispatchShareAction(services, { type: 'created', id, url, audience, nowMs });
+  // The walk finished during the request, and its share must not pass to the next walk.
+  if (controller.getWalkId() !== walkId) {
+    dispatchShareAction(services, { type: 'walkFinished', reason: 'ended' });
+  }
+}
+
+/** No further position is sent. Resolves to false while the revocation is still queued. */
+export function stopSharing(services: Services): Promise<boolean> {
+  dispatchShareAction(services, { type: 'stopped' });
+  return deliverWrites(services);
+}
+
+/** Opens the system share sheet with the current link. */
+export function sendShareLink(services: Services): void {
+  const { share } = getShareState(services);
+  if (share) {
+    services.shareSheet
+      .shareText(t('sharing:invitation', { url: share.url }))
+      .catch(() => showToast({ message: t('sharing:failures.shareSheet'), isError: true }));
+  }
+}

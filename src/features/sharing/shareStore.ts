@@ -1,0 +1,55 @@
+import { createStore, useStore } from 'zustand';
+import { memoizePerServices, useIsOnline, useServices, type Services } from '../../services';
+import { getRecordStorage } from '../../storage';
+import { useSession } from '../auth';
+import { reduceShareState, type ShareAction } from './core/shareMachine';
+import { INITIAL_SHARE_STATE, SHARE_STATE_FORMAT, type ShareState } from './core/shareState';
+
+const SHARE_STATE_KEY = 'sharing';
+
+export type ShareStatus = 'off' | 'waiting' | 'live' | 'paused' | 'signedOut';
+
+export const getShareStore = memoizePerServices(() =>
+  createStore(() => ({ state: INITIAL_SHARE_STATE, hasDeliveryFailed: false })),
+);
+
+export function getShareState(services: Services): ShareState {
+  return getShareStore(services).getState().state;
+}
+
+export function setShareState(services: Services, state: ShareState): void {
+  if (state !== getShareState(services)) {
+    getRecordStorage(services).writeRecord(SHARE_STATE_KEY, SHARE_STATE_FORMAT, state);
+    getShareStore(services).setState({ state });
+  }
+}
+
+export function dispatchShareAction(services: Services, action: ShareAction): void {
+  setShareState(services, reduceShareState(getShareState(services), action));
+}
+
+export async function loadShareState(services: Services): Promise<void> {
+  const state = await getRecordStorage(services).readRecord(SHARE_STATE_KEY, SHARE_STATE_FORMAT);
+  getShareStore(services).setState({ state: state ?? INITIAL_SHARE_STATE });
+}
+
+export function useShareState<Value>(select: (state: ShareState) => Value): Value {
+  return useStore(getShareStore(useServices()), ({ state }) => select(state));
+}
+
+export function useShareStatus(): ShareStatus {
+  const isOnline = useIsOnline();
+  const session = useSession();
+  return useStore(getShareStore(useServices()), ({ state: { share }, hasDeliveryFailed }) => {
+    if (!share) {
+      return 'off';
+    }
+    if (!session) {
+      return 'signedOut';
+    }
+    if (share.walkId === null) {
+      return 'waiting';
+    }
+    return isOnline && !hasDeliveryFailed ? 'live' : 'paused';
+  });
+}

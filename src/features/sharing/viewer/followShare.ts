@@ -1,0 +1,127 @@
+import { ApiError, getApiErrorCode, type LiveShare, type ShareEndReason, type ShareEvent, type Shares } from '../../../api';
+import type { Clock, Unsubscribe } from '../../../platform';
+
+// This directory imports no React Native module: the browser page in web/ uses it too.
+
+const FIRST_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 15_000;
+const HANDSHAKE_TIMEOUT_MS = 8_000;
+/** A dead connection looks like a silent one, so it is replaced after more than the longest ping interval. */
+const IDLE_TIMEOUT_MS = 75_000;
+
+export interface LiveViewerState {
+  phase: 'live';
+  share: LiveShare;
+  /** When `share.lastPing` was taken, on the viewer's clock. */
+  updatedAtMs: number | null;
+  isConnected: boolean;
+}
+
+export type ViewerState =
+  | { phase: 'loading' | 'unreachable' | 'unknown' }
+  | { phase: 'ended'; reason: ShareEndReason }
+  | LiveViewerState;
+
+export const INITIAL_VIEWER_STATE: ViewerState = { phase: 'loading' };
+
+/** `ts` is on the walker's clock, so it dates only a ping whose arrival the viewer did not see. */
+function getSnapshotTimeMs(state: ViewerState, { lastPing }: LiveShare, nowMs: number): number | null {
+  if (!lastPing) {
+    return null;
+  }
+  const knownPing = state.phase === 'live' ? state.share.lastPing : null;
+  const timeMs = Date.parse(lastPing.ts);
+  return state.phase === 'live' && knownPing && Date.parse(knownPing.ts) === timeMs
+    ? state.updatedAtMs
+    : Math.min(timeMs, nowMs);
+}
+
+function applyEvent(state: ViewerState, { share, ping, endReason }: ShareEvent, nowMs: number): ViewerState {
+  if (endReason) {
+    return { phase: 'ended', reason: endReason };
+  }
+  if (share) {
+    return { phase: 'live', share, updatedAtMs: getSnapshotTimeMs(state, share, nowMs), isConnected: true };
+  }
+  return ping && state.phase === 'live'
+    ? { ...state, share: { ...state.share, lastPing: ping }, updatedAtMs: nowMs }
+    : state;
+}
+
+function applyError(state: ViewerState, error: unknown): ViewerState {
+  if (error instanceof ApiError && error.problem?.endReason) {
+    return { phase: 'ended', reason: error.problem.endReason };
+  }
+  const code = getApiErrorCode(error);
+  if (code === 'not_found' || code === 'invalid_request') {
+    return { phase: 'unknown' };
+  }
+  return state.phase === 'live' ? { ...state, isConnected: false } : { phase: 'unreachable' };
+}
+
+/**
+ * Reports each state of a share until it ends. When the WebSocket fails, a plain request gives the cause or
+ * the current state before the next attempt, so a network that blocks WebSockets still gets updates.
+ */
+export function followShare(
+  { shares, clock }: { shares: Shares; clock: Clock },
+  shareId: string,
+  onChange: (state: ViewerState) => void,
+): Unsubscribe {
+  let state = INITIAL_VIEWER_STATE;
+  let isStopped = false;
+  let retryDelayMs = FIRST_RETRY_DELAY_MS;
+  let closeStream: Unsubscribe | undefined;
+  let cancelTimer: Unsubscribe | undefined;
+
+  function disconnect() {
+    closeStream?.();
+    cancelTimer?.();
+  }
+
+  function stopFollowing() {
+    isStopped = true;
+    disconnect();
+  }
+
+  function startTimer(callback: () => void, delayMs: number) {
+    cancelTimer?.();
+    cancelTimer = clock.setTimeout(callback, delayMs);
+  }
+
+  function publishState(nextState: ViewerState) {
+    state = nextState;
+    if (state.phase === 'ended' || state.phase === 'unknown') {
+      stopFollowing();
+    }
+    onChange(state);
+  }
+
+  async function recoverConnection() {
+    disconnect();
+    const nextState = await shares.getShare(shareId).then(
+      share => applyEvent(state, { type: 'snapshot', share }, clock.now()),
+      error => applyError(state, error),
+    );
+    if (!isStopped) {
+      startTimer(openStream, retryDelayMs);
+      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      publishState(nextState);
+    }
+  }
+
+  function openStream() {
+    startTimer(recoverConnection, HANDSHAKE_TIMEOUT_MS);
+    closeStream = shares.streamShare(shareId, {
+      onEvent(event) {
+        retryDelayMs = FIRST_RETRY_DELAY_MS;
+        startTimer(recoverConnection, IDLE_TIMEOUT_MS);
+        publishState(applyEvent(state, event, clock.now()));
+      },
+      onClose: recoverConnection,
+    });
+  }
+
+  openStream();
+  return stopFollowing;
+}
