@@ -14,7 +14,8 @@ export function getPort(variableName: string, defaultPort: number): number {
 export function describeDevServer(port: number, databaseName = '') {
   return {
     url: `http://localhost:${port}`,
-    command: 'go -C server run ./dev',
+    // The server embeds the web pages when it is compiled.
+    command: 'npm run --silent build:web && go -C server run ./dev',
     env: {
       LISTEN_ADDRESS: `127.0.0.1:${port}`,
       DEV_DATABASE_NAME: process.env.DEV_DATABASE_NAME ?? databaseName,

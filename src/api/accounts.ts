@@ -9,7 +9,10 @@ export interface Accounts {
   beginPasskeyLogin(): Promise<PasskeyChallenge>;
   finishPasskeyLogin(result: PasskeyResult): Promise<Session>;
   beginPasskeyRegistration(sessionToken: string): Promise<PasskeyChallenge>;
-  finishPasskeyRegistration(sessionToken: string, result: PasskeyResult): Promise<void>;
+  finishPasskeyRegistration(
+    sessionToken: string,
+    result: PasskeyResult,
+  ): Promise<void>;
   signOut(sessionToken: string): Promise<void>;
   deleteAccount(sessionToken: string): Promise<void>;
 }
@@ -18,14 +21,29 @@ export function createAccounts(http: AxiosInstance): Accounts {
   return {
     sendMagicLink: email => postJson(http, '/auth/magic', { email }),
     verifyToken: token => postJson(http, '/auth/verify', { token }),
-    verifyCode: (email, code) => postJson(http, '/auth/verify-code', { email, code }),
-    beginPasskeyLogin: async () => (await http.post('/auth/passkeys/login/begin')).data,
-    finishPasskeyLogin: result => postJson(http, '/auth/passkeys/login/finish', result),
+    verifyCode: (email, code) =>
+      postJson(http, '/auth/verify-code', { email, code }),
+    beginPasskeyLogin: async () =>
+      (await http.post('/auth/passkeys/login/begin')).data,
+    finishPasskeyLogin: result =>
+      postJson(http, '/auth/passkeys/login/finish', result),
     beginPasskeyRegistration: async sessionToken =>
-      (await http.post('/auth/passkeys/registration/begin', undefined, authorizeRequest(sessionToken))).data,
+      (
+        await http.post(
+          '/auth/passkeys/registration/begin',
+          undefined,
+          authorizeRequest(sessionToken),
+        )
+      ).data,
     finishPasskeyRegistration: (sessionToken, result) =>
-      http.post('/auth/passkeys/registration/finish', result, authorizeRequest(sessionToken)),
-    signOut: sessionToken => http.delete('/auth/session', authorizeRequest(sessionToken)),
-    deleteAccount: sessionToken => http.delete('/account', authorizeRequest(sessionToken)),
+      http.post(
+        '/auth/passkeys/registration/finish',
+        result,
+        authorizeRequest(sessionToken),
+      ),
+    signOut: sessionToken =>
+      http.delete('/auth/session', authorizeRequest(sessionToken)),
+    deleteAccount: sessionToken =>
+      http.delete('/account', authorizeRequest(sessionToken)),
   };
 }

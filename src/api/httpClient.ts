@@ -1,4 +1,4 @@
-import axios, { type AxiosInstance } from 'axios';
+import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
 import { ApiError } from './apiError';
 import type { Problem } from './types';
@@ -41,4 +41,8 @@ export async function postJson<Response>(
 ): Promise<Response> {
   const response = await http.post<Response>(path, body, { signal });
   return response.data;
+}
+
+export function authorizeRequest(sessionToken: string): AxiosRequestConfig {
+  return { headers: { Authorization: `Bearer ${sessionToken}` } };
 }

@@ -1,10 +1,12 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import { startAchievements } from '../features/achievements';
+import { loadSession } from '../features/auth';
 import { startGuardian, startPromptActions } from '../features/guardian';
 import { startPetAdvisories } from '../features/pets';
 import { loadProfile } from '../features/profile';
 import { loadSavedRoutes } from '../features/routes';
+import { startSharing } from '../features/sharing';
 import { loadWalks } from '../features/walk';
 import { startWearableSync } from '../features/wearable';
 import { startDeepLinks } from '../navigation/deepLinks';
@@ -27,6 +29,8 @@ const STARTUP_STEPS: StartupStep[] = [
   loadSavedRoutes,
   startWalkNavigation,
   startGuardian,
+  loadSession,
+  startSharing,
   loadWalks,
   startAchievements,
   startPetAdvisories,

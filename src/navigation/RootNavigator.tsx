@@ -6,6 +6,11 @@ import {
 import { NavigationRoute } from './screens/NavigationRoute';
 import { WalkSummaryRoute } from './screens/WalkSummaryRoute';
 import { RoutePreview } from './screens/RoutePreview';
+import {
+  ShareViewerRoute,
+  ShareWalkRoute,
+  SignInRoute,
+} from './screens/sharingRoutes';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 
@@ -24,6 +29,9 @@ export function RootNavigator() {
         options={{ gestureEnabled: false }}
       />
       <Stack.Screen name="WalkSummary" component={WalkSummaryRoute} />
+      <Stack.Screen name="SignIn" component={SignInRoute} />
+      <Stack.Screen name="ShareWalk" component={ShareWalkRoute} />
+      <Stack.Screen name="ShareViewer" component={ShareViewerRoute} />
     </Stack.Navigator>
   );
 }

@@ -20,6 +20,7 @@ export type RootStackParamList = {
   SensorPairing: undefined;
   GuardianProfile: undefined;
   SignIn: { token?: string } | undefined;
+  ShareWalk: { plannedPolyline?: string };
   ShareViewer: { shareId: string };
 };
 

@@ -1,12 +1,16 @@
 import {
+  createAccounts,
   createGeocoder,
   createHttpClient,
   createPlaceSearch,
   createRouter,
+  createShares,
   createWeatherSource,
+  type Accounts,
   type Geocoder,
   type PlaceSearch,
   type Router,
+  type Shares,
   type WeatherSource,
 } from '../api';
 import type { PlatformServices } from '../platform';
@@ -19,6 +23,8 @@ export interface ApiServices {
   geocoder: Geocoder;
   placeSearch: PlaceSearch;
   weatherSource: WeatherSource;
+  accounts: Accounts;
+  shares: Shares;
 }
 
 /** Everything outside the app's own logic. An entry point creates one object and passes it to the app. */
@@ -32,5 +38,7 @@ export function createApiServices(serverUrl: string): ApiServices {
     geocoder: createGeocoder(http),
     placeSearch: createPlaceSearch(http),
     weatherSource: createWeatherSource(http),
+    accounts: createAccounts(http),
+    shares: createShares(http),
   };
 }

@@ -8,13 +8,21 @@ import {
   type WeatherSource,
 } from '../../../src/api';
 import type { ApiServices } from '../../../src/services';
+import { createFakeAccounts } from './accounts';
 import {
   createWeatherHour,
   FIXED_PLACES,
   FIXED_PLAN,
   FIXED_REGION,
 } from './records';
+import { createFakeShares } from './shares';
 
+export {
+  createApiError,
+  FIXED_CODE,
+  FIXED_SESSION,
+  FIXED_TOKEN,
+} from './accounts';
 export {
   createWeatherHour,
   FIXED_PLACES,
@@ -105,5 +113,7 @@ export function createFakeApiServices(serverUrl = 'http://localhost:8080') {
     geocoder: createFakeGeocoder(),
     placeSearch: createFakePlaceSearch(),
     weatherSource: createFakeWeatherSource(),
+    accounts: createFakeAccounts(),
+    shares: createFakeShares(),
   } satisfies ApiServices;
 }

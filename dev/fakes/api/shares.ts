@@ -1,5 +1,10 @@
 import type {
-  ApiError, LocationPing, ShareEndReason, ShareRequest, Shares, ShareStreamListener,
+  ApiError,
+  LocationPing,
+  ShareEndReason,
+  ShareRequest,
+  Shares,
+  ShareStreamListener,
 } from '../../../src/api';
 import { createApiError } from './accounts';
 
@@ -45,7 +50,11 @@ export function createFakeShares(): FakeShares {
       }
       const id = `share-${shares.records.length + 1}`;
       shares.records.push({ ...request, id, pings: [], endReason: null });
-      return { id, expiresAt: EXPIRES_AT, url: `https://dapple.example/watch/${id}` };
+      return {
+        id,
+        expiresAt: EXPIRES_AT,
+        url: `https://dapple.example/watch/${id}`,
+      };
     },
     async addPing(_sessionToken, shareId, ping) {
       getLiveRecord(shareId).pings.push(ping);
@@ -61,7 +70,13 @@ export function createFakeShares(): FakeShares {
     },
     async getShare(shareId) {
       const { polyline, pings, displayName = '' } = getLiveRecord(shareId);
-      return { status: 'live', polyline, displayName, lastPing: pings.at(-1) ?? null, expiresAt: EXPIRES_AT };
+      return {
+        status: 'live',
+        polyline,
+        displayName,
+        lastPing: pings.at(-1) ?? null,
+        expiresAt: EXPIRES_AT,
+      };
     },
     streamShare(_shareId, listener) {
       shares.streams.add(listener);

@@ -9,13 +9,21 @@ export interface AccountListener {
   onAccountDeleted(): void;
 }
 
-const getAccountListeners = memoizePerServices(() => new Set<AccountListener>());
+const getAccountListeners = memoizePerServices(
+  () => new Set<AccountListener>(),
+);
 
-export function subscribeToAccount(services: Services, listener: AccountListener): void {
+export function subscribeToAccount(
+  services: Services,
+  listener: AccountListener,
+): void {
   getAccountListeners(services).add(listener);
 }
 
-export async function loginWithPasskey({ accounts, passkeys }: Services): Promise<Session> {
+export async function loginWithPasskey({
+  accounts,
+  passkeys,
+}: Services): Promise<Session> {
   const { ceremonyId, options } = await accounts.beginPasskeyLogin();
   const credential = await passkeys.getAssertion(options);
   return accounts.finishPasskeyLogin({ ceremonyId, credential });
@@ -24,15 +32,23 @@ export async function loginWithPasskey({ accounts, passkeys }: Services): Promis
 export function registerPasskey(services: Services): Promise<void> {
   const { accounts, passkeys } = services;
   return callWithSession(services, async sessionToken => {
-    const { ceremonyId, options } = await accounts.beginPasskeyRegistration(sessionToken);
+    const { ceremonyId, options } =
+      await accounts.beginPasskeyRegistration(sessionToken);
     const credential = await passkeys.createCredential(options);
-    await accounts.finishPasskeyRegistration(sessionToken, { ceremonyId, credential });
+    await accounts.finishPasskeyRegistration(sessionToken, {
+      ceremonyId,
+      credential,
+    });
   });
 }
 
 /** Resolves to false when a listener still needs the session. */
 export async function signOut(services: Services): Promise<boolean> {
-  const results = await Promise.all([...getAccountListeners(services)].map(listener => listener.prepareSignOut()));
+  const results = await Promise.all(
+    [...getAccountListeners(services)].map(listener =>
+      listener.prepareSignOut(),
+    ),
+  );
   if (!results.every(Boolean)) {
     return false;
   }
@@ -44,6 +60,8 @@ export async function signOut(services: Services): Promise<boolean> {
 
 export async function deleteAccount(services: Services): Promise<void> {
   await callWithSession(services, services.accounts.deleteAccount);
-  getAccountListeners(services).forEach(listener => listener.onAccountDeleted());
+  getAccountListeners(services).forEach(listener =>
+    listener.onAccountDeleted(),
+  );
   await setSession(services, null);
 }

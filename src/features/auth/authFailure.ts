@@ -24,7 +24,10 @@ const PASSKEY_FAILURES: Record<PasskeyErrorCode, AuthFailure | null> = {
  * Returns null when `error` is null or the user cancelled.
  * The server validates addresses and tokens: `invalidRequestFailure` names the input that it refused.
  */
-export function getAuthFailure(error: unknown, invalidRequestFailure: AuthFailure = 'unknown'): AuthFailure | null {
+export function getAuthFailure(
+  error: unknown,
+  invalidRequestFailure: AuthFailure = 'unknown',
+): AuthFailure | null {
   if (error === null) {
     return null;
   }
@@ -32,5 +35,7 @@ export function getAuthFailure(error: unknown, invalidRequestFailure: AuthFailur
     return PASSKEY_FAILURES[error.code];
   }
   const code = getApiErrorCode(error);
-  return code === 'invalid_request' ? invalidRequestFailure : (API_FAILURES[code] ?? 'unknown');
+  return code === 'invalid_request'
+    ? invalidRequestFailure
+    : (API_FAILURES[code] ?? 'unknown');
 }

@@ -31,17 +31,27 @@ export function useSession(): Session | null {
 
 /** An unreadable keychain counts as signed out, because the app works without an account. */
 export async function loadSession(services: Services): Promise<void> {
-  const text = await services.secureStorage.getSecret(SESSION_KEY).catch(() => null);
-  getSessionStore(services).setState({ session: text ? decodeRecord(SESSION_FORMAT, text) : null });
+  const text = await services.secureStorage
+    .getSecret(SESSION_KEY)
+    .catch(() => null);
+  getSessionStore(services).setState({
+    session: text ? decodeRecord(SESSION_FORMAT, text) : null,
+  });
 }
 
 /** Null signs out on this device. If the keychain write fails, the change lasts until the app closes. */
-export async function setSession(services: Services, session: Session | null): Promise<void> {
+export async function setSession(
+  services: Services,
+  session: Session | null,
+): Promise<void> {
   const { secureStorage } = services;
   getSessionStore(services).setState({ session });
   updateProfile(services, { accountId: session?.accountId ?? null });
   const write = session
-    ? secureStorage.setSecret(SESSION_KEY, encodeRecord(SESSION_FORMAT, session))
+    ? secureStorage.setSecret(
+        SESSION_KEY,
+        encodeRecord(SESSION_FORMAT, session),
+      )
     : secureStorage.removeSecret(SESSION_KEY);
   await write.catch(error => console.warn('The keychain write failed', error));
 }
@@ -53,12 +63,20 @@ export async function callWithSession<Result>(
 ): Promise<Result> {
   const session = getSession(services);
   if (!session) {
-    throw new ApiError({ title: 'Unauthorized', status: 401, code: 'unauthorized', detail: 'no stored session' });
+    throw new ApiError({
+      title: 'Unauthorized',
+      status: 401,
+      code: 'unauthorized',
+      detail: 'no stored session',
+    });
   }
   try {
     return await sendRequest(session.sessionToken);
   } catch (error) {
-    if (getApiErrorCode(error) === 'unauthorized' && getSession(services) === session) {
+    if (
+      getApiErrorCode(error) === 'unauthorized' &&
+      getSession(services) === session
+    ) {
       await setSession(services, null);
     }
     throw error;

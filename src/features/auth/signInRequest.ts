@@ -10,10 +10,15 @@ interface SignInRequest {
   onSignedIn: (() => void) | null;
 }
 
-export const DEFAULT_SIGN_IN_REQUEST: SignInRequest = { purpose: 'general', onSignedIn: null };
+export const DEFAULT_SIGN_IN_REQUEST: SignInRequest = {
+  purpose: 'general',
+  onSignedIn: null,
+};
 
 /** Not route parameters, because opening the mailed link replaces those. */
-export const getSignInRequestStore = memoizePerServices(() => createStore(() => DEFAULT_SIGN_IN_REQUEST));
+export const getSignInRequestStore = memoizePerServices(() =>
+  createStore(() => DEFAULT_SIGN_IN_REQUEST),
+);
 
 /** Returns a function that opens Sign-in above the current screen. */
 export function useRequestSignIn() {

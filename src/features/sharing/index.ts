@@ -1,4 +1,8 @@
-export { OpenShareRow, ShareButton, ShareChip } from './components/shareControls';
+export {
+  OpenShareRow,
+  ShareButton,
+  ShareChip,
+} from './components/shareControls';
 export { ShareNotice } from './components/ShareNotice';
 export { ShareViewerScreen } from './screens/ShareViewerScreen';
 export { ShareWalkScreen } from './screens/ShareWalkScreen';

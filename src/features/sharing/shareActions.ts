@@ -11,14 +11,22 @@ import { dispatchShareAction, getShareState } from './shareStore';
  * Shares the walk in progress, or else the next walk, with `plannedPolyline` as its route until it starts.
  * Any earlier link is revoked. Rejects with an `ApiError`.
  */
-export async function createShare(services: Services, audience: Audience, plannedPolyline = ''): Promise<void> {
+export async function createShare(
+  services: Services,
+  audience: Audience,
+  plannedPolyline = '',
+): Promise<void> {
   const controller = getWalkController(services);
   const walk = getActiveWalk(services);
   const walkId = controller.getWalkId();
   const polyline = walk ? encodeWayAhead(walk) : plannedPolyline;
   const nowMs = services.clock.now();
   const { id, url } = await callWithSession(services, sessionToken =>
-    services.shares.createShare(sessionToken, { ...audience, walkId, polyline }),
+    services.shares.createShare(sessionToken, {
+      ...audience,
+      walkId,
+      polyline,
+    }),
   );
   dispatchShareAction(services, { type: 'created', id, url, audience, nowMs });
   // The walk finished during the request, and its share must not pass to the next walk.
@@ -39,6 +47,8 @@ export function sendShareLink(services: Services): void {
   if (share) {
     services.shareSheet
       .shareText(t('sharing:invitation', { url: share.url }))
-      .catch(() => showToast({ message: t('sharing:failures.shareSheet'), isError: true }));
+      .catch(() =>
+        showToast({ message: t('sharing:failures.shareSheet'), isError: true }),
+      );
   }
 }

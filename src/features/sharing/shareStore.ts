@@ -1,9 +1,18 @@
 import { createStore, useStore } from 'zustand';
-import { memoizePerServices, useIsOnline, useServices, type Services } from '../../services';
+import {
+  memoizePerServices,
+  useIsOnline,
+  useServices,
+  type Services,
+} from '../../services';
 import { getRecordStorage } from '../../storage';
 import { useSession } from '../auth';
 import { reduceShareState, type ShareAction } from './core/shareMachine';
-import { INITIAL_SHARE_STATE, SHARE_STATE_FORMAT, type ShareState } from './core/shareState';
+import {
+  INITIAL_SHARE_STATE,
+  SHARE_STATE_FORMAT,
+  type ShareState,
+} from './core/shareState';
 
 const SHARE_STATE_KEY = 'sharing';
 
@@ -19,37 +28,52 @@ export function getShareState(services: Services): ShareState {
 
 export function setShareState(services: Services, state: ShareState): void {
   if (state !== getShareState(services)) {
-    getRecordStorage(services).writeRecord(SHARE_STATE_KEY, SHARE_STATE_FORMAT, state);
+    getRecordStorage(services).writeRecord(
+      SHARE_STATE_KEY,
+      SHARE_STATE_FORMAT,
+      state,
+    );
     getShareStore(services).setState({ state });
   }
 }
 
-export function dispatchShareAction(services: Services, action: ShareAction): void {
+export function dispatchShareAction(
+  services: Services,
+  action: ShareAction,
+): void {
   setShareState(services, reduceShareState(getShareState(services), action));
 }
 
 export async function loadShareState(services: Services): Promise<void> {
-  const state = await getRecordStorage(services).readRecord(SHARE_STATE_KEY, SHARE_STATE_FORMAT);
+  const state = await getRecordStorage(services).readRecord(
+    SHARE_STATE_KEY,
+    SHARE_STATE_FORMAT,
+  );
   getShareStore(services).setState({ state: state ?? INITIAL_SHARE_STATE });
 }
 
-export function useShareState<Value>(select: (state: ShareState) => Value): Value {
+export function useShareState<Value>(
+  select: (state: ShareState) => Value,
+): Value {
   return useStore(getShareStore(useServices()), ({ state }) => select(state));
 }
 
 export function useShareStatus(): ShareStatus {
   const isOnline = useIsOnline();
   const session = useSession();
-  return useStore(getShareStore(useServices()), ({ state: { share }, hasDeliveryFailed }) => {
-    if (!share) {
-      return 'off';
-    }
-    if (!session) {
-      return 'signedOut';
-    }
-    if (share.walkId === null) {
-      return 'waiting';
-    }
-    return isOnline && !hasDeliveryFailed ? 'live' : 'paused';
-  });
+  return useStore(
+    getShareStore(useServices()),
+    ({ state: { share }, hasDeliveryFailed }) => {
+      if (!share) {
+        return 'off';
+      }
+      if (!session) {
+        return 'signedOut';
+      }
+      if (share.walkId === null) {
+        return 'waiting';
+      }
+      return isOnline && !hasDeliveryFailed ? 'live' : 'paused';
+    },
+  );
 }

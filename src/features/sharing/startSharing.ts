@@ -4,12 +4,24 @@ import type { Unsubscribe } from '../../platform';
 import type { Services } from '../../services';
 import { subscribeToLocalDataDeletion } from '../../storage';
 import { getSessionStore, subscribeToAccount } from '../auth';
-import { encodeWayAhead, getActiveWalk, getWalkController, getWalkStore, type ActiveWalk } from '../walk';
-import { getNextWrite, reduceShareState } from './core/shareMachine';
+import {
+  encodeWayAhead,
+  getActiveWalk,
+  getWalkController,
+  getWalkStore,
+  type ActiveWalk,
+} from '../walk';
+import { reduceShareState } from './core/shareMachine';
 import { INITIAL_SHARE_STATE } from './core/shareState';
 import { deliverWrites } from './delivery';
 import { stopSharing } from './shareActions';
-import { dispatchShareAction, getShareState, getShareStore, loadShareState, setShareState } from './shareStore';
+import {
+  dispatchShareAction,
+  getShareState,
+  getShareStore,
+  loadShareState,
+  setShareState,
+} from './shareStore';
 
 const RETRY_INTERVAL_MS = 15_000;
 const EXPIRY_NOTIFICATION_ID = 'share-expiry';
@@ -32,7 +44,10 @@ function followWalk(services: Services): void {
     const isNewShare = walk.shareId !== share.id;
     if (isNewShare || walk.navigation.legs !== sharedLegs) {
       sharedLegs = walk.navigation.legs;
-      dispatchShareAction(services, { type: 'routeChanged', polyline: encodeWayAhead(walk) });
+      dispatchShareAction(services, {
+        type: 'routeChanged',
+        polyline: encodeWayAhead(walk),
+      });
     }
     if (isNewShare) {
       controller.setDetails({ shareId: share.id });
@@ -47,7 +62,10 @@ function followWalk(services: Services): void {
   });
   controller.subscribe(event => {
     if (event.type === 'finished') {
-      dispatchShareAction(services, { type: 'walkFinished', reason: event.record.endReason });
+      dispatchShareAction(services, {
+        type: 'walkFinished',
+        reason: event.record.endReason,
+      });
     }
   });
 }
@@ -57,14 +75,20 @@ function scheduleDelivery(services: Services): void {
   let cancelTimer: Unsubscribe | null = null;
 
   function retryDelivery() {
-    dispatchShareAction(services, { type: 'timePassed', nowMs: services.clock.now() });
+    dispatchShareAction(services, {
+      type: 'timePassed',
+      nowMs: services.clock.now(),
+    });
     deliverWrites(services);
   }
 
   function updateTimer() {
     const { share, queuedEnds } = getShareState(services);
     if (share || queuedEnds.length > 0) {
-      cancelTimer ??= services.clock.setInterval(retryDelivery, RETRY_INTERVAL_MS);
+      cancelTimer ??= services.clock.setInterval(
+        retryDelivery,
+        RETRY_INTERVAL_MS,
+      );
     } else {
       cancelTimer?.();
       cancelTimer = null;
@@ -74,14 +98,14 @@ function scheduleDelivery(services: Services): void {
   getShareStore(services).subscribe(({ state }, previous) => {
     if (state !== previous.state) {
       updateTimer();
-      if (getNextWrite(state)) {
-        deliverWrites(services);
-      }
+      deliverWrites(services);
     }
   });
   services.connectivity.subscribe(isOnline => isOnline && retryDelivery());
   services.appVisibility.subscribe(isVisible => isVisible && retryDelivery());
-  getSessionStore(services).subscribe(({ session }) => session && retryDelivery());
+  getSessionStore(services).subscribe(
+    ({ session }) => session && retryDelivery(),
+  );
   updateTimer();
   retryDelivery();
 }
@@ -97,7 +121,9 @@ function announceExpiry(services: Services): void {
         .show({
           id: EXPIRY_NOTIFICATION_ID,
           channel: 'alert',
-          title: t('sharing:notices.expiringTitle', { time: formatTime(share.expiresAtMs) }),
+          title: t('sharing:notices.expiringTitle', {
+            time: formatTime(share.expiresAtMs),
+          }),
           body: t('sharing:notices.expiringMessage'),
         })
         .catch(() => {});
@@ -119,7 +145,14 @@ export async function startSharing(services: Services): Promise<void> {
   });
   subscribeToLocalDataDeletion(services, () => {
     // Queued ends are kept, or their links would stay open.
-    const { queuedEnds } = reduceShareState(getShareState(services), { type: 'stopped' });
-    setShareState(services, queuedEnds.length > 0 ? { ...INITIAL_SHARE_STATE, queuedEnds } : INITIAL_SHARE_STATE);
+    const { queuedEnds } = reduceShareState(getShareState(services), {
+      type: 'stopped',
+    });
+    setShareState(
+      services,
+      queuedEnds.length > 0
+        ? { ...INITIAL_SHARE_STATE, queuedEnds }
+        : INITIAL_SHARE_STATE,
+    );
   });
 }

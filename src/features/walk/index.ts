@@ -30,5 +30,6 @@ export { getHistoryStore, useWalkEntries } from './history/historyStore';
 export { decodeTrack, encodeTrack } from './history/track';
 export type { Vitals, WalkEntry, WalkRecord } from './history/walkRecord';
 export { StartWalkButton } from './components/StartWalkButton';
+export { WalkerMarker } from './components/WalkerMarker';
 export { NavigationScreen } from './screens/NavigationScreen';
 export { WalkSummaryScreen } from './screens/WalkSummaryScreen';

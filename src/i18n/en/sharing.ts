@@ -16,12 +16,14 @@ export const sharing = {
     signIn: 'Sign in to share',
     errors: {
       tooManyLabels: 'List up to 10 people.',
-      labelTooLong: 'Keep each name to 60 characters, with commas between them.',
+      labelTooLong:
+        'Keep each name to 60 characters, with commas between them.',
       nameTooLong: 'Keep your name to 60 characters.',
     },
   },
   failures: {
-    unreachable: 'Sharing needs a connection. Check yours and try again. You can still walk without it.',
+    unreachable:
+      'Sharing needs a connection. Check yours and try again. You can still walk without it.',
     unknown: 'We couldn’t create the link. Please try again.',
     shareSheet: 'The link couldn’t be sent. Please try again.',
   },
@@ -33,10 +35,13 @@ export const sharing = {
     signedOut: 'Sharing paused',
   },
   statusMessages: {
-    waiting: 'Your watchers can see the route now. They’ll see where you are once you start walking.',
+    waiting:
+      'Your watchers can see the route now. They’ll see where you are once you start walking.',
     live: 'Your watchers can see your route and where you are.',
-    paused: 'Dapple can’t be reached, so your watchers see your last position. Sharing resumes by itself.',
-    signedOut: 'You’ve been signed out. Sign in again so that your watchers can see you.',
+    paused:
+      'Dapple can’t be reached, so your watchers see your last position. Sharing resumes by itself.',
+    signedOut:
+      'You’ve been signed out. Sign in again so that your watchers can see you.',
   },
   details: {
     link: 'Link',
@@ -49,7 +54,8 @@ export const sharing = {
     stopMessage: 'The link will stop working. Your walk carries on.',
     keep: 'Keep sharing',
     stopped: 'Sharing stopped',
-    stoppedOffline: 'Sharing stopped. The link closes as soon as Dapple can be reached.',
+    stoppedOffline:
+      'Sharing stopped. The link closes as soon as Dapple can be reached.',
     hint: 'Opens sharing',
   },
   invitation: 'Follow my walk live on Dapple: {{url}}',
@@ -59,7 +65,8 @@ export const sharing = {
     signedOutMessage: 'Sign in again so that your watchers can see you.',
     expiringTitle: 'Your link ends at {{time}}',
     expiringMessage: 'A link lasts 6 hours. Send a new one to keep sharing.',
-    expiringSpoken: 'Your sharing link ends soon. Open Dapple to send a new one.',
+    expiringSpoken:
+      'Your sharing link ends soon. Open Dapple to send a new one.',
     lapsedTitle: 'Sharing has stopped',
     lapsedMessage: 'Your link no longer works. Send a new one to keep sharing.',
     renew: 'Send a new link',
@@ -75,27 +82,50 @@ export const sharing = {
     position: 'Latest position',
     recentre: 'Show the whole walk',
     statuses: {
-      notStarted: { label: 'Not started yet', message: 'This is the planned route. A dot appears when the walk begins.' },
-      moving: { label: 'On the move', message: 'The dot moves by itself. There’s no need to refresh.' },
-      stationary: { label: 'Resting', message: 'Stopped for now. Their phone is still sending updates.' },
-      paused: { label: 'Paused', message: 'They paused the walk. Their phone is still sending updates.' },
-      returning: { label: 'Heading back', message: 'They’re cutting the walk short. The map shows the new route.' },
+      notStarted: {
+        label: 'Not started yet',
+        message:
+          'This is the planned route. A dot appears when the walk begins.',
+      },
+      moving: {
+        label: 'On the move',
+        message: 'The dot moves by itself. There’s no need to refresh.',
+      },
+      stationary: {
+        label: 'Resting',
+        message: 'Stopped for now. Their phone is still sending updates.',
+      },
+      paused: {
+        label: 'Paused',
+        message: 'They paused the walk. Their phone is still sending updates.',
+      },
+      returning: {
+        label: 'Heading back',
+        message: 'They’re cutting the walk short. The map shows the new route.',
+      },
       noSignal: {
         label: 'No signal',
-        message: 'Their phone has stopped sending updates. The dot is where they were last seen. If you’re worried, call them.',
+        message:
+          'Their phone has stopped sending updates. The dot is where they were last seen. If you’re worried, call them.',
       },
-      outdated: { label: 'Out of date', message: 'The dot is the last position that reached you.' },
+      outdated: {
+        label: 'Out of date',
+        message: 'The dot is the last position that reached you.',
+      },
     },
     ended: 'This walk has ended.',
     endReasons: {
       arrived: 'They arrived.',
       ended: 'The walker ended it.',
-      abandoned: 'There was no movement for 2 hours. If you didn’t expect that, call them.',
-      expired: 'The link expired after 6 hours. If they’re still out, ask for a new one.',
+      abandoned:
+        'There was no movement for 2 hours. If you didn’t expect that, call them.',
+      expired:
+        'The link expired after 6 hours. If they’re still out, ask for a new one.',
       revoked: 'The walker stopped sharing with this link.',
     },
     unknownTitle: 'We can’t find this walk',
-    unknownMessage: 'The link may be incomplete or old. Ask the walker to send it again.',
+    unknownMessage:
+      'The link may be incomplete or old. Ask the walker to send it again.',
     unreachableTitle: 'Can’t reach Dapple',
     unreachableMessage: 'Check your connection. We’ll keep trying.',
   },

@@ -5,6 +5,7 @@ import {
   ReturnPrompt,
   getHeartRateStore,
 } from '../../features/guardian';
+import { ShareChip, ShareNotice } from '../../features/sharing';
 import { AddStopButton, AddStopSheet } from '../../features/stops';
 import { NavigationScreen } from '../../features/walk';
 import { useServices } from '../../services';
@@ -16,7 +17,13 @@ export function NavigationRoute() {
   );
   return (
     <NavigationScreen
-      statusChips={<GuardianChip />}
+      statusChips={
+        <>
+          <GuardianChip />
+          <ShareChip />
+        </>
+      }
+      banners={<ShareNotice />}
       heartRateStat={hasHeartRateSource ? <HeartRateStat /> : undefined}
       addStopAction={<AddStopButton />}
       overlays={

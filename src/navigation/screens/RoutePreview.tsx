@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StrainWarning } from '../../features/guardian';
 import { PetAdvisories } from '../../features/pets';
 import { RoutePreviewScreen } from '../../features/routes';
+import { ShareButton } from '../../features/sharing';
 import { StartWalkButton } from '../../features/walk';
 
 export function RoutePreview() {
@@ -10,6 +11,7 @@ export function RoutePreview() {
     <RoutePreviewScreen
       onBack={navigation.goBack}
       renderStart={planned => <StartWalkButton planned={planned} />}
+      renderShare={planned => <ShareButton polyline={planned.route.polyline} />}
       renderAdvisories={planned => (
         <>
           <StrainWarning planned={planned} />

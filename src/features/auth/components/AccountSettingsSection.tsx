@@ -38,7 +38,11 @@ export function AccountSettingsSection({ children }: { children?: ReactNode }) {
       showToast(
         isSignedOut
           ? { message: t('auth:account.signedOut') }
-          : { message: t('auth:account.signOutBlocked'), isError: true, isLong: true },
+          : {
+              message: t('auth:account.signOutBlocked'),
+              isError: true,
+              isLong: true,
+            },
       ),
   });
 
@@ -51,7 +55,11 @@ export function AccountSettingsSection({ children }: { children?: ReactNode }) {
       } else if (await deleteLocalData(services)) {
         showToast({ message: t('auth:account.deletedWithData') });
       } else {
-        showToast({ message: t('auth:account.dataDeletionFailed'), isError: true, isLong: true });
+        showToast({
+          message: t('auth:account.dataDeletionFailed'),
+          isError: true,
+          isLong: true,
+        });
       }
     },
     onError(error) {
@@ -81,7 +89,11 @@ export function AccountSettingsSection({ children }: { children?: ReactNode }) {
       onSignIn={() => requestSignIn('general')}
       onAddPasskey={() => passkeyRegistration.mutate()}
       onSignOut={() => signingOut.mutate()}
-      onRequestDeletion={() => (session ? confirmDeletion() : requestSignIn('deleteAccount', confirmDeletion))}
+      onRequestDeletion={() =>
+        session
+          ? confirmDeletion()
+          : requestSignIn('deleteAccount', confirmDeletion)
+      }
       onShouldDeleteLocalDataChange={setShouldDeleteLocalData}
       onDelete={() => deletion.mutate()}
       onCancelDeletion={() => setIsConfirmingDeletion(false)}

@@ -5,7 +5,14 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { Banner, ConfirmDialog, ListCard, ListRow, SectionHeader, SwitchRow } from '../../../components/ui';
+import {
+  Banner,
+  ConfirmDialog,
+  ListCard,
+  ListRow,
+  SectionHeader,
+  SwitchRow,
+} from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { useTheme } from '../../../theme';
 import type { AuthFailure } from '../authFailure';
@@ -37,7 +44,9 @@ export function AccountSettingsView(props: AccountSettingsViewProps) {
   const isSignedIn = email !== null;
 
   function getActionProps(isPending: boolean, onPress: () => void) {
-    return isPending ? { trailing: <ActivityIndicator color={colors.primary} /> } : { onPress };
+    return isPending
+      ? { trailing: <ActivityIndicator color={colors.primary} /> }
+      : { onPress };
   }
 
   return (
@@ -46,9 +55,19 @@ export function AccountSettingsView(props: AccountSettingsViewProps) {
       {props.children}
       <ListCard>
         {isSignedIn ? (
-          <ListRow icon={UserRound} iconTone="primary" title={email} subtitle={t('account.signedIn')} />
+          <ListRow
+            icon={UserRound}
+            iconTone="primary"
+            title={email}
+            subtitle={t('account.signedIn')}
+          />
         ) : (
-          <ListRow icon={LogIn} title={t('account.signIn')} subtitle={t('account.signInHint')} onPress={props.onSignIn} />
+          <ListRow
+            icon={LogIn}
+            title={t('account.signIn')}
+            subtitle={t('account.signInHint')}
+            onPress={props.onSignIn}
+          />
         )}
         {isSignedIn && props.canUsePasskey && (
           <ListRow
@@ -59,9 +78,18 @@ export function AccountSettingsView(props: AccountSettingsViewProps) {
           />
         )}
         {isSignedIn && (
-          <ListRow icon={LogOut} title={t('account.signOut')} {...getActionProps(props.isSigningOut, props.onSignOut)} />
+          <ListRow
+            icon={LogOut}
+            title={t('account.signOut')}
+            {...getActionProps(props.isSigningOut, props.onSignOut)}
+          />
         )}
-        <ListRow icon={UserRoundX} tone="danger" title={t('account.delete')} onPress={props.onRequestDeletion} />
+        <ListRow
+          icon={UserRoundX}
+          tone="danger"
+          title={t('account.delete')}
+          onPress={props.onRequestDeletion}
+        />
       </ListCard>
       <ConfirmDialog
         isVisible={props.isConfirmingDeletion && isSignedIn}
@@ -76,13 +104,19 @@ export function AccountSettingsView(props: AccountSettingsViewProps) {
         <ListCard>
           <SwitchRow
             title={t('account.confirm.localData')}
-            subtitle={t(shouldDeleteLocalData ? 'account.confirm.localDataDeleted' : 'account.confirm.localDataKept')}
+            subtitle={t(
+              shouldDeleteLocalData
+                ? 'account.confirm.localDataDeleted'
+                : 'account.confirm.localDataKept',
+            )}
             value={shouldDeleteLocalData}
             disabled={props.isDeleting}
             onValueChange={props.onShouldDeleteLocalDataChange}
           />
         </ListCard>
-        {deletionFailure && <Banner tone="danger" message={t(`failures.${deletionFailure}`)} />}
+        {deletionFailure && (
+          <Banner tone="danger" message={t(`failures.${deletionFailure}`)} />
+        )}
       </ConfirmDialog>
     </>
   );

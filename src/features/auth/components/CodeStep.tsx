@@ -5,17 +5,33 @@ import { fonts, spacing, typography } from '../../../theme';
 import { StepIntro } from './StepIntro';
 import type { StepProps } from './stepProps';
 
-export function CodeStep({ header, failure, pendingMethod, ...form }: StepProps) {
+export function CodeStep({
+  header,
+  failure,
+  pendingMethod,
+  ...form
+}: StepProps) {
   const { t } = useTranslation('auth');
   const failureText = failure ? t(`failures.${failure}`) : undefined;
-  const isFieldFailure = failure === 'codeInvalid' || failure === 'codeIncomplete';
+  const isFieldFailure =
+    failure === 'codeInvalid' || failure === 'codeIncomplete';
   return (
     <Screen
       testID="sign-in-screen"
       header={header}
-      footer={<Button label={t('code.submit')} isLoading={pendingMethod === 'code'} onPress={form.onSubmitCode} />}
+      footer={
+        <Button
+          label={t('code.submit')}
+          isLoading={pendingMethod === 'code'}
+          onPress={form.onSubmitCode}
+        />
+      }
     >
-      <StepIntro isSent title={t('code.title')} message={t('code.message', { email: form.email.trim() })} />
+      <StepIntro
+        isSent
+        title={t('code.title')}
+        message={t('code.message', { email: form.email.trim() })}
+      />
       <TextField
         label={t('code.label')}
         hint={t('code.hint')}
@@ -27,10 +43,21 @@ export function CodeStep({ header, failure, pendingMethod, ...form }: StepProps)
         onSubmitEditing={form.onSubmitCode}
         style={styles.code}
       />
-      {failure && !isFieldFailure && <Banner tone="danger" message={failureText} />}
+      {failure && !isFieldFailure && (
+        <Banner tone="danger" message={failureText} />
+      )}
       <View>
-        <Button variant="plain" label={t('code.resend')} isLoading={pendingMethod === 'mail'} onPress={form.onSendMail} />
-        <Button variant="plain" label={t('code.changeEmail')} onPress={form.onRestart} />
+        <Button
+          variant="plain"
+          label={t('code.resend')}
+          isLoading={pendingMethod === 'mail'}
+          onPress={form.onSendMail}
+        />
+        <Button
+          variant="plain"
+          label={t('code.changeEmail')}
+          onPress={form.onRestart}
+        />
       </View>
     </Screen>
   );

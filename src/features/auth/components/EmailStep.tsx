@@ -5,7 +5,13 @@ import { useTranslation } from '../../../i18n';
 import { StepIntro } from './StepIntro';
 import type { StepProps } from './stepProps';
 
-export function EmailStep({ header, purpose, failure, pendingMethod, ...form }: StepProps) {
+export function EmailStep({
+  header,
+  purpose,
+  failure,
+  pendingMethod,
+  ...form
+}: StepProps) {
   const { t } = useTranslation('auth');
   const failureText = failure ? t(`failures.${failure}`) : undefined;
   const isFieldFailure = failure === 'emailInvalid';
@@ -13,9 +19,18 @@ export function EmailStep({ header, purpose, failure, pendingMethod, ...form }: 
     <Screen
       testID="sign-in-screen"
       header={header}
-      footer={<Button label={t('email.send')} isLoading={pendingMethod === 'mail'} onPress={form.onSendMail} />}
+      footer={
+        <Button
+          label={t('email.send')}
+          isLoading={pendingMethod === 'mail'}
+          onPress={form.onSendMail}
+        />
+      }
     >
-      <StepIntro title={t(`purposes.${purpose}.title`)} message={t(`purposes.${purpose}.message`)} />
+      <StepIntro
+        title={t(`purposes.${purpose}.title`)}
+        message={t(`purposes.${purpose}.message`)}
+      />
       <TextField
         label={t('email.label')}
         placeholder={t('email.placeholder')}
@@ -31,7 +46,9 @@ export function EmailStep({ header, purpose, failure, pendingMethod, ...form }: 
         onChangeText={form.onEmailChange}
         onSubmitEditing={form.onSendMail}
       />
-      {failure && !isFieldFailure && <Banner tone="danger" message={failureText} />}
+      {failure && !isFieldFailure && (
+        <Banner tone="danger" message={failureText} />
+      )}
       {form.canUsePasskey && (
         <Button
           variant="secondary"

@@ -6,17 +6,33 @@ import { useTranslation } from '../../../i18n';
 import { useTheme } from '../../../theme';
 import type { StepProps } from './stepProps';
 
-export function LinkStep({ header, failure, onRestart, onRetryLink }: StepProps) {
+export function LinkStep({
+  header,
+  failure,
+  onRestart,
+  onRetryLink,
+}: StepProps) {
   const { t } = useTranslation(['auth', 'common']);
   const { colors } = useTheme();
   const restartAction = { label: t('link.requestNew'), onPress: onRestart };
   return (
     <Screen testID="sign-in-screen" header={header}>
       {failure === null && (
-        <EmptyState illustration={<ActivityIndicator size="large" color={colors.primary} />} title={t('link.verifying')} />
+        <EmptyState
+          illustration={
+            <ActivityIndicator size="large" color={colors.primary} />
+          }
+          title={t('link.verifying')}
+        />
       )}
       {failure === 'linkExpired' && (
-        <EmptyState icon={ClockAlert} tone="warning" title={t('link.expiredTitle')} message={t('link.expiredMessage')} action={restartAction} />
+        <EmptyState
+          icon={ClockAlert}
+          tone="warning"
+          title={t('link.expiredTitle')}
+          message={t('link.expiredMessage')}
+          action={restartAction}
+        />
       )}
       {failure !== null && failure !== 'linkExpired' && (
         <EmptyState

@@ -45,7 +45,10 @@ export function useSignIn(token: string | undefined) {
         setCode('');
         return setStep('code');
       case 'code':
-        return setSession(services, await accounts.verifyCode(attempt.email, attempt.code));
+        return setSession(
+          services,
+          await accounts.verifyCode(attempt.email, attempt.code),
+        );
       case 'link':
         return setSession(services, await accounts.verifyToken(attempt.token));
       case 'passkey':
@@ -56,7 +59,8 @@ export function useSignIn(token: string | undefined) {
   const { mutate, isPending, variables } = useMutation({
     mutationFn: runAttempt,
     onMutate: () => setFailure(null),
-    onError: (error, { method }) => setFailure(getAuthFailure(error, INVALID_INPUT_FAILURES[method])),
+    onError: (error, { method }) =>
+      setFailure(getAuthFailure(error, INVALID_INPUT_FAILURES[method])),
   });
 
   useEffect(() => {
@@ -94,7 +98,9 @@ export function useSignIn(token: string | undefined) {
       }
     },
     onSendMail: () =>
-      trimmedEmail.includes('@') ? startAttempt({ method: 'mail', email: trimmedEmail }) : setFailure('emailInvalid'),
+      trimmedEmail.includes('@')
+        ? startAttempt({ method: 'mail', email: trimmedEmail })
+        : setFailure('emailInvalid'),
     onSubmitCode: () =>
       code.length === CODE_LENGTH
         ? startAttempt({ method: 'code', email: trimmedEmail, code })

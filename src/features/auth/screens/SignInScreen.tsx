@@ -6,7 +6,10 @@ import { t } from '../../../i18n';
 import { useServices } from '../../../services';
 import { useSignIn } from '../hooks/useSignIn';
 import { useSession } from '../sessionStore';
-import { DEFAULT_SIGN_IN_REQUEST, getSignInRequestStore } from '../signInRequest';
+import {
+  DEFAULT_SIGN_IN_REQUEST,
+  getSignInRequestStore,
+} from '../signInRequest';
 import { SignInView } from './SignInScreen.view';
 
 /** Closes as soon as there is a session, which returns to the screen that asked for one. */
@@ -25,7 +28,10 @@ export function SignInScreen({ token }: { token?: string }) {
       onSignedIn?.();
     }
   }, [email, navigation, requestStore]);
-  useEffect(() => () => requestStore.setState(DEFAULT_SIGN_IN_REQUEST), [requestStore]);
+  useEffect(
+    () => () => requestStore.setState(DEFAULT_SIGN_IN_REQUEST),
+    [requestStore],
+  );
 
   return <SignInView {...form} purpose={purpose} onBack={navigation.goBack} />;
 }

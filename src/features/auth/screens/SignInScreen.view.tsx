@@ -16,5 +16,7 @@ export interface SignInViewProps extends SignInForm {
 export function SignInView({ onBack, ...props }: SignInViewProps) {
   const { t } = useTranslation('auth');
   const Step = STEP_COMPONENTS[props.step];
-  return <Step {...props} header={<Header title={t('title')} onBack={onBack} />} />;
+  return (
+    <Step {...props} header={<Header title={t('title')} onBack={onBack} />} />
+  );
 }

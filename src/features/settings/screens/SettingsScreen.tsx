@@ -2,8 +2,10 @@ import { useState } from 'react';
 import { showToast } from '../../../components/ui';
 import { t } from '../../../i18n';
 import { useServices } from '../../../services';
+import { AccountSettingsSection } from '../../auth';
 import { GuardianSettingsSection } from '../../guardian';
 import { updateProfile, useProfile } from '../../profile';
+import { OpenShareRow } from '../../sharing';
 import type { SettingsSheet } from '../components/sectionProps';
 import { useDataSettings } from '../hooks/useDataSettings';
 import { useNoticeSettings } from '../hooks/useNoticeSettings';
@@ -35,6 +37,9 @@ export function SettingsScreen() {
       onOpenUrl={openUrl}
     >
       <GuardianSettingsSection />
+      <AccountSettingsSection>
+        <OpenShareRow />
+      </AccountSettingsSection>
     </SettingsView>
   );
 }

@@ -11,10 +11,24 @@ import { useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BaseMap, StatusBarScrim } from '../../../components/BaseMap';
-import { BackButton, Banner, IconButton, IconDisc, Text, useBottomPadding } from '../../../components/ui';
+import {
+  BackButton,
+  Banner,
+  IconButton,
+  IconDisc,
+  Text,
+  useBottomPadding,
+} from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { decodePolyline } from '../../../lib/geo';
-import { createStyles, radius, shadows, spacing, tones, TOUCH_TARGET } from '../../../theme';
+import {
+  createStyles,
+  radius,
+  shadows,
+  spacing,
+  tones,
+  TOUCH_TARGET,
+} from '../../../theme';
 import { buildEndpointMarkers, buildRoutePolylines } from '../../routes';
 import { WalkerMarker } from '../../walk';
 import { describeLiveWalk, type WalkerStatus } from '../viewer/describeViewer';
@@ -34,7 +48,15 @@ const STATUS_ICONS: Record<WalkerStatus, LucideIcon> = {
 const MAP_MARGIN = 48;
 const ENDPOINT_SIZE = 18;
 
-export function LiveWalk({ state, nowMs, onBack }: { state: LiveViewerState; nowMs: number; onBack: () => void }) {
+export function LiveWalk({
+  state,
+  nowMs,
+  onBack,
+}: {
+  state: LiveViewerState;
+  nowMs: number;
+  onBack: () => void;
+}) {
   const { t } = useTranslation('sharing');
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -45,16 +67,28 @@ export function LiveWalk({ state, nowMs, onBack }: { state: LiveViewerState; now
 
   const points = useMemo(() => decodePolyline(polyline), [polyline]);
   const polylines = useMemo(
-    () => buildRoutePolylines({ polyline, segments: [{ startIndex: 0, endIndex: points.length - 1, exposure: 'shaded' }] }),
+    () =>
+      buildRoutePolylines({
+        polyline,
+        segments: [
+          { startIndex: 0, endIndex: points.length - 1, exposure: 'shaded' },
+        ],
+      }),
     [polyline, points],
   );
-  const markers = buildEndpointMarkers(points[0] ?? null, points.at(-1) ?? null, ENDPOINT_SIZE);
+  const markers = buildEndpointMarkers(
+    points[0] ?? null,
+    points.at(-1) ?? null,
+    ENDPOINT_SIZE,
+  );
   if (lastPing) {
     markers.push({
       id: walk.isPositionStale ? 'stale-walker' : 'walker',
       position: lastPing,
       accessibilityLabel: t('viewer.position'),
-      content: <WalkerMarker hasHeading={false} isUncertain={walk.isPositionStale} />,
+      content: (
+        <WalkerMarker hasHeading={false} isUncertain={walk.isPositionStale} />
+      ),
     });
   }
 
@@ -62,8 +96,17 @@ export function LiveWalk({ state, nowMs, onBack }: { state: LiveViewerState; now
     <View style={styles.screen}>
       <BaseMap
         accessibilityLabel={t('viewer.map')}
-        camera={isFramed ? { mode: 'fit', points: getFramedPoints(points, lastPing) } : { mode: 'free' }}
-        padding={{ top: top + TOUCH_TARGET + MAP_MARGIN, bottom: radius.sheet + MAP_MARGIN, left: MAP_MARGIN, right: MAP_MARGIN }}
+        camera={
+          isFramed
+            ? { mode: 'fit', points: getFramedPoints(points, lastPing) }
+            : { mode: 'free' }
+        }
+        padding={{
+          top: top + TOUCH_TARGET + MAP_MARGIN,
+          bottom: radius.sheet + MAP_MARGIN,
+          left: MAP_MARGIN,
+          right: MAP_MARGIN,
+        }}
         coveredHeight={radius.sheet}
         polylines={polylines}
         markers={markers}
@@ -72,21 +115,51 @@ export function LiveWalk({ state, nowMs, onBack }: { state: LiveViewerState; now
       <StatusBarScrim />
       <View style={[styles.buttons, { top: top + spacing.sm }]}>
         <BackButton isFloating onPress={onBack} />
-        {!isFramed && <IconButton variant="floating" icon={Scan} label={t('viewer.recentre')} onPress={() => setIsFramed(true)} />}
+        {!isFramed && (
+          <IconButton
+            variant="floating"
+            icon={Scan}
+            label={t('viewer.recentre')}
+            onPress={() => setIsFramed(true)}
+          />
+        )}
       </View>
-      <ScrollView style={styles.panel} contentContainerStyle={[styles.panelContent, { paddingBottom }]}>
-        <Text role="heading" variant="title">{walk.title}</Text>
+      <ScrollView
+        style={styles.panel}
+        contentContainerStyle={[styles.panelContent, { paddingBottom }]}
+      >
+        <Text role="heading" variant="title">
+          {walk.title}
+        </Text>
         <View style={styles.status}>
-          <IconDisc icon={STATUS_ICONS[walk.status]} tone={walk.tone} size={TOUCH_TARGET} />
+          <IconDisc
+            icon={STATUS_ICONS[walk.status]}
+            tone={walk.tone}
+            size={TOUCH_TARGET}
+          />
           <View style={styles.statusText}>
-            <Text aria-live="polite" variant="heading" color={tones[walk.tone].foreground}>{walk.label}</Text>
-            {walk.updateText !== null && <Text variant="detail" color="textSecondary" isTabular>{walk.updateText}</Text>}
+            <Text
+              aria-live="polite"
+              variant="heading"
+              color={tones[walk.tone].foreground}
+            >
+              {walk.label}
+            </Text>
+            {walk.updateText !== null && (
+              <Text variant="detail" color="textSecondary" isTabular>
+                {walk.updateText}
+              </Text>
+            )}
           </View>
         </View>
         {walk.connectionText === null ? (
           <Text color="textSecondary">{walk.message}</Text>
         ) : (
-          <Banner tone="warning" icon={CloudOff} message={walk.connectionText} />
+          <Banner
+            tone="warning"
+            icon={CloudOff}
+            message={walk.connectionText}
+          />
         )}
       </ScrollView>
     </View>

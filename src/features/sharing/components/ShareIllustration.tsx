@@ -10,10 +10,23 @@ export function ShareIllustration({ isLive }: { isLive: boolean }) {
   const dotColor = isLive ? mapColors.shaded : mapColors.alternative;
   return useIsLargeText() ? null : (
     <View aria-hidden style={[styles.frame, { borderColor: colors.border }]}>
-      <Svg width="100%" height={120} viewBox="0 0 360 120" preserveAspectRatio="xMidYMid slice">
+      <Svg
+        width="100%"
+        height={120}
+        viewBox="0 0 360 120"
+        preserveAspectRatio="xMidYMid slice"
+      >
         <Rect width={360} height={120} fill={mapColors.land} />
-        <Path d="M0 0h150c-10 26-52 18-72 44S20 66 0 60ZM190 120c14-26 60-18 86-42s62-16 84-8v50Z" fill={mapColors.park} />
-        <Path d="M196-8c-4 44-52 72-44 136" fill="none" stroke={mapColors.water} strokeWidth={18} />
+        <Path
+          d="M0 0h150c-10 26-52 18-72 44S20 66 0 60ZM190 120c14-26 60-18 86-42s62-16 84-8v50Z"
+          fill={mapColors.park}
+        />
+        <Path
+          d="M196-8c-4 44-52 72-44 136"
+          fill="none"
+          stroke={mapColors.water}
+          strokeWidth={18}
+        />
         <G fill={colors.distance} opacity={0.3}>
           <Circle cx={30} cy={26} r={13} />
           <Circle cx={50} cy={36} r={9} />
@@ -32,7 +45,14 @@ export function ShareIllustration({ isLive }: { isLive: boolean }) {
         </G>
         <Circle cx={140} cy={44} r={34} fill={dotColor} opacity={0.1} />
         <Circle cx={140} cy={44} r={23} fill={dotColor} opacity={0.16} />
-        <Circle cx={140} cy={44} r={11} fill={dotColor} stroke={mapColors.casing} strokeWidth={4} />
+        <Circle
+          cx={140}
+          cy={44}
+          r={11}
+          fill={dotColor}
+          stroke={mapColors.casing}
+          strokeWidth={4}
+        />
       </Svg>
     </View>
   );

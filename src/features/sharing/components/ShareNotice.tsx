@@ -5,7 +5,10 @@ import { useCreateShare } from '../hooks/useCreateShare';
 import { useShareState, useShareStatus, type ShareStatus } from '../shareStore';
 import { ShareNoticeView, type ShareNoticeViewProps } from './ShareNotice.view';
 
-function getNotice({ share, hasLapsed }: ShareState, status: ShareStatus): ShareNoticeViewProps['notice'] | null {
+function getNotice(
+  { share, hasLapsed }: ShareState,
+  status: ShareStatus,
+): ShareNoticeViewProps['notice'] | null {
   if (status === 'signedOut') {
     return { type: 'signedOut' };
   }
@@ -34,6 +37,9 @@ function DismissibleNotice({ notice }: Pick<ShareNoticeViewProps, 'notice'>) {
 
 /** The banner in Navigation for a share that needs the user. It opens no screen by itself. */
 export function ShareNotice() {
-  const notice = getNotice(useShareState(state => state), useShareStatus());
+  const notice = getNotice(
+    useShareState(state => state),
+    useShareStatus(),
+  );
   return notice && <DismissibleNotice key={notice.type} notice={notice} />;
 }

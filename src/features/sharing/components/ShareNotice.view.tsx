@@ -7,7 +7,9 @@ import { shadows, spacing } from '../../../theme';
 import type { ShareFailure } from '../hooks/useCreateShare';
 
 export interface ShareNoticeViewProps {
-  notice: { type: 'signedOut' | 'lapsed' } | { type: 'expiring'; expiresAtMs: number };
+  notice:
+    | { type: 'signedOut' | 'lapsed' }
+    | { type: 'expiring'; expiresAtMs: number };
   isCreating: boolean;
   failure: ShareFailure | null;
   onSignIn: () => void;
@@ -15,7 +17,11 @@ export interface ShareNoticeViewProps {
   onDismiss: () => void;
 }
 
-export function ShareNoticeView({ notice, failure, ...props }: ShareNoticeViewProps) {
+export function ShareNoticeView({
+  notice,
+  failure,
+  ...props
+}: ShareNoticeViewProps) {
   const { t } = useTranslation('sharing');
   const isSignedOut = notice.type === 'signedOut';
   const title =
@@ -23,8 +29,18 @@ export function ShareNoticeView({ notice, failure, ...props }: ShareNoticeViewPr
       ? t('notices.expiringTitle', { time: formatTime(notice.expiresAtMs) })
       : t(`notices.${notice.type}Title`);
   return (
-    <Banner tone="warning" icon={isSignedOut ? undefined : Timer} title={title} message={t(`notices.${notice.type}Message`)} style={styles.banner}>
-      {failure && <Text role="alert" variant="detail" color="danger">{t(`failures.${failure}`)}</Text>}
+    <Banner
+      tone="warning"
+      icon={isSignedOut ? undefined : Timer}
+      title={title}
+      message={t(`notices.${notice.type}Message`)}
+      style={styles.banner}
+    >
+      {failure && (
+        <Text role="alert" variant="detail" color="danger">
+          {t(`failures.${failure}`)}
+        </Text>
+      )}
       <View style={styles.actions}>
         <Button
           size="small"
@@ -33,7 +49,12 @@ export function ShareNoticeView({ notice, failure, ...props }: ShareNoticeViewPr
           isLoading={props.isCreating}
           onPress={isSignedOut ? props.onSignIn : props.onRenew}
         />
-        <Button size="small" variant="plain" label={t('notices.dismiss')} onPress={props.onDismiss} />
+        <Button
+          size="small"
+          variant="plain"
+          label={t('notices.dismiss')}
+          onPress={props.onDismiss}
+        />
       </View>
     </Banner>
   );
@@ -41,5 +62,10 @@ export function ShareNoticeView({ notice, failure, ...props }: ShareNoticeViewPr
 
 const styles = StyleSheet.create({
   banner: { boxShadow: shadows.floating },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginTop: spacing.xs,
+  },
 });

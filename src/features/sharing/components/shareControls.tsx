@@ -1,10 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useShareStatus } from '../shareStore';
-import { OpenShareRowView, ShareButtonView, ShareChipView, type ShareControlProps } from './shareControls.view';
+import {
+  OpenShareRowView,
+  ShareButtonView,
+  ShareChipView,
+  type ShareControlProps,
+} from './shareControls.view';
 
 function useShareControl(plannedPolyline?: string): ShareControlProps {
   const navigation = useNavigation();
-  return { status: useShareStatus(), onPress: () => navigation.navigate('ShareWalk', { plannedPolyline }) };
+  return {
+    status: useShareStatus(),
+    onPress: () => navigation.navigate('ShareWalk', { plannedPolyline }),
+  };
 }
 
 /** Beside Start in Route Preview. */

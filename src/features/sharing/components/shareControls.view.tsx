@@ -20,15 +20,35 @@ const CHIP_STYLES = {
 
 export function ShareChipView({ status, onPress }: ShareControlProps) {
   const { t } = useTranslation('sharing');
-  return <Pill isFloating {...CHIP_STYLES[status]} label={t(`status.${status}`)} accessibilityHint={t('details.hint')} onPress={onPress} />;
+  return (
+    <Pill
+      isFloating
+      {...CHIP_STYLES[status]}
+      label={t(`status.${status}`)}
+      accessibilityHint={t('details.hint')}
+      onPress={onPress}
+    />
+  );
 }
 
 export function ShareButtonView({ status, onPress }: ShareControlProps) {
   const { t } = useTranslation('sharing');
   return status === 'off' ? (
-    <IconButton variant="square" icon={Share2} label={t('title')} onPress={onPress} />
+    <IconButton
+      variant="square"
+      icon={Share2}
+      label={t('title')}
+      onPress={onPress}
+    />
   ) : (
-    <IconButton variant="square" icon={Radio} color="heart" label={t(`status.${status}`)} accessibilityHint={t('details.hint')} onPress={onPress} />
+    <IconButton
+      variant="square"
+      icon={Radio}
+      color="heart"
+      label={t(`status.${status}`)}
+      accessibilityHint={t('details.hint')}
+      onPress={onPress}
+    />
   );
 }
 
@@ -36,7 +56,13 @@ export function OpenShareRowView({ status, onPress }: ShareControlProps) {
   const { t } = useTranslation('sharing');
   return status === 'off' ? null : (
     <ListCard>
-      <ListRow icon={Radio} iconTone="success" title={t(`status.${status}`)} subtitle={t(`statusMessages.${status}`)} onPress={onPress} />
+      <ListRow
+        icon={Radio}
+        iconTone="success"
+        title={t(`status.${status}`)}
+        subtitle={t(`statusMessages.${status}`)}
+        onPress={onPress}
+      />
     </ListCard>
   );
 }

@@ -27,12 +27,21 @@ export function formatWatcherLabels({ watcherLabels }: Audience): string {
 }
 
 export function parseAudience(fields: AudienceFields): Audience {
-  const labels = fields.watchers.split(/[,;，、\n]/).map(normalizeName).filter(Boolean);
-  return { watcherLabels: [...new Set(labels)], displayName: normalizeName(fields.displayName) };
+  const labels = fields.watchers
+    .split(/[,;，、\n]/)
+    .map(normalizeName)
+    .filter(Boolean);
+  return {
+    watcherLabels: [...new Set(labels)],
+    displayName: normalizeName(fields.displayName),
+  };
 }
 
 /** Returns an empty object when `audience` is valid. */
-export function validateAudience({ watcherLabels, displayName }: Audience): AudienceErrors {
+export function validateAudience({
+  watcherLabels,
+  displayName,
+}: Audience): AudienceErrors {
   const errors: AudienceErrors = {};
   if (watcherLabels.length > MAX_LABEL_COUNT) {
     errors.watchers = 'tooManyLabels';

@@ -12,10 +12,19 @@ const MAX_MOVING_FIX_AGE_MS = 60_000;
 /** The only fields of a walk that sharing reads for a ping. */
 export type WalkSample = Pick<
   ActiveWalk,
-  'id' | 'state' | 'position' | 'isMoving' | 'gpsStatus' | 'lastFix' | 'updatedAtMs'
+  | 'id'
+  | 'state'
+  | 'position'
+  | 'isMoving'
+  | 'gpsStatus'
+  | 'lastFix'
+  | 'updatedAtMs'
 >;
 
-function getPingStatus({ state, isMoving }: WalkSample): LocationPing['status'] {
+function getPingStatus({
+  state,
+  isMoving,
+}: WalkSample): LocationPing['status'] {
   if (state === 'paused' || state === 'returning') {
     return state;
   }
@@ -23,7 +32,10 @@ function getPingStatus({ state, isMoving }: WalkSample): LocationPing['status'] 
 }
 
 /** Returns null when no ping is due or the position is unknown. */
-export function getDuePing(walk: WalkSample, lastPing: LocationPing | null): LocationPing | null {
+export function getDuePing(
+  walk: WalkSample,
+  lastPing: LocationPing | null,
+): LocationPing | null {
   const { position, lastFix, updatedAtMs } = walk;
   if (!position || !lastFix || walk.gpsStatus === 'denied') {
     return null;
@@ -34,12 +46,22 @@ export function getDuePing(walk: WalkSample, lastPing: LocationPing | null): Loc
     return null;
   }
   if (lastPing) {
-    const regularIntervalMs = isMoving ? MOVING_INTERVAL_MS : STATIONARY_INTERVAL_MS;
-    const intervalMs = status === lastPing.status ? regularIntervalMs : STATUS_CHANGE_INTERVAL_MS;
+    const regularIntervalMs = isMoving
+      ? MOVING_INTERVAL_MS
+      : STATIONARY_INTERVAL_MS;
+    const intervalMs =
+      status === lastPing.status
+        ? regularIntervalMs
+        : STATUS_CHANGE_INTERVAL_MS;
     // The absolute value keeps pings flowing after the clock is set back.
     if (Math.abs(updatedAtMs - Date.parse(lastPing.ts)) < intervalMs) {
       return null;
     }
   }
-  return { lat: position.lat, lng: position.lng, ts: new Date(updatedAtMs).toISOString(), status };
+  return {
+    lat: position.lat,
+    lng: position.lng,
+    ts: new Date(updatedAtMs).toISOString(),
+    status,
+  };
 }

@@ -1,6 +1,11 @@
 import type { LocationPing, WalkEndReason } from '../../../api';
 import { getDuePing, type WalkSample } from './pings';
-import type { ActiveShare, Audience, QueuedEnd, ShareState } from './shareState';
+import type {
+  ActiveShare,
+  Audience,
+  QueuedEnd,
+  ShareState,
+} from './shareState';
 
 const SHARE_LIFETIME_MS = 6 * 3_600_000;
 const EXPIRY_WARNING_MS = 15 * 60_000;
@@ -14,7 +19,13 @@ export type ShareWrite = { shareId: string } & (
 );
 
 export type ShareAction =
-  | { type: 'created'; id: string; url: string; audience: Audience; nowMs: number }
+  | {
+      type: 'created';
+      id: string;
+      url: string;
+      audience: Audience;
+      nowMs: number;
+    }
   | { type: 'walkUpdated'; walk: WalkSample }
   | { type: 'routeChanged'; polyline: string }
   | { type: 'walkFinished'; reason: WalkEndReason }
@@ -25,8 +36,13 @@ export type ShareAction =
   /** The server no longer accepts any write to this share. */
   | { type: 'shareGone'; shareId: string };
 
-function updateShare(state: ShareState, changes: Partial<ActiveShare>): ShareState {
-  return state.share ? { ...state, share: { ...state.share, ...changes } } : state;
+function updateShare(
+  state: ShareState,
+  changes: Partial<ActiveShare>,
+): ShareState {
+  return state.share
+    ? { ...state, share: { ...state.share, ...changes } }
+    : state;
 }
 
 /** Drops the queued pings with the share: no position leaves the device after the end. */
@@ -36,14 +52,22 @@ function endShare(state: ShareState, reason: QueuedEnd['reason']): ShareState {
     return hasLapsed ? { ...state, hasLapsed: false } : state;
   }
   const end = { shareId: share.id, reason, expiresAtMs: share.expiresAtMs };
-  return { ...state, share: null, hasLapsed: false, queuedEnds: [...queuedEnds, end] };
+  return {
+    ...state,
+    share: null,
+    hasLapsed: false,
+    queuedEnds: [...queuedEnds, end],
+  };
 }
 
 function dropShare(state: ShareState, share: ActiveShare): ShareState {
   return { ...state, share: null, hasLapsed: share.walkId !== null };
 }
 
-function removeEnds(state: ShareState, isObsolete: (end: QueuedEnd) => boolean): ShareState {
+function removeEnds(
+  state: ShareState,
+  isObsolete: (end: QueuedEnd) => boolean,
+): ShareState {
   return state.queuedEnds.some(isObsolete)
     ? { ...state, queuedEnds: state.queuedEnds.filter(end => !isObsolete(end)) }
     : state;
@@ -54,7 +78,9 @@ function applyExpiry(state: ShareState, nowMs: number): ShareState {
   if (share && nowMs >= share.expiresAtMs) {
     return dropShare(state, share);
   }
-  return share && !share.isExpiring && nowMs >= share.expiresAtMs - EXPIRY_WARNING_MS
+  return share &&
+    !share.isExpiring &&
+    nowMs >= share.expiresAtMs - EXPIRY_WARNING_MS
     ? updateShare(state, { isExpiring: true })
     : state;
 }
@@ -72,7 +98,10 @@ function applyWalk(state: ShareState, walk: WalkSample): ShareState {
   }
   const ping = getDuePing(walk, share.lastPing);
   return ping
-    ? updateShare(state, { lastPing: ping, queuedPings: [...share.queuedPings, ping].slice(-MAX_QUEUED_PING_COUNT) })
+    ? updateShare(state, {
+        lastPing: ping,
+        queuedPings: [...share.queuedPings, ping].slice(-MAX_QUEUED_PING_COUNT),
+      })
     : state;
 }
 
@@ -85,14 +114,21 @@ function removeWrite(state: ShareState, write: ShareWrite): ShareState {
     return state;
   }
   if (write.type === 'ping') {
-    return updateShare(state, { queuedPings: share.queuedPings.filter(ping => ping.ts !== write.ping.ts) });
+    return updateShare(state, {
+      queuedPings: share.queuedPings.filter(ping => ping.ts !== write.ping.ts),
+    });
   }
   // The route can change again while its request is in flight.
-  return share.queuedPolyline === write.polyline ? updateShare(state, { queuedPolyline: null }) : state;
+  return share.queuedPolyline === write.polyline
+    ? updateShare(state, { queuedPolyline: null })
+    : state;
 }
 
 /** Returns `state` itself when `action` changes nothing. */
-export function reduceShareState(state: ShareState, action: ShareAction): ShareState {
+export function reduceShareState(
+  state: ShareState,
+  action: ShareAction,
+): ShareState {
   switch (action.type) {
     case 'created':
       return {
@@ -110,7 +146,10 @@ export function reduceShareState(state: ShareState, action: ShareAction): ShareS
         },
       };
     case 'walkUpdated':
-      return applyWalk(applyExpiry(state, action.walk.updatedAtMs), action.walk);
+      return applyWalk(
+        applyExpiry(state, action.walk.updatedAtMs),
+        action.walk,
+      );
     case 'routeChanged':
       return updateShare(state, { queuedPolyline: action.polyline });
     case 'walkFinished':
@@ -118,7 +157,10 @@ export function reduceShareState(state: ShareState, action: ShareAction): ShareS
     case 'stopped':
       return endShare(state, 'revoked');
     case 'timePassed':
-      return removeEnds(applyExpiry(state, action.nowMs), end => action.nowMs >= end.expiresAtMs);
+      return removeEnds(
+        applyExpiry(state, action.nowMs),
+        end => action.nowMs >= end.expiresAtMs,
+      );
     case 'writeSettled':
       return removeWrite(state, action.write);
     case 'shareGone':
@@ -129,7 +171,10 @@ export function reduceShareState(state: ShareState, action: ShareAction): ShareS
 }
 
 /** Ends go first, then the route, then pings from the newest, so that a viewer is current after one request. */
-export function getNextWrite({ share, queuedEnds }: ShareState): ShareWrite | null {
+export function getNextWrite({
+  share,
+  queuedEnds,
+}: ShareState): ShareWrite | null {
   if (queuedEnds.length > 0) {
     const { shareId, reason } = queuedEnds[0];
     return { type: 'end', shareId, reason };

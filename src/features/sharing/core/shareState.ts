@@ -56,4 +56,7 @@ export const INITIAL_SHARE_STATE: ShareState = {
   hasLapsed: false,
 };
 
-export const SHARE_STATE_FORMAT: RecordFormat<ShareState> = { version: 1, schema: shareStateSchema };
+export const SHARE_STATE_FORMAT: RecordFormat<ShareState> = {
+  version: 1,
+  schema: shareStateSchema,
+};

@@ -20,7 +20,8 @@ export function useCreateShare(plannedPolyline?: string) {
   const services = useServices();
   const requestSignIn = useRequestSignIn();
   const { mutate, isPending, error } = useMutation({
-    mutationFn: (audience: Audience) => createShare(services, audience, plannedPolyline),
+    mutationFn: (audience: Audience) =>
+      createShare(services, audience, plannedPolyline),
     onSuccess: () => sendShareLink(services),
   });
   return {
@@ -29,7 +30,8 @@ export function useCreateShare(plannedPolyline?: string) {
     createLink(audience: Audience) {
       if (!isPending) {
         mutate(audience, {
-          onError: cause => getApiErrorCode(cause) === 'unauthorized' && requestSignIn('share'),
+          onError: cause =>
+            getApiErrorCode(cause) === 'unauthorized' && requestSignIn('share'),
         });
       }
     },

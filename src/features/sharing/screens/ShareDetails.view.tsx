@@ -4,7 +4,15 @@ import Radio from 'lucide-react-native/icons/radio';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Timer from 'lucide-react-native/icons/timer';
 import Users from 'lucide-react-native/icons/users';
-import { Banner, Button, ConfirmDialog, Header, ListCard, ListRow, Screen } from '../../../components/ui';
+import {
+  Banner,
+  Button,
+  ConfirmDialog,
+  Header,
+  ListCard,
+  ListRow,
+  Screen,
+} from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatTime } from '../../../lib/format';
 import { ShareIllustration } from '../components/ShareIllustration';
@@ -30,7 +38,11 @@ export interface ShareDetailsViewProps {
   onBack: () => void;
 }
 
-export function ShareDetailsView({ status, watchers, ...props }: ShareDetailsViewProps) {
+export function ShareDetailsView({
+  status,
+  watchers,
+  ...props
+}: ShareDetailsViewProps) {
   const { t } = useTranslation(['sharing', 'common']);
   return (
     <Screen
@@ -43,15 +55,40 @@ export function ShareDetailsView({ status, watchers, ...props }: ShareDetailsVie
         {...STATUS_STYLES[status]}
         title={t(`status.${status}`)}
         message={t(`statusMessages.${status}`)}
-        action={status === 'signedOut' ? { label: t('notices.signIn'), onPress: props.onSignIn } : undefined}
+        action={
+          status === 'signedOut'
+            ? { label: t('notices.signIn'), onPress: props.onSignIn }
+            : undefined
+        }
       />
       <ListCard>
-        {watchers !== '' && <ListRow icon={Users} title={t('details.watchers')} subtitle={watchers} />}
-        <ListRow icon={Timer} title={t('details.ends')} subtitle={t('details.endsValue', { time: formatTime(props.expiresAtMs) })} />
+        {watchers !== '' && (
+          <ListRow
+            icon={Users}
+            title={t('details.watchers')}
+            subtitle={watchers}
+          />
+        )}
+        <ListRow
+          icon={Timer}
+          title={t('details.ends')}
+          subtitle={t('details.endsValue', {
+            time: formatTime(props.expiresAtMs),
+          })}
+        />
         <ListRow icon={Link} title={t('details.link')} subtitle={props.url} />
       </ListCard>
-      <Button variant="secondary" icon={Share2} label={t('details.send')} onPress={props.onSendLink} />
-      <Button variant="dangerOutlined" label={t('details.stop')} onPress={() => props.onConfirmingStopChange(true)} />
+      <Button
+        variant="secondary"
+        icon={Share2}
+        label={t('details.send')}
+        onPress={props.onSendLink}
+      />
+      <Button
+        variant="dangerOutlined"
+        label={t('details.stop')}
+        onPress={() => props.onConfirmingStopChange(true)}
+      />
       <ConfirmDialog
         isVisible={props.isConfirmingStop}
         title={t('details.stopTitle')}

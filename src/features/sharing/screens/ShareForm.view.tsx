@@ -2,7 +2,16 @@ import Link from 'lucide-react-native/icons/link';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Timer from 'lucide-react-native/icons/timer';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, Card, Header, Icon, Screen, Text, TextField } from '../../../components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  Header,
+  Icon,
+  Screen,
+  Text,
+  TextField,
+} from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { spacing } from '../../../theme';
 import { ShareIllustration } from '../components/ShareIllustration';
@@ -26,7 +35,13 @@ export interface ShareFormViewProps {
   onBack: () => void;
 }
 
-export function ShareFormView({ fields, errors, failure, onFieldsChange, ...props }: ShareFormViewProps) {
+export function ShareFormView({
+  fields,
+  errors,
+  failure,
+  onFieldsChange,
+  ...props
+}: ShareFormViewProps) {
   const { t } = useTranslation('sharing');
   return (
     <Screen
@@ -34,18 +49,28 @@ export function ShareFormView({ fields, errors, failure, onFieldsChange, ...prop
       header={<Header title={t('title')} onBack={props.onBack} />}
       footer={
         <>
-          {failure && <Banner tone="danger" message={t(`failures.${failure}`)} />}
-          <Button label={t(props.isSignedIn ? 'form.confirm' : 'form.signIn')} isLoading={props.isCreating} onPress={props.onConfirm} />
+          {failure && (
+            <Banner tone="danger" message={t(`failures.${failure}`)} />
+          )}
+          <Button
+            label={t(props.isSignedIn ? 'form.confirm' : 'form.signIn')}
+            isLoading={props.isCreating}
+            onPress={props.onConfirm}
+          />
         </>
       }
     >
       <ShareIllustration isLive />
       <Card style={styles.terms}>
-        <Text role="heading" variant="bodyStrong">{t('form.title')}</Text>
+        <Text role="heading" variant="bodyStrong">
+          {t('form.title')}
+        </Text>
         {TERMS.map(({ name, icon }) => (
           <View key={name} style={styles.term}>
             <Icon icon={icon} color="primary" />
-            <Text variant="detail" style={styles.termText}>{t(`form.terms.${name}`)}</Text>
+            <Text variant="detail" style={styles.termText}>
+              {t(`form.terms.${name}`)}
+            </Text>
           </View>
         ))}
       </Card>

@@ -10,6 +10,11 @@ export function ShareViewerScreen({ shareId }: { shareId: string }) {
   const navigation = useNavigation();
   const nowMs = useNow(VIEWER_REFRESH_INTERVAL_MS);
   const [state, setState] = useState(INITIAL_VIEWER_STATE);
-  useEffect(() => followShare(services, shareId, setState), [services, shareId]);
-  return <ShareViewerView state={state} nowMs={nowMs} onBack={navigation.goBack} />;
+  useEffect(
+    () => followShare(services, shareId, setState),
+    [services, shareId],
+  );
+  return (
+    <ShareViewerView state={state} nowMs={nowMs} onBack={navigation.goBack} />
+  );
 }

@@ -8,20 +8,20 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { ActivityIndicator } from 'react-native';
 import { EmptyState, Header, Screen } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
-import { useTheme, type Tone } from '../../../theme';
+import { useTheme } from '../../../theme';
 import { LiveWalk } from '../components/LiveWalk';
 import { describeOutcome, type ViewerOutcome } from '../viewer/describeViewer';
 import type { ViewerState } from '../viewer/followShare';
 
-const OUTCOME_STYLES: Record<ViewerOutcome, { icon?: LucideIcon; tone?: Tone }> = {
-  loading: {},
-  arrived: { icon: CircleCheck, tone: 'success' },
-  ended: { icon: Flag, tone: 'primary' },
-  revoked: { icon: Link2Off, tone: 'primary' },
-  expired: { icon: Clock, tone: 'primary' },
-  abandoned: { icon: TriangleAlert, tone: 'warning' },
-  unknown: { icon: Link2Off, tone: 'warning' },
-  unreachable: { icon: CloudOff, tone: 'warning' },
+const OUTCOME_ICONS: Record<ViewerOutcome, LucideIcon | undefined> = {
+  loading: undefined,
+  arrived: CircleCheck,
+  ended: Flag,
+  revoked: Link2Off,
+  expired: Clock,
+  abandoned: TriangleAlert,
+  unknown: Link2Off,
+  unreachable: CloudOff,
 };
 
 export interface ShareViewerViewProps {
@@ -30,7 +30,11 @@ export interface ShareViewerViewProps {
   onBack: () => void;
 }
 
-export function ShareViewerView({ state, nowMs, onBack }: ShareViewerViewProps) {
+export function ShareViewerView({
+  state,
+  nowMs,
+  onBack,
+}: ShareViewerViewProps) {
   const { t } = useTranslation(['sharing', 'common']);
   const { colors } = useTheme();
   if (state.phase === 'live') {
@@ -42,9 +46,15 @@ export function ShareViewerView({ state, nowMs, onBack }: ShareViewerViewProps) 
     <Screen header={<Header title={t('viewer.title')} onBack={onBack} />}>
       <EmptyState
         {...text}
-        {...OUTCOME_STYLES[outcome]}
-        illustration={outcome === 'loading' && <ActivityIndicator size="large" color={colors.primary} />}
-        action={isFinal ? { label: t('common:done'), onPress: onBack } : undefined}
+        icon={OUTCOME_ICONS[outcome]}
+        illustration={
+          outcome === 'loading' && (
+            <ActivityIndicator size="large" color={colors.primary} />
+          )
+        }
+        action={
+          isFinal ? { label: t('common:done'), onPress: onBack } : undefined
+        }
       />
     </Screen>
   );

@@ -5,7 +5,12 @@ import { t } from '../../../i18n';
 import { useServices } from '../../../services';
 import { useRequestSignIn, useSession } from '../../auth';
 import { getActiveWalk } from '../../walk';
-import { formatWatcherLabels, parseAudience, validateAudience, type AudienceErrors } from '../core/audienceForm';
+import {
+  formatWatcherLabels,
+  parseAudience,
+  validateAudience,
+  type AudienceErrors,
+} from '../core/audienceForm';
 import { useCreateShare } from '../hooks/useCreateShare';
 import { sendShareLink, stopSharing } from '../shareActions';
 import { useShareState, useShareStatus } from '../shareStore';
@@ -13,7 +18,11 @@ import { ShareDetailsView } from './ShareDetails.view';
 import { ShareFormView } from './ShareForm.view';
 
 /** The consent form, or the current link. `plannedPolyline` is the route to share before a walk starts. */
-export function ShareWalkScreen({ plannedPolyline }: { plannedPolyline?: string }) {
+export function ShareWalkScreen({
+  plannedPolyline,
+}: {
+  plannedPolyline?: string;
+}) {
   const services = useServices();
   const navigation = useNavigation();
   const requestSignIn = useRequestSignIn();
@@ -22,7 +31,10 @@ export function ShareWalkScreen({ plannedPolyline }: { plannedPolyline?: string 
   const share = useShareState(state => state.share);
   const audience = useShareState(state => state.audience);
   const { createLink, isCreating, failure } = useCreateShare(plannedPolyline);
-  const [fields, setFields] = useState({ watchers: formatWatcherLabels(audience), displayName: audience.displayName });
+  const [fields, setFields] = useState({
+    watchers: formatWatcherLabels(audience),
+    displayName: audience.displayName,
+  });
   const [errors, setErrors] = useState<AudienceErrors>({});
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
 
@@ -42,7 +54,14 @@ export function ShareWalkScreen({ plannedPolyline }: { plannedPolyline?: string 
     setIsConfirmingStop(false);
     navigation.goBack();
     const isRevoked = await stopSharing(services);
-    showToast({ message: t(isRevoked ? 'sharing:details.stopped' : 'sharing:details.stoppedOffline'), isLong: !isRevoked });
+    showToast({
+      message: t(
+        isRevoked
+          ? 'sharing:details.stopped'
+          : 'sharing:details.stoppedOffline',
+      ),
+      isLong: !isRevoked,
+    });
   }
 
   return share && status !== 'off' ? (

@@ -11,7 +11,8 @@ export const VIEWER_REFRESH_INTERVAL_MS = 5_000;
 const MOVING_SIGNAL_TIMEOUT_MS = 65_000;
 const STATIONARY_SIGNAL_TIMEOUT_MS = 150_000;
 
-export type WalkerStatus = LocationPing['status'] | 'notStarted' | 'noSignal' | 'outdated';
+export type WalkerStatus =
+  LocationPing['status'] | 'notStarted' | 'noSignal' | 'outdated';
 
 const STATUS_TONES: Record<WalkerStatus, Tone> = {
   notStarted: 'neutral',
@@ -23,13 +24,28 @@ const STATUS_TONES: Record<WalkerStatus, Tone> = {
   outdated: 'warning',
 };
 
-export type ViewerOutcome = Exclude<ViewerState['phase'], 'live' | 'ended'> | ShareEndReason;
+const END_TONES: Record<ShareEndReason, Tone> = {
+  arrived: 'success',
+  ended: 'primary',
+  revoked: 'primary',
+  expired: 'primary',
+  abandoned: 'warning',
+};
 
-function getWalkerStatus({ share: { lastPing }, updatedAtMs, isConnected }: LiveViewerState, nowMs: number): WalkerStatus {
+export type ViewerOutcome =
+  Exclude<ViewerState['phase'], 'live' | 'ended'> | ShareEndReason;
+
+function getWalkerStatus(
+  { share: { lastPing }, updatedAtMs, isConnected }: LiveViewerState,
+  nowMs: number,
+): WalkerStatus {
   if (!lastPing || updatedAtMs === null) {
     return 'notStarted';
   }
-  const timeoutMs = lastPing.status === 'moving' ? MOVING_SIGNAL_TIMEOUT_MS : STATIONARY_SIGNAL_TIMEOUT_MS;
+  const timeoutMs =
+    lastPing.status === 'moving'
+      ? MOVING_SIGNAL_TIMEOUT_MS
+      : STATIONARY_SIGNAL_TIMEOUT_MS;
   if (nowMs - updatedAtMs <= timeoutMs) {
     return lastPing.status;
   }
@@ -45,13 +61,18 @@ export function describeLiveWalk(state: LiveViewerState, nowMs: number) {
     status,
     tone: STATUS_TONES[status],
     isPositionStale: status === 'noSignal' || status === 'outdated',
-    title: share.displayName ? t('sharing:viewer.namedTitle', { name: share.displayName }) : t('sharing:viewer.title'),
+    title: share.displayName
+      ? t('sharing:viewer.namedTitle', { name: share.displayName })
+      : t('sharing:viewer.title'),
     label: t(`sharing:viewer.statuses.${status}.label`),
     message: t(`sharing:viewer.statuses.${status}.message`),
     updateText:
       updatedAtMs === null
         ? null
-        : t('sharing:viewer.updated', { ago: formatTimeAgo(updatedAtMs, nowMs), time: formatTime(updatedAtMs) }),
+        : t('sharing:viewer.updated', {
+            ago: formatTimeAgo(updatedAtMs, nowMs),
+            time: formatTime(updatedAtMs),
+          }),
     connectionText: state.isConnected ? null : t('sharing:viewer.reconnecting'),
   };
 }
@@ -59,21 +80,28 @@ export function describeLiveWalk(state: LiveViewerState, nowMs: number) {
 /** The text of a state that has no map. */
 export function describeOutcome(state: Exclude<ViewerState, LiveViewerState>): {
   outcome: ViewerOutcome;
+  tone: Tone;
   title: string;
   message?: string;
 } {
   switch (state.phase) {
     case 'loading':
-      return { outcome: 'loading', title: t('sharing:viewer.loading') };
+      return {
+        outcome: 'loading',
+        tone: 'primary',
+        title: t('sharing:viewer.loading'),
+      };
     case 'ended':
       return {
         outcome: state.reason,
+        tone: END_TONES[state.reason],
         title: t('sharing:viewer.ended'),
         message: t(`sharing:viewer.endReasons.${state.reason}`),
       };
     default:
       return {
         outcome: state.phase,
+        tone: 'warning',
         title: t(`sharing:viewer.${state.phase}Title`),
         message: t(`sharing:viewer.${state.phase}Message`),
       };

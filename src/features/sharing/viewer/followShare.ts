@@ -1,4 +1,11 @@
-import { ApiError, getApiErrorCode, type LiveShare, type ShareEndReason, type ShareEvent, type Shares } from '../../../api';
+import {
+  ApiError,
+  getApiErrorCode,
+  type LiveShare,
+  type ShareEndReason,
+  type ShareEvent,
+  type Shares,
+} from '../../../api';
 import type { Clock, Unsubscribe } from '../../../platform';
 
 // This directory imports no React Native module: the browser page in web/ uses it too.
@@ -25,26 +32,45 @@ export type ViewerState =
 export const INITIAL_VIEWER_STATE: ViewerState = { phase: 'loading' };
 
 /** `ts` is on the walker's clock, so it dates only a ping whose arrival the viewer did not see. */
-function getSnapshotTimeMs(state: ViewerState, { lastPing }: LiveShare, nowMs: number): number | null {
+function getSnapshotTimeMs(
+  state: ViewerState,
+  { lastPing }: LiveShare,
+  nowMs: number,
+): number | null {
   if (!lastPing) {
     return null;
   }
   const knownPing = state.phase === 'live' ? state.share.lastPing : null;
   const timeMs = Date.parse(lastPing.ts);
-  return state.phase === 'live' && knownPing && Date.parse(knownPing.ts) === timeMs
+  return state.phase === 'live' &&
+    knownPing &&
+    Date.parse(knownPing.ts) === timeMs
     ? state.updatedAtMs
     : Math.min(timeMs, nowMs);
 }
 
-function applyEvent(state: ViewerState, { share, ping, endReason }: ShareEvent, nowMs: number): ViewerState {
+function applyEvent(
+  state: ViewerState,
+  { share, ping, endReason }: ShareEvent,
+  nowMs: number,
+): ViewerState {
   if (endReason) {
     return { phase: 'ended', reason: endReason };
   }
   if (share) {
-    return { phase: 'live', share, updatedAtMs: getSnapshotTimeMs(state, share, nowMs), isConnected: true };
+    return {
+      phase: 'live',
+      share,
+      updatedAtMs: getSnapshotTimeMs(state, share, nowMs),
+      isConnected: true,
+    };
   }
   return ping && state.phase === 'live'
-    ? { ...state, share: { ...state.share, lastPing: ping }, updatedAtMs: nowMs }
+    ? {
+        ...state,
+        share: { ...state.share, lastPing: ping },
+        updatedAtMs: nowMs,
+      }
     : state;
 }
 
@@ -56,7 +82,9 @@ function applyError(state: ViewerState, error: unknown): ViewerState {
   if (code === 'not_found' || code === 'invalid_request') {
     return { phase: 'unknown' };
   }
-  return state.phase === 'live' ? { ...state, isConnected: false } : { phase: 'unreachable' };
+  return state.phase === 'live'
+    ? { ...state, isConnected: false }
+    : { phase: 'unreachable' };
 }
 
 /**
