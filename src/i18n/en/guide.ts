@@ -39,7 +39,7 @@ export const guide = {
     turnAcrossPlaza: '{{turn}} across {{way}}',
     turnAcross: 'cross, then {{turn}}',
     cross: 'cross {{crossed}} and continue on {{way}}',
-    crossUnnamed: 'cross over and continue on {{way}}',
+    crossSideways: 'cross to the {{side}} and continue on {{way}}',
     changeSide: 'cross to the {{side}} side of {{way}}',
     continue: 'continue onto {{way}}',
   },

@@ -19,6 +19,8 @@ const MAX_CROSSING_ANGLE_DEG = 135;
 export interface Bend extends Span {
   /** Net change of direction. Positive is to the right. */
   angleDeg: number;
+  /** The side that the first corner turns to. */
+  firstSide: 'left' | 'right';
 }
 
 function listCorners({ line }: MeasuredRoute): Bend[] {
@@ -26,14 +28,18 @@ function listCorners({ line }: MeasuredRoute): Bend[] {
     line.points,
     SIMPLIFY_TOLERANCE_M,
   ).map(index => line.distancesM[index]);
-  return distancesM.slice(1, -1).map((alongM, index) => ({
-    startM: alongM,
-    endM: alongM,
-    angleDeg: getTurnAngleDeg(
+  return distancesM.slice(1, -1).map((alongM, index) => {
+    const angleDeg = getTurnAngleDeg(
       getChordBearingDeg(line, distancesM[index], alongM),
       getChordBearingDeg(line, alongM, distancesM[index + 2]),
-    ),
-  }));
+    );
+    return {
+      startM: alongM,
+      endM: alongM,
+      angleDeg,
+      firstSide: angleDeg < 0 ? 'left' : 'right',
+    };
+  });
 }
 
 /** Returns the crossing segment within `range`, if there is one. */

@@ -3,6 +3,7 @@ import { findFirstIndex } from '../findFirstIndex';
 import {
   getChordBearingDeg,
   getCompassDirection,
+  getTurnAngleDeg,
   type CompassDirection,
 } from '../geo';
 import { findCrossing, listBends, type Bend } from './bends';
@@ -56,7 +57,7 @@ export type ManeuverAction =
       isAcrossStreet: boolean;
       isSameStreet: boolean;
     }
-  | { type: 'cross'; crossedStreetName: string }
+  | { type: 'cross'; crossedStreetName: string; side: Bend['firstSide'] }
   | { type: 'changeSide' }
   | { type: 'continue' }
   | { type: 'arrive' };
@@ -66,7 +67,7 @@ export type Maneuver = ManeuverAction & Span & { way: Way };
 
 type Decision = ManeuverAction & { startM: number };
 
-export function getTurnDirection(angleDeg: number): TurnDirection {
+function getTurnDirection(angleDeg: number): TurnDirection {
   const size = Math.abs(angleDeg);
   if (size < MIN_TURN_DEG) {
     return 'straight';
@@ -81,6 +82,14 @@ export function getTurnDirection(angleDeg: number): TurnDirection {
     return angleDeg < 0 ? 'left' : 'right';
   }
   return angleDeg < 0 ? 'slightLeft' : 'slightRight';
+}
+
+/** The action for changing direction by `angleDeg` onto another way. */
+export function getEntryAction(angleDeg: number): ManeuverAction {
+  const direction = getTurnDirection(angleDeg);
+  return direction === 'straight'
+    ? { type: 'continue' }
+    : { type: 'turn', direction, isAcrossStreet: false, isSameStreet: false };
 }
 
 /** Returns the way that covers most of the start of `range`. Crossings count only as a last resort. */
@@ -166,8 +175,22 @@ function classifyBend(route: MeasuredRoute, bend: Bend): Decision | null {
     };
   }
   return crossing
-    ? { type: 'cross', crossedStreetName: crossing.streetName, startM }
+    ? {
+        type: 'cross',
+        crossedStreetName: crossing.streetName,
+        side: bend.firstSide,
+        startM,
+      }
     : null;
+}
+
+/** A wide curve into a street has no single corner, but it is not straight on either. */
+function enterStreet({ line }: MeasuredRoute, startM: number): Decision {
+  const angleDeg = getTurnAngleDeg(
+    getChordBearingDeg(line, startM - MIN_MANEUVER_GAP_M, startM),
+    getChordBearingDeg(line, startM, startM + MIN_MANEUVER_GAP_M),
+  );
+  return { ...getEntryAction(angleDeg), startM };
 }
 
 /** Lists the changes of street name and of street side that the geometry does not show. */
@@ -201,10 +224,7 @@ function listWayChanges(route: MeasuredRoute): Decision[] {
       type: 'changeSide' as const,
       startM,
     })),
-    ...renamedStreets.map(({ startM }) => ({
-      type: 'continue' as const,
-      startM,
-    })),
+    ...renamedStreets.map(({ startM }) => enterStreet(route, startM)),
   ];
 }
 

@@ -55,14 +55,17 @@ export function phraseManeuver(maneuver: Maneuver, goal: Goal): string {
       return phraseTurn(maneuver);
     case 'cross':
       return ['', streetName].includes(maneuver.crossedStreetName)
-        ? t('guide:maneuvers.crossUnnamed', { way })
+        ? t('guide:maneuvers.crossSideways', {
+            way,
+            side: t(`guide:sideNames.${maneuver.side}`),
+          })
         : t('guide:maneuvers.cross', {
             way,
             crossed: maneuver.crossedStreetName,
           });
     case 'changeSide':
       return streetSide === 'center'
-        ? t('guide:maneuvers.crossUnnamed', { way })
+        ? t('guide:maneuvers.continue', { way })
         : t('guide:maneuvers.changeSide', {
             way,
             side: t(`guide:sideNames.${streetSide}`),

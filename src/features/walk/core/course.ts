@@ -4,7 +4,7 @@ import {
   buildManeuvers,
   clipSpans,
   findSpanIndex,
-  getTurnDirection,
+  getEntryAction,
   getWay,
   joinSpans,
   measureRoute,
@@ -82,27 +82,16 @@ export function buildRejoinCourse(
 ): Course {
   const course = buildCourse(route);
   const { lengthM } = course.line;
-  const direction = getTurnDirection(
-    getTurnAngleDeg(
-      getChordBearingDeg(course.line, lengthM - REJOIN_CHORD_M, lengthM),
-      getChordBearingDeg(planned.line, rejoinM, rejoinM + REJOIN_CHORD_M),
-    ),
+  const angleDeg = getTurnAngleDeg(
+    getChordBearingDeg(course.line, lengthM - REJOIN_CHORD_M, lengthM),
+    getChordBearingDeg(planned.line, rejoinM, rejoinM + REJOIN_CHORD_M),
   );
-  const stretch = {
+  const rejoin: Maneuver = {
+    ...getEntryAction(angleDeg),
     startM: lengthM,
     endM: lengthM,
     way: getWay(planned, { startM: rejoinM, endM: planned.line.lengthM }),
   };
-  const rejoin: Maneuver =
-    direction === 'straight'
-      ? { type: 'continue', ...stretch }
-      : {
-          type: 'turn',
-          direction,
-          isAcrossStreet: false,
-          isSameStreet: false,
-          ...stretch,
-        };
   return { ...course, maneuvers: [...course.maneuvers.slice(0, -1), rejoin] };
 }
 

@@ -80,9 +80,14 @@ function countDistance(
   if (!motion.isMoving && state.odometer.countedPosition !== null) {
     return createTransition(state);
   }
-  const odometer = isAwayFromLeg(state)
-    ? countOffRoute(state.odometer, motion.position)
-    : countOnRoute(state.odometer, legs[0].course, match.furthestM);
+  // A walker who starts or resumes far from the route has not walked there from it.
+  const isPlacedAway =
+    state.odometer.countedAlongM === null &&
+    state.deviation.farSinceMs !== null;
+  const odometer =
+    isAwayFromLeg(state) || isPlacedAway
+      ? countOffRoute(state.odometer, motion.position)
+      : countOnRoute(state.odometer, legs[0].course, match.furthestM);
   const addedM = odometer.distanceM - state.odometer.distanceM;
   const movedS =
     elapsedS > MAX_FIX_INTERVAL_S

@@ -124,10 +124,15 @@ export function getRejoinWindow(
   const lookaheadM = isLoop(planned)
     ? Math.min(LOOP_LOOKAHEAD_M, MAX_LOOP_LOOKAHEAD_SHARE * lengthM)
     : LOOKAHEAD_M + coveredM / 2;
+  // The way to a loop's start is no part of the loop.
+  const isLoopUntouched = isLoop(planned) && odometer.onRouteM === 0;
   return {
     course: planned,
     startM,
-    endM: Math.min(lengthM, startM + coveredM + lookaheadM),
+    endM: Math.min(
+      lengthM,
+      startM + (isLoopUntouched ? 0 : coveredM) + lookaheadM,
+    ),
     // The comfort score is 100 × length / cost. On a loop, the lowest cost favours rejoining early.
     costPerM: isLoop(planned)
       ? 1

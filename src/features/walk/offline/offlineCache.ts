@@ -36,8 +36,8 @@ const IDLE_STATE: OfflineState = {
   departureMs: 0,
 };
 
-function getRouteKey({ persona, route }: PlannedRoute): string {
-  return `${persona} ${route.polyline}`;
+function getRouteKey({ persona, id }: PlannedRoute): string {
+  return `${persona} ${id}`;
 }
 
 /** Holds what a walk needs without a network, for one route at a time. */

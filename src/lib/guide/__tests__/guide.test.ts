@@ -106,6 +106,18 @@ describe('buildManeuvers', () => {
     ]);
   });
 
+  it('says which way to cross the street that the route follows', () => {
+    const crossing: Leg = {
+      ...MAIN,
+      lengthM: 20,
+      bearingDeg: 270,
+      wayKind: 'crossing',
+    };
+    expect(listInstructions([MAIN, crossing, MAIN])).toEqual([
+      'Cross to the left and continue on Main Street',
+    ]);
+  });
+
   it('keeps both turns of a 30 m offset along a street', () => {
     expect(
       listInstructions([MAIN, { ...MILL, lengthM: 30, bearingDeg: 90 }, MAIN]),

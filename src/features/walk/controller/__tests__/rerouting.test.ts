@@ -79,6 +79,15 @@ describe('leaving the route', () => {
     expect(getActiveWalk(services)?.remainingM).toBeGreaterThan(1700);
   });
 
+  it('leads to the beginning of a loop that was started from elsewhere', async () => {
+    services = createTestServices();
+    await startGridWalk(services, { route: LOOP });
+    await walkGrid(services, [700, 600], [680, 600]);
+    expect(getActiveWalk(services)?.navigation.legs[1].startM).toBeLessThan(
+      151,
+    );
+  });
+
   it('keeps the persona’s limits', async () => {
     const corridor = buildGridCorridor({
       describeEdge: ({ eastM, northM }) =>

@@ -211,6 +211,14 @@ describe('distance', () => {
     expect(navigation.state.odometer.distanceM).toBeCloseTo(200, 0);
   });
 
+  it('starts from where the walker is, however far that is from the route', () => {
+    const navigation = startNavigation(ROUTE);
+    navigation.emitFixes(
+      listWalkingFixes([getGridPoint(2000, 0), getGridPoint(1900, 0)]),
+    );
+    expect(navigation.state.odometer.distanceM).toBeCloseTo(95, -1.5);
+  });
+
   it('leaves out a jump that nobody could have walked', () => {
     const navigation = startNavigation(ROUTE);
     navigation.emitFixes(listRestingFixes(getGridPoint(5000, 0), 30));
