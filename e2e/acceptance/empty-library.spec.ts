@@ -4,7 +4,12 @@ test('the Library of a fresh install shows the empty message', async ({
   app,
   page,
 }) => {
-  await app.launch();
+  await app.launch({ profile: null });
+  await app.pressButton('Get started');
+  await app.pressButton('Continue');
+  await expect(page.getByText('How do you go out?')).toBeVisible();
+  await app.pressButton('Continue');
+  await app.pressButton('Start using Dapple');
 
   await app.openTab('Library');
 

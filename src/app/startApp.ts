@@ -4,12 +4,14 @@ import { startAchievements } from '../features/achievements';
 import { loadSession } from '../features/auth';
 import { startGuardian, startPromptActions } from '../features/guardian';
 import { startPetAdvisories } from '../features/pets';
+import { startDailyNotice } from '../features/planner';
 import { loadProfile } from '../features/profile';
 import { loadSavedRoutes } from '../features/routes';
 import { startSharing } from '../features/sharing';
 import { loadWalks } from '../features/walk';
 import { startWearableSync } from '../features/wearable';
 import { startDeepLinks } from '../navigation/deepLinks';
+import { startNoticeNavigation } from '../navigation/noticeNavigation';
 import { startWalkNavigation } from '../navigation/walkNavigation';
 import { memoizePerServices, type Services } from '../services';
 import { startFailedWriteAlerts } from './failedWriteAlerts';
@@ -36,6 +38,8 @@ const STARTUP_STEPS: StartupStep[] = [
   startPetAdvisories,
   startPromptActions,
   startWearableSync,
+  startDailyNotice,
+  startNoticeNavigation,
   startDeepLinks,
 ];
 

@@ -3,6 +3,9 @@ import {
   GuardianProfileScreen,
   SensorPairingScreen,
 } from '../features/guardian';
+import { OnboardingScreen } from '../features/onboarding';
+import { HourPlannerScreen } from '../features/planner';
+import { useProfile } from '../features/profile';
 import { NavigationRoute } from './screens/NavigationRoute';
 import { WalkSummaryRoute } from './screens/WalkSummaryRoute';
 import { RoutePreview } from './screens/RoutePreview';
@@ -17,9 +20,15 @@ import type { RootStackParamList } from './types';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator() {
+  const { hasCompletedOnboarding } = useProfile();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {hasCompletedOnboarding ? (
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      ) : (
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      )}
+      <Stack.Screen name="HourPlanner" component={HourPlannerScreen} />
       <Stack.Screen name="RoutePreview" component={RoutePreview} />
       <Stack.Screen name="SensorPairing" component={SensorPairingScreen} />
       <Stack.Screen name="GuardianProfile" component={GuardianProfileScreen} />

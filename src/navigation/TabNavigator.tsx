@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { ProgressScreen } from '../features/achievements';
+import { HomeScreen } from '../features/home';
 import { LibraryScreen } from '../features/library';
 import { SettingsScreen } from '../features/settings';
 import { PlanTab } from './screens/PlanTab';
@@ -26,6 +27,7 @@ export function TabNavigator() {
       tabBar={renderTabBar}
       screenOptions={{ headerShown: false }}
     >
+      <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Plan" component={PlanTab} />
       <Tabs.Screen name="Library" component={LibraryScreen} />
       <Tabs.Screen name="Progress" component={ProgressScreen} />

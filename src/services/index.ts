@@ -4,4 +4,8 @@ export { createApiServices, type ApiServices, type Services } from './services';
 export { ServicesProvider, useServices } from './ServicesProvider';
 export { useNow } from './useNow';
 export { useIsOnline } from './useIsOnline';
-export { useCurrentPosition, useLocationPermission } from './useLocation';
+export {
+  useCurrentPosition,
+  useLocationPermission,
+  usePositionQuery,
+} from './useLocation';

@@ -9,6 +9,8 @@ const POSITION_STALE_TIME_MS = 60_000;
 interface LocationPermission {
   /** Undefined until the system has answered. */
   status: PermissionStatus | undefined;
+  /** True once the system has answered with anything but `granted`. */
+  isOff: boolean;
   /** Shows the system prompt, or the system settings when the permission is blocked. */
   requestAccess(): Promise<PermissionStatus>;
 }
@@ -37,14 +39,23 @@ export function useLocationPermission(): LocationPermission {
     return newStatus;
   }
 
-  return { status, requestAccess };
+  return {
+    status,
+    isOff: status !== undefined && status !== 'granted',
+    requestAccess,
+  };
 }
 
 /** A recent position for centring a map or ranking places. Null without permission or a fix. */
 export function useCurrentPosition(): LatLng | null {
+  return usePositionQuery().position;
+}
+
+/** Like `useCurrentPosition`, for a screen that also shows why there is no position. */
+export function usePositionQuery() {
   const { location, appVisibility } = useServices();
   const isGranted = useLocationPermission().status === 'granted';
-  const { data, refetch } = useQuery({
+  const { data, isError, refetch } = useQuery({
     queryKey: ['currentPosition'],
     queryFn: async () => {
       const { lat, lng } = await location.getCurrentFix();
@@ -61,5 +72,9 @@ export function useCurrentPosition(): LatLng | null {
       ),
     [appVisibility, isGranted, refetch],
   );
-  return isGranted && data ? data : null;
+  return {
+    position: isGranted && data ? data : null,
+    hasFailed: isError,
+    retry: () => refetch(),
+  };
 }

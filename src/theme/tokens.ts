@@ -80,6 +80,32 @@ export const mapColors = {
   creditBackground: 'rgba(255, 255, 255, 0.8)',
 } as const;
 
+/** The best-hour card, which is the same in both schemes. White text has 4.5:1 on each gradient stop. */
+export const heroColors = {
+  summer: ['#2B52F0', '#14278F'],
+  winter: ['#C2500C', '#8A2A0E'],
+  sun: '#FFC44D',
+  glow: 'rgba(255, 255, 255, 0.1)',
+  bars: {
+    best: '#FFFFFF',
+    daylight: 'rgba(255, 255, 255, 0.42)',
+    dark: 'rgba(255, 255, 255, 0.2)',
+  },
+} as const;
+
+/** Daylight scenes, which are the same in both schemes. */
+export const illustrationColors = {
+  sky: '#DDEBFF',
+  skyline: '#BFD0F7',
+  sun: '#FFC44D',
+  hill: '#BFE0B0',
+  leaf: '#3FAE7A',
+  leafDark: '#278F63',
+  leafLight: '#7BCF9F',
+  trunk: '#8A5A3B',
+  ink: '#2C3446',
+} as const;
+
 const lightColors = {
   background: '#F1F3F6',
   card: '#FFFFFF',

@@ -12,7 +12,9 @@ export {
   needsGentleRoute,
   plannedRouteSchema,
   routeSchema,
+  noticeSchema,
   weatherHourSchema,
+  weightingSchema,
   type PlannedRoute,
 } from './plannedRoute';
 export { openRepeat } from './previewStore';

@@ -70,6 +70,18 @@ export const weatherHourSchema: z.ZodType<WeatherHour> = z.object({
   isDay: z.boolean(),
 });
 
+export const weightingSchema = z.enum(['summer', 'winter', 'neutral']);
+
+export const noticeSchema = z.enum([
+  'shade_geometry_only',
+  'weather_stale',
+  'sun_down',
+  'grades_estimated',
+  'grades_unknown',
+  'grade_cap_exceeded',
+  'steps_unavoidable',
+]);
+
 export const plannedRouteSchema = z.object({
   id: z.string(),
   name: z.string(),
@@ -78,19 +90,9 @@ export const plannedRouteSchema = z.object({
   /** RFC 3339. The shade, the notices and the weather are for this time. */
   departureAt: z.string(),
   route: routeSchema,
-  weighting: z.enum(['summer', 'winter', 'neutral']),
+  weighting: weightingSchema,
   gradeCapPct: z.number(),
-  notices: z.array(
-    z.enum([
-      'shade_geometry_only',
-      'weather_stale',
-      'sun_down',
-      'grades_estimated',
-      'grades_unknown',
-      'grade_cap_exceeded',
-      'steps_unavoidable',
-    ]),
-  ),
+  notices: z.array(noticeSchema),
   /** From the hour of departure. Empty without a forecast. */
   weatherHours: z.array(weatherHourSchema),
   /** The shortest route between the same points. Null for a loop and for a repeat. */

@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { BetterHourHint } from '../../features/planner';
 import { RouteBuilderScreen } from '../../features/routes';
 
 export function PlanTab() {
   const navigation = useNavigation();
   return (
     <RouteBuilderScreen
+      departureHint={
+        <BetterHourHint onPress={() => navigation.navigate('HourPlanner')} />
+      }
       onGenerated={() => navigation.navigate('RoutePreview')}
     />
   );

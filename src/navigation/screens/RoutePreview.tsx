@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StrainWarning } from '../../features/guardian';
 import { PetAdvisories } from '../../features/pets';
+import { BetterHourButton } from '../../features/planner';
 import { RoutePreviewScreen } from '../../features/routes';
 import { ShareButton } from '../../features/sharing';
 import { StartWalkButton } from '../../features/walk';
@@ -12,9 +13,11 @@ export function RoutePreview() {
       onBack={navigation.goBack}
       renderStart={planned => <StartWalkButton planned={planned} />}
       renderShare={planned => <ShareButton polyline={planned.route.polyline} />}
-      renderAdvisories={planned => (
+      renderAdvisories={(planned, changeDeparture) => (
         <>
-          <StrainWarning planned={planned} />
+          <StrainWarning planned={planned}>
+            <BetterHourButton planned={planned} onChoose={changeDeparture} />
+          </StrainWarning>
           <PetAdvisories
             planned={planned}
             onChooseTime={() => navigation.navigate('HourPlanner')}

@@ -22,8 +22,7 @@ export function useBuilderContext(storedDraft: RouteDraft) {
   const position = useCurrentPosition();
   const regions = useRegions();
 
-  const isLocationOff =
-    permission.status !== undefined && permission.status !== 'granted';
+  const isLocationOff = permission.isOff;
   const keepUsable = (endpoint: Endpoint | null) =>
     isLocationOff && endpoint?.kind === 'currentLocation' ? null : endpoint;
   const draft = {

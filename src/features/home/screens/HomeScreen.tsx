@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useLocationPermission, useNow, useServices } from '../../../services';
+import { useRepeatWalk } from '../../library';
+import { useHourPlan } from '../../planner';
+import { useUnits } from '../../profile';
+import { openRepeat, useFavouriteRoute } from '../../routes';
+import { useWalkEntries } from '../../walk';
+import { useFavourite } from '../useFavourite';
+import { HomeView } from './HomeScreen.view';
+
+const RECENT_WALK_COUNT = 3;
+
+export function HomeScreen() {
+  const services = useServices();
+  const navigation = useNavigation();
+  const nowMs = useNow();
+  const units = useUnits();
+  const walks = useWalkEntries();
+  const repeatWalk = useRepeatWalk();
+  const permission = useLocationPermission();
+  const savedFavourite = useFavouriteRoute();
+  const favourite = useFavourite();
+  const { state, retry } = useHourPlan(
+    savedFavourite && { kind: 'route', planned: savedFavourite },
+    'home',
+  );
+
+  function handleRepeatFavourite() {
+    if (!savedFavourite) return;
+    openRepeat(services, savedFavourite);
+    navigation.navigate('RoutePreview');
+  }
+
+  return (
+    <HomeView
+      hourPlan={state}
+      favourite={favourite}
+      walks={walks.slice(0, RECENT_WALK_COUNT)}
+      nowMs={nowMs}
+      units={units}
+      onAllowLocation={
+        savedFavourite && permission.isOff
+          ? permission.requestAccess
+          : undefined
+      }
+      onRetry={retry}
+      onNewRoute={() => navigation.navigate('Tabs', { screen: 'Plan' })}
+      onOpenPlanner={() => navigation.navigate('HourPlanner')}
+      onRepeatFavourite={handleRepeatFavourite}
+      onOpenProgress={() => navigation.navigate('Tabs', { screen: 'Progress' })}
+      onOpenLibrary={() => navigation.navigate('Tabs', { screen: 'Library' })}
+      onOpenWalk={walkId => navigation.navigate('WalkSummary', { walkId })}
+      onRepeatWalk={repeatWalk}
+    />
+  );
+}

@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+import type { RankedHour } from '../../../api';
+import { Text } from '../../../components/ui';
+import { useTranslation } from '../../../i18n';
+import { formatHour } from '../../../lib/format';
+import {
+  radius,
+  spacing,
+  useIsLargeText,
+  type ColorName,
+} from '../../../theme';
+
+const HEIGHT = 52;
+const MIN_BAR_HEIGHT = 12;
+/** Scores closer together than this are not stretched to fill the chart. */
+const MIN_SCORE_RANGE = 0.25;
+const LABEL_INTERVAL = 6;
+
+interface HourChartProps {
+  hours: readonly RankedHour[];
+  best: RankedHour | null;
+  barColors: { best: string; daylight: string; dark: string };
+  labelColor: ColorName;
+}
+
+/** One bar an hour, taller when more comfortable. Darkness scores as full shade, so its bars stay low instead. */
+export function HourChart({
+  hours,
+  best,
+  barColors,
+  labelColor,
+}: HourChartProps) {
+  const { t } = useTranslation('planner');
+  const labelInterval = useIsLargeText() ? 2 * LABEL_INTERVAL : LABEL_INTERVAL;
+  const scores = hours
+    .filter(({ isDaylight }) => isDaylight)
+    .map(({ score }) => score);
+  const maxScore = Math.max(...scores);
+  const scoreRange = Math.max(maxScore - Math.min(...scores), MIN_SCORE_RANGE);
+
+  function getBarStyle(hour: RankedHour) {
+    if (!hour.isDaylight)
+      return { height: MIN_BAR_HEIGHT / 2, backgroundColor: barColors.dark };
+    return {
+      height:
+        HEIGHT -
+        ((HEIGHT - MIN_BAR_HEIGHT) * (maxScore - hour.score)) / scoreRange,
+      backgroundColor: hour === best ? barColors.best : barColors.daylight,
+    };
+  }
+
+  return (
+    <View aria-hidden style={styles.chart}>
+      <View style={styles.bars}>
+        {hours.map(hour => (
+          <View key={hour.time} style={[styles.bar, getBarStyle(hour)]} />
+        ))}
+      </View>
+      <View style={styles.labels}>
+        {hours.map(
+          ({ time }, index) =>
+            index % labelInterval === 0 && (
+              <Text
+                key={time}
+                variant="caption"
+                color={labelColor}
+                style={{ flex: Math.min(labelInterval, hours.length - index) }}
+                numberOfLines={1}
+              >
+                {index === 0 ? t('now') : formatHour(Date.parse(time))}
+              </Text>
+            ),
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { gap: 6 },
+  bars: {
+    height: HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 3,
+  },
+  bar: { flex: 1, borderRadius: radius.pill },
+  labels: { flexDirection: 'row', gap: spacing.xxs },
+});

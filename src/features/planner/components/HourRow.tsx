@@ -1,0 +1,162 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Cloud from 'lucide-react-native/icons/cloud';
+import CloudLightning from 'lucide-react-native/icons/cloud-lightning';
+import CloudRain from 'lucide-react-native/icons/cloud-rain';
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import Moon from 'lucide-react-native/icons/moon';
+import Sun from 'lucide-react-native/icons/sun';
+import { View } from 'react-native';
+import type { RankedHour } from '../../../api';
+import { Icon, Text, Touchable } from '../../../components/ui';
+import { useTranslation } from '../../../i18n';
+import {
+  formatDay,
+  formatHour,
+  formatTemperature,
+  type Units,
+} from '../../../lib/format';
+import {
+  createStyles,
+  radius,
+  spacing,
+  useIsLargeText,
+  type ColorName,
+} from '../../../theme';
+import { isWet } from '../bestHour';
+import {
+  describeLight,
+  describeRain,
+  describeWeather,
+  getLightShare,
+  joinPhrases,
+} from '../hourText';
+
+const PARTLY_CLOUDY_PCT = 30;
+const OVERCAST_PCT = 75;
+
+function getSkyIcon(hour: RankedHour): { icon: LucideIcon; color: ColorName } {
+  const cloudPct = hour.weather?.cloudPct ?? 0;
+  if (isWet(hour))
+    return {
+      icon: hour.weather?.isThunderstorm ? CloudLightning : CloudRain,
+      color: 'cold',
+    };
+  if (!hour.isDaylight) return { icon: Moon, color: 'textSecondary' };
+  if (cloudPct >= OVERCAST_PCT) return { icon: Cloud, color: 'textSecondary' };
+  return { icon: cloudPct >= PARTLY_CLOUDY_PCT ? CloudSun : Sun, color: 'sun' };
+}
+
+interface HourRowProps {
+  hour: RankedHour;
+  nowMs: number;
+  units: Units;
+  onPress(): void;
+}
+
+export function HourRow({ hour, nowMs, units, onPress }: HourRowProps) {
+  const { t } = useTranslation('planner');
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const { rank, weather } = hour;
+  const timeMs = Date.parse(hour.time);
+  const time = timeMs <= nowMs ? t('now') : formatHour(timeMs);
+  const day = formatDay(timeMs, nowMs);
+  const tempC = weather?.tempC ?? null;
+  const headline = joinPhrases([
+    tempC !== null && formatTemperature(tempC, units),
+    describeRain(hour),
+  ]);
+  const detail =
+    rank === null
+      ? t('needsLights')
+      : describeWeather(hour, units, 'short') || t('noForecast');
+  const share = getLightShare(hour);
+  const summary = joinPhrases([headline, detail, describeLight(hour)]);
+
+  return (
+    <Touchable
+      testID="hour-row"
+      aria-label={joinPhrases([
+        rank !== null && t('rank', { rank }),
+        time,
+        day,
+        summary,
+      ])}
+      accessibilityHint={t('rowHint')}
+      disabled={rank === null}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={[styles.rank, rank === 1 && styles.firstRank]}>
+        <Text
+          variant="label"
+          color={rank === 1 ? 'onFill' : 'textSecondary'}
+          isTabular
+        >
+          {rank ?? '–'}
+        </Text>
+      </View>
+      {isLargeText ? (
+        <View style={styles.weather}>
+          <Text variant="bodyStrong">{joinPhrases([time, day])}</Text>
+          <Text variant="detail" color="textSecondary">
+            {summary}
+          </Text>
+        </View>
+      ) : (
+        <>
+          <View style={styles.time}>
+            <Text variant="bodyStrong">{time}</Text>
+            <Text variant="caption" color="textSecondary">
+              {day}
+            </Text>
+          </View>
+          {weather && <Icon {...getSkyIcon(hour)} size={22} />}
+          <View style={styles.weather}>
+            {headline !== '' && <Text variant="bodyStrong">{headline}</Text>}
+            <Text variant="caption" color="textSecondary">
+              {detail}
+            </Text>
+          </View>
+          <View style={styles.light}>
+            {share && (
+              <Text
+                variant="bodyStrong"
+                color={share.light === 'sun' ? 'warning' : 'primary'}
+                isTabular
+              >
+                {share.percent}%
+              </Text>
+            )}
+            <Text variant="caption" color="textSecondary">
+              {t(`light.${share?.light ?? 'dark'}`)}
+            </Text>
+          </View>
+        </>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  row: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: spacing.sm,
+  },
+  rank: {
+    minWidth: 30,
+    minHeight: 30,
+    paddingHorizontal: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.fill,
+  },
+  firstRank: { backgroundColor: colors.primaryFill },
+  time: { minWidth: 62 },
+  weather: { flex: 1 },
+  light: { alignItems: 'flex-end' },
+}));

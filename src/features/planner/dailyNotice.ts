@@ -1,0 +1,164 @@
+import { addDays } from 'date-fns/addDays';
+import { isSameDay } from 'date-fns/isSameDay';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
+import type { HourPlan } from '../../api';
+import { t } from '../../i18n';
+import { formatHourRange, type Units } from '../../lib/format';
+import type { Services } from '../../services';
+import { getProfile, getProfileStore } from '../profile';
+import {
+  findFavouriteRoute,
+  getSavedRouteStore,
+  type SavedRoute,
+} from '../routes';
+import { findBestHour } from './bestHour';
+import {
+  buildHourPlanRequest,
+  isForecastFresh,
+  loadHourPlan,
+} from './hourPlanSource';
+import { describeConditions } from './hourText';
+
+/** A week is scheduled at once, so notices keep coming when the system never runs a refresh. */
+const NOTICE_IDS = Array.from(
+  { length: 7 },
+  (_, dayIndex) => `daily-notice-${dayIndex}`,
+);
+
+export function isDailyNotice(notificationId: string): boolean {
+  return NOTICE_IDS.includes(notificationId);
+}
+
+/** Returns the next occurrences of `hour` on the local clock, one for each notice. */
+export function listNoticeTimes(hour: number, nowMs: number): number[] {
+  const getTimeMs = (dayOffset: number) =>
+    setHours(addDays(startOfDay(nowMs), dayOffset), hour).getTime();
+  const firstDayOffset = getTimeMs(0) > nowMs ? 0 : 1;
+  return NOTICE_IDS.map((_, dayIndex) => getTimeMs(firstDayOffset + dayIndex));
+}
+
+/** The text is fixed when it is scheduled, so it says so if its forecast will be stale at `fireAtMs`. */
+export function composeNotice(
+  routeName: string | null,
+  plan: HourPlan | null,
+  fireAtMs: number,
+  units: Units,
+) {
+  const best = plan?.forecastFetchedAt
+    ? findBestHour(plan.hours, fireAtMs)
+    : null;
+  if (routeName === null)
+    return { title: t('planner:notice.title'), body: t('planner:notice.open') };
+  if (!plan || !best)
+    return {
+      title: t('planner:notice.title'),
+      body: t('planner:notice.openRoute', { name: routeName }),
+    };
+
+  const startMs = Date.parse(best.time);
+  const range = formatHourRange(startMs);
+  const hours = isSameDay(startMs, fireAtMs)
+    ? range
+    : t('planner:tomorrowAt', { time: range });
+  return isForecastFresh(plan, fireAtMs)
+    ? {
+        title: t('planner:notice.best', { name: routeName, hours }),
+        body: describeConditions(best, units),
+      }
+    : {
+        title: t('planner:notice.title'),
+        body: t('planner:notice.earlierForecast', { name: routeName, hours }),
+      };
+}
+
+function getFavourite(services: Services): SavedRoute | null {
+  return findFavouriteRoute(getSavedRouteStore(services).getState().routes);
+}
+
+async function scheduleNotices(services: Services): Promise<void> {
+  const { clock, notifications, pushGateway } = services;
+  const profile = getProfile(services);
+  if (!profile.isDailyNoticeOn) {
+    await Promise.allSettled(
+      NOTICE_IDS.flatMap(id => [
+        notifications.cancel(id),
+        pushGateway.cancel(id),
+      ]),
+    );
+    return;
+  }
+  const planned = getFavourite(services);
+  const fireTimesMs = listNoticeTimes(profile.dailyNoticeHour, clock.now());
+  const request =
+    planned &&
+    buildHourPlanRequest({ kind: 'route', planned }, profile, fireTimesMs[0]);
+  const plan =
+    request &&
+    (await loadHourPlan(services, request, 'notice').catch(() => null));
+  const messages = fireTimesMs.map((fireAtMs, dayIndex) => ({
+    id: NOTICE_IDS[dayIndex],
+    fireAtMs,
+    ...composeNotice(
+      planned?.name ?? null,
+      dayIndex === 0 ? plan : null,
+      fireAtMs,
+      profile.units,
+    ),
+  }));
+  await Promise.allSettled(
+    messages.map(({ fireAtMs, ...content }) =>
+      notifications.schedule({ ...content, channel: 'daily' }, fireAtMs),
+    ),
+  );
+  // The local notices are in place, so a failing gateway costs nothing.
+  await pushGateway
+    .register()
+    .then(() => pushGateway.schedule(messages[0]))
+    .catch(() => {});
+}
+
+/** Keeps the notices scheduled: at launch, in the background, and when something in them changes. */
+export function startDailyNotice(services: Services): void {
+  let lastRun = Promise.resolve();
+  let lastInputs = '';
+
+  function reschedule(): Promise<void> {
+    lastRun = lastRun.then(() => scheduleNotices(services));
+    return lastRun;
+  }
+
+  function rescheduleIfChanged() {
+    const {
+      isDailyNoticeOn,
+      dailyNoticeHour,
+      units,
+      seasonOverride,
+      hasBikeLights,
+    } = getProfile(services);
+    const favourite = getFavourite(services);
+    const inputs = JSON.stringify(
+      isDailyNoticeOn && [
+        dailyNoticeHour,
+        units,
+        seasonOverride,
+        hasBikeLights,
+        favourite?.id,
+        favourite?.name,
+      ],
+    );
+    if (inputs !== lastInputs) {
+      lastInputs = inputs;
+      reschedule();
+    }
+  }
+
+  getProfileStore(services).subscribe(rescheduleIfChanged);
+  getSavedRouteStore(services).subscribe(rescheduleIfChanged);
+  services.appVisibility.subscribe(
+    () => getProfile(services).isDailyNoticeOn && reschedule(),
+  );
+  // The user can turn background refresh off; the notices then rely on the forecast of the last launch.
+  services.backgroundRefresh.register(reschedule).catch(() => {});
+  rescheduleIfChanged();
+}
