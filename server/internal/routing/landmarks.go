@@ -96,6 +96,10 @@ func (l *landmarks) newBound(target anchor) *bound {
 	return b
 }
 
+func (l *landmarks) newNodeBound(node uint32) *bound {
+	return &bound{landmarks: l, target: l.region.Nodes[node].Position, targetCosts: l.nodeCosts[node]}
+}
+
 func (b *bound) getCost(node uint32) float32 {
 	// Non-negative floats sort like their bits, and the maximum of integers needs no branch.
 	const signBit = 1 << 31

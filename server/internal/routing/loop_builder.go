@@ -4,8 +4,6 @@ import (
 	"context"
 	"math"
 	"slices"
-
-	"dapple.app/server/internal/geo"
 )
 
 const (
@@ -23,10 +21,8 @@ const (
 	maxSpurShare = 0.2
 	// retracePenalty applies to the streets that earlier legs of a loop have used.
 	retracePenalty = 3
-	// Loops need no optimal legs, so their estimates use this share of the typical cost per straight metre.
-	legEstimateShare = 0.85
-	// The return leg avoids the outbound one, so it costs a little more than the way out.
-	returnEstimateFactor = 1.15
+	// Loops need no optimal legs, so a leg is expected to cost this much more per metre than the way out, which it avoids.
+	legEstimateFactor = 1.15
 	// A waypoint is chosen by its relative distance error, plus these weights for its bearing error and its cost per metre.
 	bearingErrorWeightPerDeg = 0.004
 	waypointCostWeight       = 0.15
@@ -51,11 +47,12 @@ type loopBuilder struct {
 
 // waypoint is a node that a loop can turn at.
 type waypoint struct {
-	node                 uint32
-	distanceM            float32
-	bearingDeg           float32
-	logCostPerM          float32
-	costPerStraightMeter float32
+	node uint32
+	// distanceM is the network distance from the origin, and costPerM the mean cost of that way.
+	distanceM, costPerM float32
+	bearingDeg          float32
+	// costScore is the part of the waypoint's score that does not depend on the attempt.
+	costScore float32
 }
 
 // buildLoops returns the loops of every attempt, whether or not they meet the target.
@@ -123,13 +120,12 @@ func (b *loopBuilder) collectWaypoints() {
 	for i := 0; i < len(nodes); i += stride {
 		node := nodes[i]
 		l, position := b.outboundTree.findSettledLabel(node), b.region.Nodes[node].Position
-		straightM := float32(b.origin.point.DistanceM(position))
-		if len(b.region.GetArcs(node)) < 2 || l.lengthM == 0 || straightM == 0 {
+		if len(b.region.GetArcs(node)) < 2 || l.lengthM == 0 {
 			continue
 		}
 		b.waypoints = append(b.waypoints, waypoint{
 			node: node, distanceM: l.lengthM, bearingDeg: float32(b.origin.point.BearingDeg(position)),
-			logCostPerM: float32(math.Log(float64(l.cost / l.lengthM))), costPerStraightMeter: l.cost / straightM,
+			costPerM: l.cost / l.lengthM, costScore: waypointCostWeight * float32(math.Log(float64(l.cost/l.lengthM))),
 		})
 	}
 }
@@ -137,8 +133,7 @@ func (b *loopBuilder) collectWaypoints() {
 func (b *loopBuilder) selectWaypoint(bearingDeg, radiusM float32) waypoint {
 	bestIndex, bestScore := 0, infiniteCost
 	for i, w := range b.waypoints {
-		score := abs(w.distanceM/radiusM-1) +
-			bearingErrorWeightPerDeg*measureTurnDeg(w.bearingDeg, bearingDeg) + waypointCostWeight*w.logCostPerM
+		score := abs(w.distanceM/radiusM-1) + bearingErrorWeightPerDeg*measureTurnDeg(w.bearingDeg, bearingDeg) + w.costScore
 		if score < bestScore {
 			bestIndex, bestScore = i, score
 		}
@@ -163,14 +158,14 @@ func (b *loopBuilder) buildLoop(ctx context.Context, first, second waypoint) (*l
 	}
 	b.triedNodePairs[nodePair] = true
 
-	costPerM := legEstimateShare * min(first.costPerStraightMeter, second.costPerStraightMeter)
-	p := b.outboundTree.tracePath(b.region, first.node)
-	p, err := b.appendLeg(ctx, p, []span{newNodeTarget(b.region, second.node)},
-		b.newStraightEstimate(b.region.Nodes[second.node].Position, costPerM))
+	costPerM := min(first.costPerM, second.costPerM)
+	lengthToSecond := b.lengthLandmarks.newNodeBound(second.node)
+	p, err := b.appendLeg(ctx, b.outboundTree.tracePath(b.region, first.node), []span{newNodeTarget(b.region, second.node)},
+		func(node uint32) float32 { return legEstimateFactor * costPerM * lengthToSecond.getCost(node) })
 	if p == nil {
 		return nil, err
 	}
-	p, err = b.appendLeg(ctx, p[:len(p)-1], b.origin.listEntries(b.region), b.newReturnEstimate(b.origin.point, costPerM))
+	p, err = b.appendLeg(ctx, p[:len(p)-1], b.origin.listEntries(b.region), b.newReturnEstimate(costPerM))
 	if p == nil {
 		return nil, err
 	}
@@ -200,12 +195,12 @@ func (b *loopBuilder) appendLeg(ctx context.Context, p path, targets []span, est
 }
 
 // newReturnEstimate uses the outbound cost of a node as its cost of returning, which differs only by time and one-way rules.
-func (b *loopBuilder) newReturnEstimate(origin geo.Point, costPerM float32) func(node uint32) float32 {
-	estimateStraight := b.newStraightEstimate(origin, costPerM/legEstimateShare)
+func (b *loopBuilder) newReturnEstimate(costPerM float32) func(node uint32) float32 {
+	lengthToOrigin := b.lengthLandmarks.newBound(b.origin)
 	return func(node uint32) float32 {
 		if l := b.outboundTree.findSettledLabel(node); l != nil {
-			return returnEstimateFactor * l.cost
+			return legEstimateFactor * l.cost
 		}
-		return returnEstimateFactor * estimateStraight(node)
+		return legEstimateFactor * costPerM * lengthToOrigin.getCost(node)
 	}
 }

@@ -5,7 +5,6 @@ import (
 	"fmt"
 	"math"
 
-	"dapple.app/server/internal/geo"
 	"dapple.app/server/internal/region"
 )
 
@@ -182,9 +181,4 @@ func (s *search) findDirectPath(start, end anchor) (path, float32) {
 		}
 	}
 	return nil, infiniteCost
-}
-
-func (r *Router) newStraightEstimate(target geo.Point, costPerM float32) func(node uint32) float32 {
-	nodes := r.region.Nodes
-	return func(node uint32) float32 { return costPerM * float32(nodes[node].Position.DistanceM(target)) }
 }
