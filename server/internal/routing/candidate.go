@@ -11,12 +11,20 @@ const (
 // candidate is a path with what is needed to compare it with others.
 type candidate struct {
 	pathTotals
-	path      path
+	path path
+	// footprint is nil until getFootprint is called.
 	footprint *footprint
 }
 
 func (m *costModel) newCandidate(p path) *candidate {
-	return &candidate{pathTotals: m.measurePath(p), path: p, footprint: m.newPathFootprint(p)}
+	return &candidate{pathTotals: m.measurePath(p), path: p}
+}
+
+func (r *Router) getFootprint(c *candidate) *footprint {
+	if c.footprint == nil {
+		c.footprint = r.newPathFootprint(c.path)
+	}
+	return c.footprint
 }
 
 func (r *Router) newPathFootprint(p path) *footprint {
@@ -36,9 +44,10 @@ func (r *Router) isDistinct(c *candidate, others []*candidate) bool {
 // measureSharedShare returns the share of the length of c that runs along other.
 func (r *Router) measureSharedShare(c, other *candidate) float32 {
 	var sharedM float32
+	area := r.getFootprint(other)
 	for i, s := range c.path {
 		// All candidates meet at their ends, where a span is partial and its edge's midpoint can be off the route.
-		if i == 0 || i == len(c.path)-1 || other.footprint.contains(r.edgeMidpoints[s.edge.Index()]) {
+		if i == 0 || i == len(c.path)-1 || area.contains(r.edgeMidpoints[s.edge.Index()]) {
 			sharedM += s.getLengthM()
 		}
 	}
