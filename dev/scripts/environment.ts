@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-export const PREVIEW_CONFIG_PATH = 'dev/preview/vite.config.mts';
+const PREVIEW_CONFIG_PATH = 'dev/preview/vite.config.mts';
 
 /** A first start compiles the server, imports the sample town and builds the preview. */
 export const SERVER_START_TIMEOUT_MS = 600_000;
@@ -30,12 +30,14 @@ export function describePreview(
   mode: 'sources' | 'build',
 ) {
   const config = `--config ${PREVIEW_CONFIG_PATH}`;
+  // Relative to the preview's root. Each port has its own, so that two builds can be served at once.
+  const buildOptions = `${config} --outDir ../../build/preview-${port}`;
   return {
     url: `http://localhost:${port}`,
     command:
       mode === 'sources'
         ? `vite ${config} --port ${port}`
-        : `vite build ${config} --logLevel warn && vite preview ${config} --port ${port}`,
+        : `vite build ${buildOptions} --logLevel warn && vite preview ${buildOptions} --port ${port}`,
     env: { VITE_SERVER_URL: serverUrl },
   };
 }

@@ -1,15 +1,17 @@
 import { chromium, type Page } from '@playwright/test';
-import concurrently from 'concurrently';
-import { join, resolve } from 'node:path';
+import concurrently, {
+  type Command,
+  type ConcurrentlyCommandInput,
+} from 'concurrently';
+import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
-import { build, preview, type InlineConfig } from 'vite';
 import type {} from '../preview/stories/handle';
 import {
   describeDevServer,
+  describePreview,
   findChromium,
   getPort,
-  PREVIEW_CONFIG_PATH,
   SERVER_START_TIMEOUT_MS,
 } from './environment';
 
@@ -26,6 +28,8 @@ const USAGE = `Usage: npm run screenshots -- DIRECTORY [options]
 const SETTLE_DELAY_MS = 400;
 const PAGE_TIMEOUT_MS = 180_000;
 
+const runningCommands: Command[] = [];
+
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,
   options: {
@@ -39,43 +43,29 @@ const { values: options, positionals } = parseArgs({
   },
 });
 
-async function isHealthy(serverUrl: string): Promise<boolean> {
-  const response = await fetch(`${serverUrl}/healthz`).catch(() => null);
+async function isResponding(url: string): Promise<boolean> {
+  const response = await fetch(url).catch(() => null);
   return response?.ok ?? false;
 }
 
-async function startDevServer() {
-  const server = describeDevServer(
-    getPort('SERVER_PORT', 8280),
-    'dapple_screenshots',
-  );
-  const { commands, result } = concurrently([{ name: 'server', ...server }], {
-    hide: ['server'],
-  });
+/** Runs a server's command, and resolves once `readyUrl` answers. */
+async function startServer(server: ConcurrentlyCommandInput, readyUrl: string) {
+  const { commands, result } = concurrently([server], { hide: [0] });
   const [command] = commands;
+  runningCommands.push(command);
   const output: string[] = [];
   command.stderr.subscribe(chunk => output.push(chunk.toString()));
+  // It rejects when the command is stopped. An early exit is reported below.
   result.catch(() => {});
   const deadlineMs = Date.now() + SERVER_START_TIMEOUT_MS;
-  while (!(await isHealthy(server.url))) {
+  while (!(await isResponding(readyUrl))) {
     if (command.state !== 'started' || Date.now() > deadlineMs) {
-      command.kill();
-      throw new Error(`The dev server did not start:\n${output.join('')}`);
+      throw new Error(
+        `"${command.command}" did not start:\n${output.join('')}`,
+      );
     }
     await sleep(500);
   }
-  return { url: server.url, stop: () => command.kill() };
-}
-
-async function startPreview() {
-  const config: InlineConfig = {
-    configFile: PREVIEW_CONFIG_PATH,
-    logLevel: 'warn',
-    build: { outDir: resolve('build/stories') },
-    preview: { port: getPort('PREVIEW_PORT', 5373), strictPort: false },
-  };
-  await build(config);
-  return preview(config);
 }
 
 async function captureStory(
@@ -123,7 +113,7 @@ async function captureStories(previewUrl: string, outputDirectory: string) {
       files: options.files,
       fontScale: options['font-scale'],
     });
-    await page.goto(`${previewUrl}stories.html?${query}`);
+    await page.goto(`${previewUrl}/stories.html?${query}`);
     const storyIds = await page.evaluate(() => window.stories.listIds());
     for (const storyId of storyIds.filter(id =>
       new RegExp(options.stories).test(id),
@@ -139,18 +129,23 @@ async function main() {
   if (positionals.length !== 1) {
     throw new Error(USAGE);
   }
-  const server = options['server-url']
-    ? { url: options['server-url'], stop: () => {} }
-    : await startDevServer();
-  process.env.VITE_SERVER_URL = server.url;
+  const server = describeDevServer(
+    getPort('SERVER_PORT', 8280),
+    'dapple_screenshots',
+  );
+  const preview = describePreview(
+    getPort('PREVIEW_PORT', 5373),
+    options['server-url'] ?? server.url,
+    'build',
+  );
   try {
-    const previewServer = await startPreview();
-    await captureStories(
-      previewServer.resolvedUrls?.local[0] ?? '',
-      positionals[0],
-    ).finally(() => previewServer.close());
+    if (!options['server-url']) {
+      await startServer(server, `${server.url}/healthz`);
+    }
+    await startServer(preview, preview.url);
+    await captureStories(preview.url, positionals[0]);
   } finally {
-    server.stop();
+    runningCommands.forEach(command => command.kill());
   }
 }
 
