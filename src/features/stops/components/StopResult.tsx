@@ -44,7 +44,9 @@ function StopCard({ chosen, units }: { chosen: ChosenStop; units: Units }) {
           />
         )}
         <View style={styles.texts}>
-          <Text variant="heading">{getPlaceTitle(place)}</Text>
+          <Text variant={isLargeText ? 'bodyStrong' : 'heading'}>
+            {getPlaceTitle(place)}
+          </Text>
           {place.detail !== '' && (
             <Text variant="detail" color="textSecondary">
               {place.detail}
@@ -94,10 +96,32 @@ export function StopResult({ phase, units, ...actions }: StopResultProps) {
   const isLargeText = useIsLargeText();
   const { chosen, isChanging, failure } = phase;
   const otherPlaces = chosen.otherPlaces.slice(0, MAX_OTHER_PLACE_COUNT);
+  const buttons = (
+    <View style={styles.actions}>
+      {chosen.stop.reachedAtMs === null && (
+        <Button
+          variant="neutral"
+          icon={Undo2}
+          label={t('ui:undo')}
+          disabled={isChanging}
+          onPress={actions.onUndo}
+          style={styles.undoButton}
+        />
+      )}
+      <Button
+        label={t('common:done')}
+        isLoading={isChanging}
+        onPress={actions.onClose}
+        style={styles.doneButton}
+      />
+    </View>
+  );
   return (
     <>
       <StopCard chosen={chosen} units={units} />
       {failure && <FailureBanner failure={failure} />}
+      {/* Under large text, the list would push the buttons several screens down. */}
+      {isLargeText && buttons}
       {otherPlaces.length > 0 && (
         <View>
           <SectionHeader title={t('result.otherChoices')} />
@@ -112,30 +136,14 @@ export function StopResult({ phase, units, ...actions }: StopResultProps) {
                   ? undefined
                   : formatDistance(place.walkingDistanceM, units)
               }
+              trailing={null}
               disabled={isChanging}
               onPress={() => actions.onChoosePlace(place)}
             />
           ))}
         </View>
       )}
-      <View style={styles.actions}>
-        {chosen.stop.reachedAtMs === null && (
-          <Button
-            variant="neutral"
-            icon={Undo2}
-            label={t('ui:undo')}
-            disabled={isChanging}
-            onPress={actions.onUndo}
-            style={styles.undoButton}
-          />
-        )}
-        <Button
-          label={t('common:done')}
-          isLoading={isChanging}
-          onPress={actions.onClose}
-          style={styles.doneButton}
-        />
-      </View>
+      {!isLargeText && buttons}
     </>
   );
 }
