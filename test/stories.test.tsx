@@ -1,9 +1,9 @@
+import { composeStories } from '@storybook/react';
+import { act, render, screen } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { act, render, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { StoryFrame, type StoryParameters } from '../dev/storybook/StoryFrame';
-import { composeStories } from '@storybook/react';
 
 type Story = ComponentType & { parameters: StoryParameters };
 

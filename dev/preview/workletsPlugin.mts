@@ -1,7 +1,7 @@
+import { transformSync } from '@babel/core';
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { transformSync } from '@babel/core';
 import workletsManifest from 'react-native-worklets/package.json' with { type: 'json' };
 import type { Plugin } from 'vite';
 

@@ -1,8 +1,8 @@
-const { resolve } = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const {
   withStorybook,
 } = require('@storybook/react-native/metro/withStorybook');
+const { resolve } = require('node:path');
 
 const config = mergeConfig(getDefaultConfig(resolve(__dirname, '../..')), {
   // A debug build always asks for the phone entry point. This server answers with Storybook's.

@@ -1,9 +1,9 @@
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import {
   useNavigation,
   useRoute,
   type RouteProp,
 } from '@react-navigation/native';
-import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import type { TabParamList } from '../../../navigation/types';
 import { useNow } from '../../../services';
