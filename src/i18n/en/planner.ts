@@ -22,7 +22,7 @@ export const planner = {
   leaveAt: 'Leave at {{time}}',
   planRoute: 'Plan a route',
   card: {
-    today: 'Best time to go out',
+    today: 'Best time today',
     tomorrow: 'Best time tomorrow',
     noDaylight: 'No daylight ahead',
     hint: 'Opens the hour planner',
