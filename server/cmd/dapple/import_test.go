@@ -92,8 +92,9 @@ func TestFailedImportLeavesThePreviousRegion(t *testing.T) {
 	}{
 		"PBF file is truncated":         {extract[:len(extract)-5], nil},
 		"not an OpenStreetMap PBF file": {[]byte("<osm/>"), nil},
+		"it is empty":                   {nil, nil},
 		"has 10 bytes":                  {extract, []string{"--elevation", writeTemporaryFile(t, "N50E008.hgt", make([]byte, 10))}},
-		"covers none of the extract":    {extract, []string{"--elevation", writeTemporaryFile(t, "N10E010.hgt", make([]byte, 2*1201*1201))}},
+		"around latitude 50":            {extract, []string{"--elevation", writeTemporaryFile(t, "N10E010.hgt", make([]byte, 2*1201*1201))}},
 		"no such file":                  {extract, []string{"--elevation", "absent.hgt"}},
 		"its own --elevation":           {extract, []string{"--elevation", "a.hgt", "b.hgt"}},
 	} {

@@ -40,7 +40,16 @@ func newRootCommand() *cli.Command {
 		Description: "Every command reads DATABASE_URL.",
 		Suggest:     true,
 		Commands:    []*cli.Command{newMigrateCommand(), newImportCommand(), newServeCommand()},
+		Action:      runRoot,
 	}
+}
+
+// runRoot runs when the first argument is not a command.
+func runRoot(_ context.Context, command *cli.Command) error {
+	if command.Args().Present() {
+		return fmt.Errorf("unknown command %q: expected migrate, import or serve", command.Args().First())
+	}
+	return cli.ShowRootCommandHelp(command)
 }
 
 // openDatabase connects to DATABASE_URL.

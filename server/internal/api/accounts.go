@@ -11,7 +11,7 @@ type accountHandlers struct {
 }
 
 func (h accountHandlers) SendMagicLink(ctx context.Context, request SendMagicLinkRequestObject) (SendMagicLinkResponseObject, error) {
-	return SendMagicLink202Response{}, h.accounts.SendMagicLink(ctx, request.Body.Email)
+	return SendMagicLink202Response{}, h.accounts.SendMagicLink(ctx, request.Body.Email, getClientKey(ctx))
 }
 
 func (h accountHandlers) VerifyMagicLink(ctx context.Context, request VerifyMagicLinkRequestObject) (VerifyMagicLinkResponseObject, error) {

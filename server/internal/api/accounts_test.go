@@ -1,6 +1,7 @@
 package api
 
 import (
+	"context"
 	"encoding/hex"
 	"fmt"
 	"net/http"
@@ -13,6 +14,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dapple.app/server/internal/auth"
+	"dapple.app/server/internal/mail"
 	"dapple.app/server/internal/ratelimit"
 )
 
@@ -171,7 +173,7 @@ func TestAddressLimitHoldsAcrossReplicas(t *testing.T) {
 	require.Equal(t, "900", response.Header().Get("Retry-After"))
 }
 
-func TestAddressGetsTwentyMailsADay(t *testing.T) {
+func TestClientSendsAnAddressTwentyMailsADay(t *testing.T) {
 	d := newDeployment(t)
 	for range 20 {
 		d.requestMail(walkerEmail)
@@ -179,6 +181,72 @@ func TestAddressGetsTwentyMailsADay(t *testing.T) {
 	}
 
 	requireProblem(t, d.post("/auth/magic", object{"email": walkerEmail}), http.StatusTooManyRequests, ProblemCodeRateLimited)
+}
+
+func TestAnotherClientCannotSpendTheDailyMailLimit(t *testing.T) {
+	d := newDeployment(t)
+	proxied := d.addReplica(t, Dependencies{Config: loadTestConfig(t, map[string]string{"TRUSTED_PROXIES": "192.0.2.1"})})
+	for range 21 {
+		proxied.withHeader("X-Forwarded-For", "198.51.100.7").post("/auth/magic", object{"email": walkerEmail})
+		d.advanceClock(15 * time.Minute)
+	}
+
+	require.Equal(t, http.StatusAccepted, d.post("/auth/magic", object{"email": walkerEmail}).Code)
+}
+
+func TestRefusedResendsDoNotCountAgainstTheDailyLimit(t *testing.T) {
+	d := newDeployment(t)
+	for range 21 {
+		d.post("/auth/magic", object{"email": walkerEmail})
+	}
+	d.advanceClock(15 * time.Minute)
+
+	require.Equal(t, http.StatusAccepted, d.post("/auth/magic", object{"email": walkerEmail}).Code)
+}
+
+func TestMailIsSentAfterTheClientDisconnects(t *testing.T) {
+	d := newDeployment(t)
+	sender, err := mail.NewSMTPSender(d.smtp.URL, "hello@dapple.test")
+	require.NoError(t, err)
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	require.NoError(t, auth.NewService(d.pool, sender, "", d.getTime).SendMagicLink(ctx, walkerEmail, "client"))
+
+	require.Len(t, d.smtp.ListDeliveries(), 1)
+}
+
+func TestDailyCodeLimitRefusesTheCodeButNotTheLink(t *testing.T) {
+	d := newDeployment(t)
+	for range 20 {
+		d.verifyCode(walkerEmail, "wrong")
+	}
+	token, code := d.requestMail(walkerEmail)
+
+	requireProblem(t, d.verifyCode(walkerEmail, code), http.StatusTooManyRequests, ProblemCodeRateLimited)
+	require.Equal(t, http.StatusOK, d.verifyToken(token).Code)
+}
+
+func TestWriteThatRacesAccountDeletionIsUnauthorized(t *testing.T) {
+	for path, testCase := range map[string]struct {
+		table string
+		body  any
+	}{
+		"/shares":                           {"shares", newShareRequest()},
+		"/auth/passkeys/registration/begin": {"passkey_ceremonies", nil},
+	} {
+		t.Run(testCase.table, func(t *testing.T) {
+			d := newDeployment(t)
+			walker := d.signIn(walkerEmail)
+			// The trigger deletes the account between the request's authentication and its insert.
+			_, err := d.pool.Exec(t.Context(), `
+				CREATE FUNCTION delete_accounts() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN DELETE FROM accounts; RETURN NEW; END $$;
+				CREATE TRIGGER delete_accounts BEFORE INSERT ON `+testCase.table+` FOR EACH ROW EXECUTE FUNCTION delete_accounts()`)
+			require.NoError(t, err)
+
+			requireProblem(t, walker.post(path, testCase.body), http.StatusUnauthorized, ProblemCodeUnauthorized)
+		})
+	}
 }
 
 func TestClientLimitHoldsAcrossReplicas(t *testing.T) {

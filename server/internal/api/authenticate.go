@@ -45,7 +45,7 @@ func limitSignIn(limiter *ratelimit.Shared, limitPerHour int, now func() time.Ti
 		if !strings.HasPrefix(getRouteKey(c), "POST /auth/") {
 			return
 		}
-		if err := limiter.Take(c.Request.Context(), rule, ratelimit.ToClientKey(c.ClientIP()), now()); err != nil {
+		if err := limiter.Take(c.Request.Context(), rule, getClientKey(c), now()); err != nil {
 			writeError(c, err)
 		}
 	}

@@ -93,7 +93,7 @@ func (l *limits) admitRequest(c *gin.Context) {
 		return
 	}
 	if class.clientRates != nil {
-		if delay := class.clientRates.Take(ratelimit.ToClientKey(c.ClientIP()), time.Now()); delay > 0 {
+		if delay := class.clientRates.Take(getClientKey(c), time.Now()); delay > 0 {
 			writeError(c, newRateLimitedProblem(delay))
 			return
 		}
@@ -153,4 +153,9 @@ func newRateLimitedProblem(retryAfter time.Duration) *problemError {
 
 func newRegionsLoadingProblem() *problemError {
 	return newProblem(ProblemCodeUnavailable, "the regions are still loading").withRetryAfter(time.Second)
+}
+
+// getClientKey identifies the client of a request for rate limits. ctx is the *gin.Context that a handler receives.
+func getClientKey(ctx context.Context) string {
+	return ratelimit.ToClientKey(ctx.(*gin.Context).ClientIP())
 }

@@ -92,6 +92,7 @@ var sentinelProblems = []struct {
 	{auth.ErrCodeInvalid, ProblemCodeCodeInvalid, "code"},
 	{auth.ErrPasskeyInvalid, ProblemCodePasskeyInvalid, ""},
 	{auth.ErrMailUnavailable, ProblemCodeMailUnavailable, ""},
+	{share.ErrOwnerDeleted, ProblemCodeUnauthorized, ""},
 	{share.ErrNotFound, ProblemCodeNotFound, ""},
 	{share.ErrNotOwner, ProblemCodeForbidden, ""},
 	{share.ErrTooManyViewers, ProblemCodeOverloaded, ""},

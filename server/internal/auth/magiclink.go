@@ -21,13 +21,18 @@ const (
 	linkLifetime    = 15 * time.Minute
 	codeValueCount  = 1_000_000
 	maxCodeAttempts = 5
+	// deliveryTimeout covers the SMTP timeout and the queries around it.
+	deliveryTimeout = 10 * time.Second
 )
 
-// With maxCodeAttempts, the daily rule allows 100 guesses a day at one address, a chance of 1 in 10,000.
-var mailRules = []ratelimit.Rule{
-	{Name: "mail_per_address", Limit: 5, Window: linkLifetime},
-	{Name: "daily_mail_per_address", Limit: 20, Window: 24 * time.Hour},
-}
+// Anyone can spend the limits of another person's address, so none of them may stop its owner from using a link.
+var (
+	// The window is the lifetime of a link: while it refuses mails, the mailbox holds a valid one.
+	addressMailRule = ratelimit.Rule{Name: "mail_per_address", Limit: 5, Window: linkLifetime}
+	clientMailRule  = ratelimit.Rule{Name: "daily_mail_per_address_and_client", Limit: 20, Window: 24 * time.Hour}
+	// Against five pending codes, a day of guessing succeeds with a probability of 1 in 10,000.
+	codeAttemptRule = ratelimit.Rule{Name: "daily_code_attempts_per_address", Limit: 20, Window: 24 * time.Hour}
+)
 
 // Errors of the magic-link flow. None of them depends on whether the address has an account.
 var (
@@ -36,17 +41,22 @@ var (
 	ErrMailUnavailable = errors.New("the sign-in mail could not be sent")
 )
 
-// SendMagicLink mails a link and a code to rawEmail. Earlier links stay valid, because mail can arrive out of order.
-func (s *Service) SendMagicLink(ctx context.Context, rawEmail string) error {
+// SendMagicLink mails a link and a code to rawEmail, on behalf of the client that clientKey identifies. Earlier links
+// stay valid, because mail can arrive out of order. A mail that is not sent counts against no limit.
+func (s *Service) SendMagicLink(ctx context.Context, rawEmail, clientKey string) error {
 	email, err := NormalizeEmail(rawEmail)
 	if err != nil {
 		return err
 	}
-	for _, rule := range mailRules {
-		if err := s.limiter.Take(ctx, rule, email, s.now()); err != nil {
-			return err
-		}
-	}
+	// A client that disconnects must not leave the limits spent and the mail unsent.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), deliveryTimeout)
+	defer cancel()
+	return s.limiter.RunLimited(ctx, clientMailRule, email+" "+clientKey, s.now(), func() error {
+		return s.limiter.RunLimited(ctx, addressMailRule, email, s.now(), func() error { return s.deliverLink(ctx, email) })
+	})
+}
+
+func (s *Service) deliverLink(ctx context.Context, email string) error {
 	token := rand.Text()
 	code, err := generateCode()
 	if err != nil {
@@ -62,22 +72,8 @@ func (s *Service) SendMagicLink(ctx context.Context, rawEmail string) error {
 		return fmt.Errorf("insert magic link: %w", err)
 	}
 	if err := s.sender.Send(ctx, message); err != nil {
-		return errors.Join(ErrMailUnavailable, err, s.cancelLink(ctx, token, email))
-	}
-	return nil
-}
-
-// cancelLink deletes an unsent link and refunds its limits, so that a mail outage locks nobody out.
-func (s *Service) cancelLink(ctx context.Context, token, email string) error {
-	// A link whose code was tried is not refunded, or an outage would allow unlimited guesses.
-	deleted, err := s.pool.Exec(ctx, `DELETE FROM magic_links WHERE token_hash = $1 AND attempt_count = 0`, hashSecret(token))
-	if err != nil || deleted.RowsAffected() == 0 {
-		return err
-	}
-	for _, rule := range mailRules {
-		if err := s.limiter.Refund(ctx, rule, email); err != nil {
-			return err
-		}
+		_, deleteErr := s.pool.Exec(ctx, `DELETE FROM magic_links WHERE token_hash = $1`, hashSecret(token))
+		return errors.Join(ErrMailUnavailable, err, deleteErr)
 	}
 	return nil
 }
@@ -100,6 +96,9 @@ func (s *Service) VerifyToken(ctx context.Context, token string) (Session, error
 func (s *Service) VerifyCode(ctx context.Context, rawEmail, rawCode string) (Session, error) {
 	email, err := NormalizeEmail(rawEmail)
 	if err != nil {
+		return Session{}, err
+	}
+	if err := s.limiter.Take(ctx, codeAttemptRule, email, s.now()); err != nil {
 		return Session{}, err
 	}
 	var tokenHash []byte

@@ -86,6 +86,9 @@ func (p *Passkeys) FinishRegistration(ctx context.Context, account Account, cere
 	if postgres.HasErrorCode(err, pgerrcode.UniqueViolation) {
 		return fmt.Errorf("%w: the credential is already registered", ErrPasskeyInvalid)
 	}
+	if postgres.HasErrorCode(err, pgerrcode.ForeignKeyViolation) {
+		return ErrSessionInvalid // The account was deleted after the request was authenticated.
+	}
 	if err != nil {
 		return fmt.Errorf("insert passkey: %w", err)
 	}
@@ -152,6 +155,9 @@ func (p *Passkeys) saveCeremony(ctx context.Context, accountID *uuid.UUID, state
 	challenge := Challenge{CeremonyID: rand.Text(), Options: options}
 	_, err := p.pool.Exec(ctx, `INSERT INTO passkey_ceremonies (id_hash, account_id, state, expires_at) VALUES ($1, $2, $3, $4)`,
 		hashSecret(challenge.CeremonyID), accountID, state, p.now().Add(ceremonyLifetime))
+	if postgres.HasErrorCode(err, pgerrcode.ForeignKeyViolation) {
+		return Challenge{}, ErrSessionInvalid // The account was deleted after the request was authenticated.
+	}
 	if err != nil {
 		return Challenge{}, fmt.Errorf("insert passkey ceremony: %w", err)
 	}

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"log/slog"
+	"net"
 	"net/mail"
 	"net/netip"
 	"net/url"
@@ -64,23 +65,35 @@ func Load(environment map[string]string) (Config, error) {
 	}
 	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
 	config.WeatherURL = strings.TrimRight(config.WeatherURL, "/")
-	for _, list := range [][]string{config.TrustedProxies, config.Regions, config.AppleAppIDs, config.AndroidCertFingerprints} {
-		for index, item := range list {
-			list[index] = strings.TrimSpace(item)
-		}
+	for _, list := range []*[]string{&config.TrustedProxies, &config.Regions, &config.AppleAppIDs, &config.AndroidCertFingerprints} {
+		*list = trimItems(*list)
 	}
 	return config, config.validate()
 }
 
+// trimItems removes the spaces around items, and the empty item that a trailing comma leaves.
+func trimItems(items []string) (trimmed []string) {
+	for _, item := range items {
+		if item = strings.TrimSpace(item); item != "" {
+			trimmed = append(trimmed, item)
+		}
+	}
+	return trimmed
+}
+
 func (c Config) validate() error {
 	errs := []error{
-		checkHTTPURL("PUBLIC_URL", c.PublicURL),
+		checkAddress("LISTEN_ADDRESS", c.ListenAddress),
+		checkOrigin("PUBLIC_URL", c.PublicURL),
 		checkPositive("PLANNING_RATE_LIMIT_PER_MINUTE", c.PlanningRateLimitPerMinute),
 		checkPositive("SIGN_IN_RATE_LIMIT_PER_HOUR", c.SignInRateLimitPerHour),
 		checkPositive("MAX_CONNECTIONS", c.MaxConnections),
 	}
 	if c.WeatherURL != "" {
-		errs = append(errs, checkHTTPURL("WEATHER_URL", c.WeatherURL))
+		errs = append(errs, checkWeatherURL(c.WeatherURL))
+	}
+	if c.MetricsAddress != "" {
+		errs = append(errs, checkAddress("METRICS_ADDRESS", c.MetricsAddress))
 	}
 	if c.SMTPURL != "" {
 		if _, err := mail.ParseAddress(c.MailFrom); err != nil {
@@ -101,10 +114,31 @@ func (c Config) validate() error {
 	return errors.Join(errs...)
 }
 
-func checkHTTPURL(name, value string) error {
+func checkAddress(name, value string) error {
+	if _, _, err := net.SplitHostPort(value); err != nil {
+		return fmt.Errorf("%s must have the form [host]:port, got %q", name, value)
+	}
+	return nil
+}
+
+// parseBaseURL accepts an http or https URL to which a path can be appended.
+func parseBaseURL(value string) (*url.URL, bool) {
 	parsed, err := url.Parse(value)
-	if err != nil || (parsed.Scheme != "http" && parsed.Scheme != "https") || parsed.Host == "" {
-		return fmt.Errorf("%s must be an http or https URL, got %q", name, value)
+	return parsed, err == nil && (parsed.Scheme == "http" || parsed.Scheme == "https") && parsed.Host != "" && !strings.ContainsAny(value, "?#")
+}
+
+// checkOrigin refuses a path, because the pages and the app-link files are served from the root of the host.
+func checkOrigin(name, value string) error {
+	if parsed, isValid := parseBaseURL(value); !isValid || parsed.Path != "" {
+		return fmt.Errorf("%s must be an http or https origin with no path, got %q", name, value)
+	}
+	return nil
+}
+
+// checkWeatherURL does not quote value, which can hold a password or an API key.
+func checkWeatherURL(value string) error {
+	if parsed, isValid := parseBaseURL(value); !isValid || strings.HasSuffix(parsed.Path, "/v1/forecast") {
+		return errors.New("WEATHER_URL must be an http or https URL with no query and without /v1/forecast, which the server appends")
 	}
 	return nil
 }

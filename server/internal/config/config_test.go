@@ -34,7 +34,7 @@ func TestLoadRemovesTrailingSlash(t *testing.T) {
 }
 
 func TestLoadTrimsListItems(t *testing.T) {
-	config, err := loadWith("REGIONS", "berlin, heidelberg")
+	config, err := loadWith("REGIONS", "berlin, heidelberg,")
 
 	require.NoError(t, err)
 	require.Equal(t, []string{"berlin", "heidelberg"}, config.Regions)
@@ -43,6 +43,11 @@ func TestLoadTrimsListItems(t *testing.T) {
 func TestLoadNamesTheInvalidVariable(t *testing.T) {
 	for _, testCase := range [][2]string{
 		{"PUBLIC_URL", "dapple.test"},
+		{"PUBLIC_URL", "https://dapple.test/walks"},
+		{"LISTEN_ADDRESS", "8080"},
+		{"METRICS_ADDRESS", "9090"},
+		{"WEATHER_URL", "http://localhost/v1/forecast"},
+		{"WEATHER_URL", "http://localhost?apikey=secret"},
 		{"WEATHER_URL", "ftp://localhost"},
 		{"SMTP_URL", "smtp://localhost"}, // MAIL_FROM is missing.
 		{"PLANNING_RATE_LIMIT_PER_MINUTE", "0"},

@@ -32,7 +32,6 @@ func inferNames(r *region.Region, edgeWays []*way) {
 	for i := range r.Edges {
 		if edge := &r.Edges[i]; edge.Name == region.NoName {
 			if edge.Name = namer.inferName(edge, edgeWays[i]); edge.Name != region.NoName {
-				edge.Flags |= region.FlagNameInferred
 				inferredEdges = append(inferredEdges, uint32(i))
 			}
 		}
@@ -50,7 +49,6 @@ func spreadAlongSidewalks(r *region.Region, edgeWays []*way, queue []uint32) {
 				isSameWay := edgeWays[arc.Edge.Index()] == edgeWays[queue[0]]
 				if isSameWay && next.Kind == region.WaySidewalk && next.Name == region.NoName && next.LengthM <= sidewalkReachM {
 					next.Name = source.Name
-					next.Flags |= region.FlagNameInferred
 					queue = append(queue, arc.Edge.Index())
 				}
 			}

@@ -24,9 +24,7 @@ func (c *collector) addNodeRule(feature *osm.Feature) {
 func describeNode(tags osm.Tags) nodeRule {
 	rule := nodeRule{isLift: tags.Is("highway", "elevator")}
 	if tags.IsSet("barrier") || tags.IsSet("entrance") || rule.isLift {
-		if rule.blocked = findBlockedPersonas(tags); rule.blocked != 0 {
-			rule.flags |= region.FlagBarrier
-		}
+		rule.blocked = findBlockedPersonas(tags)
 	}
 	stepFlags, stepBlocked := describeSteps(tags)
 	rule.flags |= stepFlags

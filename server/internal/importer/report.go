@@ -105,8 +105,8 @@ func (r Report) String() string {
 		"the elevation data misses %.0f%% of the network; slopes there are unknown.", 100-r.GradeKnownPct)
 	warnIf(r.BuildingCount == 0, "no buildings; shade comes only from trees and covered ways.")
 	warnIf(r.RestStopCount == 0, "no benches, shelters or picnic tables; routes cannot favour rest stops.")
-	warnIf(r.MissingNodeCount > 0, "%d references to missing nodes; the ways are cut there.", r.MissingNodeCount)
-	warnIf(r.DistantNodeCount > 0, "%d nodes far from the centre of the extract were left out.", r.DistantNodeCount)
+	warnIf(r.MissingNodeCount > 0, "ways are cut where they refer to missing nodes (%d in all).", r.MissingNodeCount)
+	warnIf(r.DistantNodeCount > 0, "nodes far from the centre of the extract were left out (%d in all).", r.DistantNodeCount)
 	return strings.Join(lines, "\n")
 }
 

@@ -2,6 +2,7 @@ package importer
 
 import (
 	"context"
+	"fmt"
 	"math"
 
 	"dapple.app/server/internal/elevation"
@@ -40,7 +41,7 @@ type terrain struct {
 func applyElevation(ctx context.Context, r *region.Region, edgeWays []*way, source elevation.Source) error {
 	t := sampleTerrain(r, source)
 	if r.ElevationResolutionM == 0 {
-		return ErrElevationOutside
+		return fmt.Errorf("%w, which are around latitude %.2f, longitude %.2f", ErrElevationOutside, r.Origin.Lat, r.Origin.Lng)
 	}
 	isKnown := t.findKnownEdges()
 	if err := t.smooth(ctx, isKnown); err != nil {

@@ -163,7 +163,6 @@ func describeWayFlags(tags osm.Tags) region.EdgeFlags {
 	setIf(region.FlagFootDiscouraged, tags.Is("highway", "cycleway", "bridleway") && tags["foot"] == "")
 	setIf(region.FlagDismount, tags.Is("bicycle", "dismount"))
 	setIf(region.FlagCycleLane, hasTagWithPrefix(tags, "cycleway", "lane", "track"))
-	setIf(region.FlagRoundabout, tags.Is("junction", "roundabout", "circular"))
 	return flags
 }
 

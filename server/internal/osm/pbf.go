@@ -57,7 +57,10 @@ func (p *PBF) ScanRelations(ctx context.Context, visit func(Relation)) error {
 }
 
 func (p *PBF) scanBlocks(ctx context.Context, visitor blockVisitor) error {
-	for offset := int64(0); offset == 0 || offset < p.sizeBytes; {
+	if p.sizeBytes == 0 {
+		return fmt.Errorf("%w: it is empty", ErrNotPBF)
+	}
+	for offset := int64(0); offset < p.sizeBytes; {
 		if err := ctx.Err(); err != nil {
 			return err
 		}

@@ -3,6 +3,7 @@ package ratelimit
 import (
 	"context"
 	"crypto/sha256"
+	"errors"
 	"fmt"
 	"time"
 
@@ -51,8 +52,18 @@ func (s *Shared) Take(ctx context.Context, rule Rule, key string, now time.Time)
 	return nil
 }
 
-// Refund reverses a Take whose work failed on the server's side.
-func (s *Shared) Refund(ctx context.Context, rule Rule, key string) error {
+// RunLimited calls run if Take allows it, and counts the request only if run succeeds.
+func (s *Shared) RunLimited(ctx context.Context, rule Rule, key string, now time.Time, run func() error) error {
+	if err := s.Take(ctx, rule, key, now); err != nil {
+		return err
+	}
+	if err := run(); err != nil {
+		return errors.Join(err, s.refundRequest(ctx, rule, key))
+	}
+	return nil
+}
+
+func (s *Shared) refundRequest(ctx context.Context, rule Rule, key string) error {
 	_, err := s.pool.Exec(ctx, `UPDATE rate_limits SET request_count = request_count - 1 WHERE key_hash = $1`, hashKey(rule, key))
 	if err != nil {
 		return fmt.Errorf("refund rate limit %s: %w", rule.Name, err)

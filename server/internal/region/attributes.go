@@ -99,40 +99,35 @@ const (
 // EdgeFlags is a bit set of edge properties.
 type EdgeFlags uint32
 
-// The edge flags.
+// The edge flags. Regions store these bits, so changing a number needs a new regionstore.formatVersion.
 const (
 	// FlagHasTwoSides marks a street with shade samples on both sidewalks.
-	FlagHasTwoSides EdgeFlags = 1 << iota
+	FlagHasTwoSides EdgeFlags = 1 << 0
 	// FlagHasGrade marks an edge whose grade is known. Without it the grade is unknown, not flat.
-	FlagHasGrade
+	FlagHasGrade EdgeFlags = 1 << 1
 	// FlagHasElevation marks an edge whose intervals have elevations.
-	FlagHasElevation
+	FlagHasElevation EdgeFlags = 1 << 2
 	// FlagGradeTagged marks a grade from a numeric incline tag instead of the raster.
-	FlagGradeTagged
+	FlagGradeTagged EdgeFlags = 1 << 3
 	// FlagSteps marks steps, with or without a ramp, whatever the WayKind.
-	FlagSteps
+	FlagSteps EdgeFlags = 1 << 4
 	// FlagRamp marks steps with a stroller or wheelchair ramp.
-	FlagRamp
+	FlagRamp EdgeFlags = 1 << 5
 	// FlagRaisedKerb marks the short edge at a raised kerb. Cost it per edge, not per metre.
-	FlagRaisedKerb
-	// FlagBarrier marks the short edge at a gate, stile or other barrier that restricts some persona.
-	FlagBarrier
+	FlagRaisedKerb EdgeFlags = 1 << 6
 	// FlagRough marks a way tagged as bad for wheels: poor smoothness, a mountain trail or wheelchair=no.
-	FlagRough
-	FlagBridge
-	FlagTunnel
+	FlagRough  EdgeFlags = 1 << 8
+	FlagBridge EdgeFlags = 1 << 9
+	FlagTunnel EdgeFlags = 1 << 10
 	// FlagCovered marks a roofed way or a building passage at ground level.
-	FlagCovered
+	FlagCovered EdgeFlags = 1 << 11
 	// FlagFootDiscouraged marks a cycleway or bridleway with no foot tag: walkable at a penalty.
-	FlagFootDiscouraged
+	FlagFootDiscouraged EdgeFlags = 1 << 12
 	// FlagDismount marks a way where Cyclist has to push.
-	FlagDismount
+	FlagDismount EdgeFlags = 1 << 13
 	// FlagCycleLane marks a street with a cycle lane or track.
-	FlagCycleLane
-	FlagSurfaceEstimated
-	// FlagNameInferred marks a sidewalk or crossing that took its name from a street.
-	FlagNameInferred
-	FlagRoundabout
+	FlagCycleLane        EdgeFlags = 1 << 14
+	FlagSurfaceEstimated EdgeFlags = 1 << 15
 	// FlagInPark marks a footway, path or track whose midpoint is in a park, cemetery or wood.
-	FlagInPark
+	FlagInPark EdgeFlags = 1 << 18
 )

@@ -148,7 +148,7 @@ func (c *Catalog) loadRegion(ctx context.Context, name string) error {
 	c.replaceRegions(func(r *region.Region) bool { return r.Name == name }, loaded)
 	// Loading leaves temporary buffers and the previous revision behind, which can be as large as the region itself.
 	debug.FreeOSMemory()
-	slog.InfoContext(ctx, "region loaded", "name", name, "revision", loaded.Revision, "edges", len(loaded.Edges), "duration", time.Since(startedAt))
+	slog.InfoContext(ctx, "region loaded", "name", name, "revision", loaded.Revision, "edges", len(loaded.Edges), "durationMs", time.Since(startedAt).Milliseconds())
 	return nil
 }
 

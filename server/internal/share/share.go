@@ -32,6 +32,8 @@ const (
 var (
 	ErrNotFound = errors.New("no such share")
 	ErrNotOwner = errors.New("the share belongs to another account")
+	// ErrOwnerDeleted means that the account was deleted after its request was authenticated.
+	ErrOwnerDeleted = errors.New("the account has been deleted")
 )
 
 // EndedError means that a share exists but is no longer live.

@@ -7,9 +7,11 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"dapple.app/server/internal/postgres"
 	"dapple.app/server/internal/ratelimit"
 )
 
@@ -40,7 +42,7 @@ func NewStore(pool *pgxpool.Pool, now func() time.Time) *Store {
 	}
 }
 
-// Create starts a share that expires in six hours.
+// Create starts a share that expires in six hours, or returns ErrOwnerDeleted.
 func (s *Store) Create(ctx context.Context, accountID uuid.UUID, details Details) (Share, error) {
 	if err := s.createRates.Take(ctx, createRule, accountID.String(), s.now()); err != nil {
 		return Share{}, err
@@ -59,6 +61,9 @@ func (s *Store) Create(ctx context.Context, accountID uuid.UUID, details Details
 		INSERT INTO shares (id, account_id, expires_at, walk_id, watcher_labels, display_name, polyline)
 		VALUES ($1, $2, $3, $4, $5, $6, $7)`,
 		created.ID, accountID, created.ExpiresAt, cleanText(details.WalkID), labels, created.DisplayName, created.Polyline)
+	if postgres.HasErrorCode(err, pgerrcode.ForeignKeyViolation) {
+		return Share{}, ErrOwnerDeleted
+	}
 	if err != nil {
 		return Share{}, fmt.Errorf("insert share: %w", err)
 	}
