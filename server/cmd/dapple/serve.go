@@ -35,6 +35,8 @@ func runServe(ctx context.Context, _ *cli.Command) error {
 	}
 	if settings.SMTPURL == "" {
 		logger.Warn("SMTP_URL is not set, so sign-in mail cannot be sent")
+	} else if os.Getenv("PUBLIC_URL") == "" {
+		logger.Warn("PUBLIC_URL is not set, so sign-in and share links point to " + settings.PublicURL)
 	}
 
 	pool, err := postgres.Open(ctx, settings.DatabaseURL)

@@ -61,7 +61,7 @@ func encodeWeatherHour(hour weather.Hour, location geo.LatLng) WeatherHour {
 		CloudPct:                    hour.CloudPct,
 		PrecipitationProbabilityPct: hour.RainPct,
 		IsThunderstorm:              hour.HasThunderstorm(),
-		IsDay:                       solar.ComputePosition(hour.Time, location.Lat, location.Lng).ElevationDeg > 0,
+		IsDay:                       solar.ComputePosition(hour.Time, location.Lat, location.Lng).IsUp(),
 	}
 }
 

@@ -2,6 +2,7 @@ package api
 
 import (
 	"context"
+	"slices"
 
 	"dapple.app/server/internal/geo"
 	"dapple.app/server/internal/places"
@@ -28,6 +29,11 @@ func (h placeHandlers) AutocompletePlaces(ctx context.Context, request Autocompl
 	if err != nil {
 		return nil, err
 	}
+	// The database also holds the places of regions that this replica does not serve, and places far from any way.
+	found = slices.DeleteFunc(found, func(place places.Place) bool {
+		_, isCovered := h.regions.FindRegion(place.Position)
+		return !isCovered
+	})
 	return AutocompletePlaces200JSONResponse{encodePlaces(found)}, nil
 }
 

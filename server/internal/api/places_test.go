@@ -23,6 +23,7 @@ func newRiversideServer(t *testing.T) *testServer {
 	town.AddWay(osm.Tags{"highway": "footway", "bridge": "yes"}, xy{500, 0}, xy{500, 100})
 	town.AddNode(osm.Tags{"amenity": "cafe", "name": "Far Bank"}, xy{0, 110})
 	town.AddNode(osm.Tags{"amenity": "cafe", "name": "Near Bank", "addr:street": "South Quay", "addr:housenumber": "12"}, xy{-300, -10})
+	town.AddNode(osm.Tags{"natural": "peak", "name": "Remote Peak"}, xy{0, 2000})
 	result, pool := town.BuildResult(t), postgrestest.NewPool(t)
 	require.NoError(t, importer.Store(t.Context(), pool, result))
 	return newTestServer(t, Dependencies{Regions: staticCatalog{result.Region}, Pool: pool})
@@ -43,6 +44,9 @@ func TestPlaceEndpoints(t *testing.T) {
 	})
 	t.Run("autocomplete returns an empty list for no match", func(t *testing.T) {
 		assert.Equal(t, []Place{}, listPlaces("/places/autocomplete", object{"text": "xyzzy\x00", "near": origin}))
+	})
+	t.Run("autocomplete omits a place that no route can reach", func(t *testing.T) {
+		assert.Empty(t, listPlaces("/places/autocomplete", object{"text": "remote peak"}))
 	})
 	t.Run("reverse geocoding names the nearest place", func(t *testing.T) {
 		found := listPlaces("/places/reverse", encodeLatLng(regiontest.ToLatLng(regiontest.XY{-290, -10})))

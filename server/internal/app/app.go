@@ -4,6 +4,7 @@ package app
 import (
 	"context"
 	"fmt"
+	"io/fs"
 	"log/slog"
 	"net/http"
 	"time"
@@ -77,6 +78,9 @@ func New(ctx context.Context, settings config.Config, adapters Adapters, logger 
 	pageFiles, err := pages.Open()
 	if err != nil {
 		return nil, fmt.Errorf("open embedded pages: %w", err)
+	}
+	if _, err := fs.Stat(pageFiles, "watch.html"); err != nil {
+		logger.Warn("share and sign-in links will not open in a browser: run `npm run build:web`, then build the server again")
 	}
 	accounts := auth.NewService(pool, adapters.Mail, settings.PublicURL, time.Now)
 	shares := share.NewStore(pool, time.Now)

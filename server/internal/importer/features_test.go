@@ -256,6 +256,18 @@ func TestPlaceTakesItsNearestTownAndSuburb(t *testing.T) {
 	assert.Equal(t, []string{"amenity=cafe", "Alderford", "Westgate"}, []string{cafe.Category, cafe.City, cafe.District})
 }
 
+func TestOtherNamesOfAPlaceArePlacesWithoutACategory(t *testing.T) {
+	b := newBuilderWithFootway()
+	b.AddNode(parseTags("leisure=park name=Stadtpark name:en=City~Park alt_name=Volkspark;stadtpark"), xy{0, 0})
+
+	categoriesByName := map[string]string{}
+	for _, place := range listPlaces(t, b, region.PlacePOI) {
+		categoriesByName[place.Name] = place.Category
+	}
+
+	assert.Equal(t, map[string]string{"Stadtpark": "leisure=park", "City Park": "", "Volkspark": ""}, categoriesByName)
+}
+
 func TestUnnamedPlaceIsKeptOnlyAsAPublicStop(t *testing.T) {
 	for tags, expectedCount := range map[string]int{"amenity=toilets": 1, "amenity=toilets access=customers": 0, "amenity=waste_basket": 0} {
 		b := newBuilderWithFootway()

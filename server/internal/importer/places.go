@@ -26,6 +26,8 @@ const (
 
 var (
 	poiKeys = []string{"amenity", "shop", "tourism", "leisure", "historic", "healthcare", "office", "craft", "aeroway"}
+	// The app is in English, so its users often know only the English name.
+	aliasKeys = []string{"name:en", "alt_name"}
 	// namedCategories adds single tags to poiKeys.
 	namedCategoryKeys = []string{"place", "railway", "highway", "natural", "landuse", "man_made"}
 	namedCategories   = invertValueLists(map[region.PlaceKind]string{
@@ -68,6 +70,20 @@ func (c *collector) addPlaces(feature *osm.Feature) {
 	isStop := slices.Contains(stopCategories, poi.Category)
 	if isStop && isPublic(tags) || !isStop && poi.Category != "" && poi.Name != "" {
 		c.places = append(c.places, placeCandidate{poi, feature.LocateCenter()})
+		c.addAliases(poi, feature)
+	}
+}
+
+// addAliases adds a copy of poi for each of its other names. A copy has no category, so that a stop is listed once.
+func (c *collector) addAliases(poi region.Place, feature *osm.Feature) {
+	for _, key := range aliasKeys {
+		for name := range strings.SplitSeq(feature.Tags[key], ";") {
+			alias := poi
+			alias.Name, alias.Category = strings.TrimSpace(name), ""
+			if alias.Name != "" && !strings.EqualFold(alias.Name, poi.Name) {
+				c.places = append(c.places, placeCandidate{alias, feature.LocateCenter()})
+			}
+		}
 	}
 }
 

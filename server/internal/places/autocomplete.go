@@ -4,8 +4,6 @@ import (
 	"context"
 	"fmt"
 	"slices"
-	"strings"
-	"unicode"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
@@ -48,22 +46,6 @@ func (s *Store) Autocomplete(ctx context.Context, text string, near *geo.LatLng)
 		found = append(found, result.Place)
 	}
 	return found, err
-}
-
-// searchText retries without the last comma-separated part when nothing matches, since the index has no states or countries.
-func (s *Store) searchText(ctx context.Context, text string, near *geo.LatLng) ([]match, error) {
-	const maxAttemptCount = 3
-	for range maxAttemptCount {
-		matches, err := s.searchWithCorrections(ctx, parseQueries(text), near)
-		if err != nil || len(matches) > 0 {
-			return matches, err
-		}
-		text = text[:max(strings.LastIndex(strings.TrimRight(text, ", "), ","), 0)]
-		if !strings.ContainsFunc(text, unicode.IsLetter) {
-			break
-		}
-	}
-	return nil, nil
 }
 
 // searchWithCorrections tries typo corrections unless the text names a place in full or already fills the list.

@@ -32,6 +32,8 @@ func newAddressStore(t *testing.T) *Store {
 		newPOI("Main Street Pharmacy", "amenity=pharmacy", locate(1, 1)),
 		newPOI("Torstraße", "highway=bus_stop", locate(0, 800)),
 		newAddress("Torstraße", "12/1", locate(30, 900)),
+		newAddress("Avenue Princesse Grâce", "12 bis", locate(60, 3000)),
+		newPOI("Neckarwiese", "leisure=park", locate(0, -900)),
 		newAddress("Unmapped Yard", "7", locate(0, -700)),
 	)...)
 }
@@ -43,29 +45,32 @@ func TestAutocompleteGivesTheSameFirstResultForEverySpelling(t *testing.T) {
 			"12 Main Street", "12 MAIN STREET", "12 main st", "12 Main St.", "Main Street 12", "12, Main Street,,", ", 12  Main   St ,",
 			"12Main St", "12 MainStreet", "12 Mian Street", "12 Main Stret", "12 Mainn St", "12 Main Street, Alderford",
 			"12 Main St, 10119 Alderford", "12 Main Street, Alderford, United Kingdom", "12 Main Str", "12 Main Stre",
+			"12 Main Street Alderford United Kingdom", "No. 12 Main Street", "number 12 Main Street",
 		},
 		"Torstraße 12": {
 			"Torstraße 12", "torstrasse 12", "Torstr. 12", "Tor Str 12", "Tor Straße 12", "12 Torstraße", "Torstr.12",
-			"Torstrase 12", "Trostraße 12", "Trostr. 12", "Torstraße 12 10119",
+			"Torstrase 12", "Trostraße 12", "Trostr. 12", "Torstraße 12 10119", "Torstraße Nr. 12",
 		},
-		"Torstraße 12a":             {"Torstraße 12a", "Torstraße 12 A", "12A Torstr"},
-		"Torstraße 20-24":           {"Torstraße 20-24", "Torstraße 20 – 24", "Torstraße 22"},
-		"Torstraße 12/1":            {"Torstraße 12/1"},
-		"Straße 136 12":             {"Straße 136 12"},
-		"Rosenthaler Straße 12":     {"Rosenthaler Str. 12", "Rosenthalerstrasse 12", "Rosentaler Straße 12"},
-		"Müllerstraße 12":           {"Mullerstrasse 12", "Muellerstr 12", "Mu\u0308llerstraße 12"},
-		"12 Park Avenue":            {"12 Park Ave", "Park Av. 12"},
-		"12 Northwest 5th Avenue":   {"12 NW 5th Ave", "12 northwest fifth avenue"},
-		"12 Avenue Princesse Grâce": {"12 av princesse grace"},
-		"Karl-Marx-Allee 12":        {"karl marx allee 12", "Karl-Marx-Alle 12"},
-		"Straße des 17. Juni 120":   {"Straße des 17. Juni 120", "120 Str. des 17 Juni"},
-		"Straße 136":                {"Straße 136"},
-		"Main Street":               {"Main Street", "main st", "999 Main Street"},
-		"Rosenthaler Straße":        {"rosen", "Rosenthaler Stra"},
-		"Café Linden":               {"cafe linden", "Linden Cafe", "Cafe Lnden", "Café Linden, Park Avenue 3"},
-		"St Mary’s Church":          {"St Mary's Church", "saint marys church"},
-		"Bean & Barge":              {"bean and barge"},
-		"Unmapped Yard 7":           {"7 Unmapped Yard"},
+		"Torstraße 12a":                 {"Torstraße 12a", "Torstraße 12 A", "12A Torstr"},
+		"Torstraße 20-24":               {"Torstraße 20-24", "Torstraße 20 – 24", "Torstraße 22"},
+		"Torstraße 12/1":                {"Torstraße 12/1"},
+		"Straße 136 12":                 {"Straße 136 12"},
+		"Rosenthaler Straße 12":         {"Rosenthaler Str. 12", "Rosenthalerstrasse 12", "Rosentaler Straße 12"},
+		"Müllerstraße 12":               {"Mullerstrasse 12", "Muellerstr 12", "Mu\u0308llerstraße 12"},
+		"12 Park Avenue":                {"12 Park Ave", "Park Av. 12"},
+		"12 Northwest 5th Avenue":       {"12 NW 5th Ave", "12 northwest fifth avenue"},
+		"12 Avenue Princesse Grâce":     {"12 av princesse grace"},
+		"Karl-Marx-Allee 12":            {"karl marx allee 12", "Karl-Marx-Alle 12", "Karlmarx Allee 12"},
+		"12 bis Avenue Princesse Grâce": {"12bis av princesse grace", "Avenue Princesse Grâce 12 bis"},
+		"Neckarwiese":                   {"neckar wiese", "the Neckarwiese"},
+		"Straße des 17. Juni 120":       {"Straße des 17. Juni 120", "120 Str. des 17 Juni"},
+		"Straße 136":                    {"Straße 136"},
+		"Main Street":                   {"Main Street", "main st", "999 Main Street"},
+		"Rosenthaler Straße":            {"rosen", "Rosenthaler Stra"},
+		"Café Linden":                   {"cafe linden", "Linden Cafe", "Cafe Lnden", "Café Linden, Park Avenue 3"},
+		"St Mary’s Church":              {"St Mary's Church", "saint marys church"},
+		"Bean & Barge":                  {"bean and barge"},
+		"Unmapped Yard 7":               {"7 Unmapped Yard"},
 	} {
 		for _, text := range spellings {
 			if titles := searchTitles(t, store, text); assert.NotEmpty(t, titles, text) {
@@ -93,7 +98,7 @@ func TestAutocompleteToleratesAnyOneTypo(t *testing.T) {
 
 func TestAutocompleteFindsNothingForUnrelatedText(t *testing.T) {
 	store := newAddressStore(t)
-	for _, text := range []string{"xyzzy", "12 Xyzzy Street", "!!!", "'); DROP TABLE places; --", "\x00", strings.Repeat("zq ", 66)} {
+	for _, text := range []string{"xyzzy", "12 Xyzzy Street", "12 Main Xyzzy", "Linden Xyzzy", "!!!", "'); DROP TABLE places; --", "\x00", strings.Repeat("zq ", 66)} {
 		assert.Empty(t, searchTitles(t, store, text), text)
 	}
 }

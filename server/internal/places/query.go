@@ -13,7 +13,11 @@ const (
 	maxNumberCount = 2
 )
 
-var houseNumberPattern = regexp.MustCompile(`^\d{1,5}[a-z]?([/-]\d{1,5}[a-z]?)?$`)
+var (
+	houseNumberPattern = regexp.MustCompile(`^\d{1,5}(bis|ter|[a-z])?([/-]\d{1,5}[a-z]?)?$`)
+	numberSuffixes     = []string{"a", "b", "c", "d", "bis", "ter"}
+	numberLabels       = []string{"no", "nr", "number", "nummer"}
+)
 
 // query is one reading of the search text.
 type query struct {
@@ -25,10 +29,14 @@ type query struct {
 	corrections map[string][]string
 }
 
-// parseQueries returns the readings of text: each number in turn as the house number, and then all words.
-func parseQueries(text string) []query {
-	tokens := joinNumberSuffixes(tokenize(text))
-	tokens = tokens[:min(len(tokens), maxTokenCount)]
+// tokenizeQuery returns the tokens of a search text, with each house number as one token.
+func tokenizeQuery(text string) []string {
+	tokens := joinNumberSuffixes(removeNumberLabels(tokenize(text)))
+	return tokens[:min(len(tokens), maxTokenCount)]
+}
+
+// parseQueries returns the readings of tokens: each number in turn as the house number, and then all words.
+func parseQueries(tokens []string) []query {
 	if len(tokens) == 0 {
 		return nil
 	}
@@ -41,10 +49,21 @@ func parseQueries(text string) []query {
 	return append(queries, query{words: tokens})
 }
 
+// removeNumberLabels reads "Nr. 12" as "12".
+func removeNumberLabels(tokens []string) (kept []string) {
+	for index, token := range tokens {
+		isLabel := slices.Contains(numberLabels, token) && index+1 < len(tokens) && houseNumberPattern.MatchString(tokens[index+1])
+		if !isLabel {
+			kept = append(kept, token)
+		}
+	}
+	return kept
+}
+
 // joinNumberSuffixes reads "12 a" as "12a". In the two tokens "12 B" alone, the letter is the start of a street name.
 func joinNumberSuffixes(tokens []string) (joined []string) {
 	for index, token := range tokens {
-		isSuffix := len(token) == 1 && token >= "a" && token <= "d" && len(tokens) > 2
+		isSuffix := slices.Contains(numberSuffixes, token) && len(tokens) > 2
 		if isSuffix && index > 0 && houseNumberPattern.MatchString(tokens[index-1]) {
 			joined[len(joined)-1] += token
 		} else {

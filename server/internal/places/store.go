@@ -28,7 +28,7 @@ func (s *Store) ReverseGeocode(ctx context.Context, position geo.LatLng) ([]Plac
 	return s.queryPlaces(ctx, `
 		SELECT `+selectedColumns+` FROM places
 		WHERE position <@ circle($1::point, $2::float8) AND (kind IN ('address', 'street') OR kind = 'poi' AND name <> '')
-		ORDER BY position <-> $1::point, kind = 'poi' DESC, kind = 'address' DESC LIMIT 1`,
+		ORDER BY position <-> $1::point, kind = 'poi' DESC, kind = 'address' DESC, category DESC, name LIMIT 1`,
 		projectToMercator(position), maxReverseDistanceM/getMercatorUnitM(position))
 }
 

@@ -84,7 +84,7 @@ func FuzzParseQueries(f *testing.F) {
 	}
 	wordPattern := regexp.MustCompile(`^[\pL\pM\d/-]{1,65}$`)
 	f.Fuzz(func(t *testing.T, text string) {
-		queries := parseQueries(text)
+		queries := parseQueries(tokenizeQuery(text))
 		require.LessOrEqual(t, len(queries), 3)
 		for _, parsed := range queries {
 			require.NotEmpty(t, parsed.words)

@@ -97,7 +97,7 @@ func (h Hour) getRankGroup() int {
 }
 
 func isSunUp(location geo.LatLng, at time.Time) bool {
-	return solar.ComputePosition(at, location.Lat, location.Lng).ElevationDeg > 0
+	return solar.ComputePosition(at, location.Lat, location.Lng).IsUp()
 }
 
 // computeScore returns the weighted mean of the terms that are known.

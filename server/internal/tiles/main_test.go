@@ -1,0 +1,9 @@
+package tiles
+
+import (
+	"testing"
+
+	"dapple.app/server/internal/rapidtest"
+)
+
+func TestMain(m *testing.M) { rapidtest.RunSeeded(m) }
