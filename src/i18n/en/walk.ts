@@ -87,6 +87,7 @@ export const walk = {
     timeLeft: 'Time left',
     remaining: 'To go',
     walked: 'So far',
+    remainingLine: '{{duration}} · {{distance}}',
   },
   actions: {
     mute: 'Mute voice',
@@ -146,7 +147,7 @@ export const walk = {
       'There was no movement for 2 hours, so this walk ended by itself.',
     distance: 'Distance',
     time: 'Time',
-    pace: 'Pace',
+    pace: 'Pace {{unit}}',
     heartRate: 'Avg heart rate',
     bpm: 'bpm',
     shade: '{{percent}}% in shade',

@@ -69,7 +69,11 @@ export function GuidanceCard({ guidance, action }: GuidanceCardProps) {
       {note && (
         <View style={styles.note}>
           <Icon icon={note.icon} color={note.color} />
-          <Text variant="label" style={styles.texts}>
+          <Text
+            variant="label"
+            maxFontSizeMultiplier={MAX_BODY_SCALE}
+            style={styles.texts}
+          >
             {note.text}
           </Text>
         </View>

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { Stat, StatRow } from '../../../components/ui';
+import { Stat, StatRow, Text } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import {
+  formatDistance,
+  formatDuration,
   formatTime,
   getDistanceParts,
   getDurationParts,
@@ -60,5 +62,21 @@ export function ProgressSummary({
         progressM={earlierLegsM + legWalkedM}
       />
     </>
+  );
+}
+
+/** Stands in for `ProgressSummary` under large text, so that the turn card keeps its room. */
+export function RemainingLine({
+  walk,
+  units,
+}: Pick<ProgressSummaryProps, 'walk' | 'units'>) {
+  const { t } = useTranslation('walk');
+  return (
+    <Text variant="bodyStrong" isTabular>
+      {t('stats.remainingLine', {
+        duration: formatDuration(walk.remainingS),
+        distance: formatDistance(walk.remainingM, units),
+      })}
+    </Text>
   );
 }

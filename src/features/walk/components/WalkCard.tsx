@@ -18,6 +18,8 @@ import { TrackMap } from './TrackMap';
 // Over a shorter distance, the start and the stop dominate the pace.
 const MIN_PACE_DISTANCE_M = 100;
 const MIN_COMPARED_SUN_S = 60;
+// A walk much shorter than the shortest route was cut short, and would win unfairly.
+const MIN_COMPARED_SHARE = 0.9;
 
 /** "4 min less sun than direct". Null when the walk cannot be compared with the shortest route. */
 function compareWithShortest({
@@ -31,7 +33,7 @@ function compareWithShortest({
     shortest === null ||
     shadePct === null ||
     endReason !== 'arrived' ||
-    distanceM < shortest.distanceM * 0.9
+    distanceM < shortest.distanceM * MIN_COMPARED_SHARE
   ) {
     return null;
   }
@@ -78,7 +80,10 @@ export function WalkCard({
   const knownRuns = runs.flatMap(({ exposure, lengthM }) =>
     exposure ? { exposure, lengthM } : [],
   );
-  const hasPace = distanceM >= MIN_PACE_DISTANCE_M && movingS > 0;
+  const pace =
+    distanceM >= MIN_PACE_DISTANCE_M && movingS > 0
+      ? getPaceParts(distanceM / movingS, units)
+      : null;
   const comparison = compareWithShortest(record);
   const isPlanShown = record.endReason !== 'arrived' || runs.length === 0;
   return (
@@ -104,10 +109,10 @@ export function WalkCard({
               label={t('walk:summary.heartRate')}
             />
           )}
-          {avgHr === null && hasPace && (
+          {avgHr === null && pace && (
             <Stat
-              {...getPaceParts(distanceM / movingS, units)}
-              label={t('walk:summary.pace')}
+              value={pace.value}
+              label={t('walk:summary.pace', { unit: pace.unit })}
             />
           )}
         </StatRow>

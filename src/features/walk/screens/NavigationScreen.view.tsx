@@ -26,7 +26,7 @@ import { getGuidance } from '../components/guidance';
 import { GuidanceCard } from '../components/GuidanceCard';
 import { listExposureRuns } from '../components/legLines';
 import { NavigationMap } from '../components/NavigationMap';
-import { ProgressSummary } from '../components/ProgressSummary';
+import { ProgressSummary, RemainingLine } from '../components/ProgressSummary';
 import { RestStopRow } from '../components/RestStopRow';
 import { StatusPills, type ConnectionStatus } from '../components/StatusPills';
 import { WayAhead } from '../components/WayAhead';
@@ -36,6 +36,10 @@ import { useStyles } from './NavigationScreen.styles';
 const EXPANDED_MAP_SHARE = 0.34;
 // Under large text the card and pills scroll, so that a strip of map with its buttons stays free.
 const MIN_MAP_HEIGHT = TOUCH_TARGET + spacing.xl;
+
+// On a narrower screen, the three actions fit in one row only without the Pause icon.
+const MIN_ICON_WIDTH = 370;
+const BUTTON_COLUMN_HEIGHT = 2 * TOUCH_TARGET + spacing.xl;
 
 /** Components of later features. */
 export interface NavigationSlots {
@@ -79,7 +83,7 @@ export function NavigationView(props: NavigationViewProps) {
   const { t } = useTranslation('walk');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const [isFollowing, setIsFollowing] = useState(true);
   const [topHeight, setTopHeight] = useState(0);
@@ -88,6 +92,7 @@ export function NavigationView(props: NavigationViewProps) {
   const runs = useMemo(() => listExposureRuns(legs), [legs]);
 
   const isPaused = walk.state === 'paused';
+  const pauseIcon = isPaused ? Play : Pause;
   const guidance = getGuidance(walk, units);
   const repeatAction = {
     hint: t('card.repeatHint'),
@@ -101,6 +106,14 @@ export function NavigationView(props: NavigationViewProps) {
     walk.gpsStatus === 'denied' ? settingsAction : repeatAction;
   const restStopRow = (
     <RestStopRow walk={walk} units={units} onGoToBench={props.onGoToBench} />
+  );
+  const progressSummary = (
+    <ProgressSummary
+      walk={walk}
+      runs={runs}
+      units={units}
+      heartRateStat={props.heartRateStat}
+    />
   );
   const isRestProminent = needsGentleRoute(walk.persona) && !isLargeText;
   const isEarlyReturn = earlyReturn === 'asking';
@@ -125,6 +138,7 @@ export function NavigationView(props: NavigationViewProps) {
         style={[
           styles.top,
           { maxHeight: height - sheetHeight - MIN_MAP_HEIGHT },
+          isLargeText && props.isSheetExpanded && styles.hidden,
         ]}
         contentContainerStyle={[
           styles.topContent,
@@ -144,7 +158,8 @@ export function NavigationView(props: NavigationViewProps) {
       <View
         style={[
           styles.mapButtons,
-          (isLargeText || props.isSheetExpanded) && styles.mapButtonRow,
+          height - topHeight - sheetHeight < BUTTON_COLUMN_HEIGHT &&
+            styles.mapButtonRow,
           { bottom: sheetHeight + spacing.md },
         ]}
       >
@@ -170,12 +185,11 @@ export function NavigationView(props: NavigationViewProps) {
         onHeightChange={setSheetHeight}
         summary={
           <>
-            <ProgressSummary
-              walk={walk}
-              runs={runs}
-              units={units}
-              heartRateStat={props.heartRateStat}
-            />
+            {isLargeText ? (
+              <RemainingLine walk={walk} units={units} />
+            ) : (
+              progressSummary
+            )}
             {isRestProminent && restStopRow}
           </>
         }
@@ -186,7 +200,7 @@ export function NavigationView(props: NavigationViewProps) {
             )}
             <Button
               variant={isPaused ? 'primary' : 'neutral'}
-              icon={isPaused ? Play : Pause}
+              icon={width >= MIN_ICON_WIDTH ? pauseIcon : undefined}
               label={t(isPaused ? 'actions.resume' : 'actions.pause')}
               onPress={isPaused ? props.onResume : props.onPause}
               style={styles.action}
@@ -200,6 +214,7 @@ export function NavigationView(props: NavigationViewProps) {
           </View>
         }
       >
+        {isLargeText && progressSummary}
         {!isRestProminent && restStopRow}
         {props.details}
         <WayAhead walk={walk} units={units} onRemoveStop={props.onRemoveStop} />

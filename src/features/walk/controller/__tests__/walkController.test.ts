@@ -5,6 +5,7 @@ import {
   getWalkController,
   loadWalks,
 } from '../..';
+import { createFakeClock } from '../../../../../dev/fakes/platform/clock';
 import { getGridPoint } from '../../../../../test/fixtures/corridor';
 import {
   buildPlannedRoute,
@@ -20,7 +21,6 @@ import {
   walkCurrentLeg,
   walkGrid,
 } from '../../../../../test/walking';
-import { createFakeClock } from '../../../../../dev/fakes/platform/clock';
 import { deleteLocalData } from '../../../../storage';
 import { getOfflineCache } from '../../offline/offlineCache';
 

@@ -1,8 +1,8 @@
+import { simulateWalk } from '../../../../../test/fixtures/walkData';
 import {
   createTestServices,
   type TestServices,
 } from '../../../../../test/services';
-import { simulateWalk } from '../../../../../test/fixtures/walkData';
 import { buildWalkRecord } from '../buildWalkRecord';
 import { getHistoryStore } from '../historyStore';
 

@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import { StartWalkButton, getActiveWalk, getHistoryStore } from '../..';
 import { buildGridCorridor } from '../../../../../test/fixtures/corridor';
 import {
