@@ -1,4 +1,4 @@
-/* The --color-*, --map-* and --shadow-* variables come from src/theme/tokens.ts, through vite.config.mts. */
+/* The --color-*, --map-* and --shadow-* variables come from src/theme/tokens.ts, through theme.ts. */
 
 @font-face {
   font-family: Pretendard;

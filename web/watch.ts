@@ -32,6 +32,7 @@ import {
 } from '../src/features/sharing/viewer/followShare';
 import { systemClock } from '../src/platform/native/clock';
 import { getElement, setIcon, setText, setTone } from './dom';
+import { applyTheme } from './theme';
 import { createWalkMap, type WalkMap } from './walkMap';
 
 const ICONS: Record<WalkerStatus | ViewerOutcome, IconNode> = {
@@ -94,6 +95,7 @@ function renderPage(): void {
 const [, , shareId] = location.pathname.split('/');
 const shares = createShares(createHttpClient(location.origin));
 
+applyTheme();
 renderPage();
 followShare({ shares, clock: systemClock }, shareId, state => {
   viewerState = state;

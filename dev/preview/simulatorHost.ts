@@ -1,4 +1,5 @@
 import axios, { AxiosError } from 'axios';
+import { setSession } from '../../src/features/auth';
 import { getActiveWalk, getWalkController } from '../../src/features/walk';
 import type { Connectivity } from '../../src/platform';
 import type { Services } from '../../src/services';
@@ -21,6 +22,10 @@ export function createSimulatorHost(services: Services): SimulatorHost {
       const walk = getActiveWalk(services);
       return walk && { points: walk.legPoints, progressM: walk.legProgressM };
     },
+    async signIn(email) {
+const response = await axios.post(`${services.serverUrl}/dev/login`, { email });
+await setSession(services, response.data);
+},
     async setForecast(forecast) {
       await axios.put(`${services.serverUrl}/dev/weather`, {
         setting: forecast === 'default' ? 'hot' : String(forecast),

@@ -35,6 +35,8 @@ export interface SimulatorHandle {
   /** Speaks into the microphone. Throws unless the app is listening. */
   sayPhrase(phrase: string): void;
   pressNotification(notificationId: string, actionId?: string): void;
+  /** Signs the app in through the dev server's test login, without a mail. */
+  signIn(email: string): Promise<void>;
   openLink(url: string): void;
   runBackgroundRefresh(): Promise<void>;
   getOutput(): DeviceOutput;

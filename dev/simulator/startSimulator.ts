@@ -11,6 +11,7 @@ import type { ActiveRoute } from './walker';
 export interface SimulatorHost {
   getActiveRoute(): ActiveRoute | null;
   setForecast(forecast: SimulatedForecast): Promise<void>;
+  signIn(email: string): Promise<void>;
 }
 
 /** Runs the simulator in the browser and publishes `window.simulator`. Call it before starting the app. */
@@ -56,6 +57,7 @@ export function startSimulator(
       }
       platform.notifications.press(notificationId, actionId);
     },
+    signIn: host.signIn,
     openLink: platform.links.emitUrl,
     runBackgroundRefresh: platform.backgroundRefresh.runTask,
     getOutput: () => ({

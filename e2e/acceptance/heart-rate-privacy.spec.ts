@@ -4,21 +4,27 @@ import {
   recordTraffic,
 } from '../support/heartRate';
 import { generateRoute } from '../support/planning';
-import { expect, test } from '../support/test';
+import { confirmShare, test } from '../support/sharing';
+import { expect } from '../support/test';
 import { followRoute, startWalk, walkToEnd } from '../support/walking';
 
 // No tile coordinate of the sample town has this value.
 const HEART_RATE_BPM = 113;
 
-test('a whole walk with a heart rate sends no heart rate', async ({
+test('a whole shared walk with a heart rate sends no heart rate', async ({
   app,
   page,
   context,
+  viewer,
 }) => {
   const traffic = recordTraffic(context);
+  const viewerTraffic = recordTraffic(viewer.context());
   await app.launch({ profile: { birthYear: 1980 }, weather: 'mild' });
   await pairStrap(app, HEART_RATE_BPM);
   await generateRoute(app, { to: 'Linden Park' });
+  await app.pressButton('Share with watchers');
+  await viewer.goto(await confirmShare(app));
+  await expect(viewer.getByText('Not started yet')).toBeVisible();
   await startWalk(app);
   await followRoute(app, 200);
   await expect(page.getByLabel('Heart rate: 113 bpm')).toBeVisible();
@@ -29,7 +35,10 @@ test('a whole walk with a heart rate sends no heart rate', async ({
   expect(traffic).toContainEqual(
     expect.stringMatching(/^POST \S+\/corridors /),
   );
-  expect(findHeartRateLeaks(traffic, [HEART_RATE_BPM])).toEqual([]);
+  await expect(viewer.getByText('They arrived.')).toBeVisible();
+  expect(traffic).toContainEqual(expect.stringMatching(/^POST \S+\/pings /));
+  expect(viewerTraffic).toContainEqual(expect.stringMatching(/^FRAME .*"type":"ping"/));
+  expect(findHeartRateLeaks([...traffic, ...viewerTraffic], [HEART_RATE_BPM])).toEqual([]);
 });
 
 const PLANTED_LEAKS: Record<string, (bpm: number) => void> = {

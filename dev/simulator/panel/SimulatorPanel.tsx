@@ -2,6 +2,7 @@ import './simulator.css';
 
 import { useEffect, useState } from 'react';
 import type { SimulatorHandle } from '../handle';
+import { AccountSection } from './AccountSection';
 import {
   MovementSection,
   PermissionSection,
@@ -35,6 +36,7 @@ export function SimulatorPanel({ handle }: { handle: SimulatorHandle }) {
       <MovementSection {...props} />
       <WorldSection {...props} />
       <OutputSection {...props} />
+      <AccountSection {...props} />
       <PhoneSection {...props} />
       <SensorSection {...props} />
       <PermissionSection {...props} />

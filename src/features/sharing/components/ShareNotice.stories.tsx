@@ -1,0 +1,37 @@
+import type { Meta, StoryObj } from '@storybook/react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme';
+import { OpenShareRowView, ShareButtonView, ShareChipView } from './shareControls.view';
+import { ShareNoticeView } from './ShareNotice.view';
+
+const meta = {
+  title: 'Sharing/Indicators',
+  component: ShareNoticeView,
+  parameters: { layout: 'padded' },
+  args: {
+    notice: { type: 'expiring', expiresAtMs: Date.UTC(2026, 6, 15, 19) }, isCreating: false, failure: null,
+    onSignIn: () => {}, onRenew: () => {}, onDismiss: () => {},
+  },
+} satisfies Meta<typeof ShareNoticeView>;
+export default meta;
+type Story = StoryObj<typeof meta>;
+
+export const Expiring: Story = {};
+export const SignedOut: Story = { args: { notice: { type: 'signedOut' } } };
+export const RenewalFailed: Story = { args: { notice: { type: 'lapsed' }, failure: 'unreachable' } };
+export const Controls: Story = {
+  render: () => (
+    <>
+      <View style={styles.row}>
+        <ShareChipView status="off" onPress={() => {}} />
+        <ShareChipView status="live" onPress={() => {}} />
+        <ShareChipView status="paused" onPress={() => {}} />
+        <ShareButtonView status="off" onPress={() => {}} />
+        <ShareButtonView status="waiting" onPress={() => {}} />
+      </View>
+      <OpenShareRowView status="waiting" onPress={() => {}} />
+    </>
+  ),
+};
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm } });
