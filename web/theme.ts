@@ -9,7 +9,8 @@ function setVariables(prefix: string, values: Record<string, string>): void {
 /** Publishes the app's tokens as CSS variables, such as `--color-card`, and follows the colour scheme. */
 export function applyTheme(): void {
   const darkScheme = matchMedia('(prefers-color-scheme: dark)');
-  const setColors = () => setVariables('color', (darkScheme.matches ? darkTheme : lightTheme).colors);
+  const setColors = () =>
+    setVariables('color', (darkScheme.matches ? darkTheme : lightTheme).colors);
   darkScheme.addEventListener('change', setColors);
   setColors();
   setVariables('map', mapColors);

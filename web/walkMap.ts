@@ -43,14 +43,15 @@ function buildRouteLayers(points: LatLng[]): L.Layer[] {
       .map(end =>
         L.circleMarker(end, { ...endpointStyle, fillColor: mapColors.ink }),
       ),
-    ...points
-      .slice(0, 1)
-      .map(start =>
-        L.circleMarker(start, {
-          ...endpointStyle,
-          fillColor: mapColors.shaded,
-        }),
-      ),
+    // The start is hollow, so that it is not mistaken for the walker.
+    ...points.slice(0, 1).map(start =>
+      L.circleMarker(start, {
+        ...endpointStyle,
+        radius: 6,
+        color: mapColors.shaded,
+        fillColor: mapColors.casing,
+      }),
+    ),
   ];
 }
 

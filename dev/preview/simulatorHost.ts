@@ -23,9 +23,11 @@ export function createSimulatorHost(services: Services): SimulatorHost {
       return walk && { points: walk.legPoints, progressM: walk.legProgressM };
     },
     async signIn(email) {
-const response = await axios.post(`${services.serverUrl}/dev/login`, { email });
-await setSession(services, response.data);
-},
+      const response = await axios.post(`${services.serverUrl}/dev/login`, {
+        email,
+      });
+      await setSession(services, response.data);
+    },
     async setForecast(forecast) {
       await axios.put(`${services.serverUrl}/dev/weather`, {
         setting: forecast === 'default' ? 'hot' : String(forecast),

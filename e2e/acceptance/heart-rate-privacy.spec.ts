@@ -37,8 +37,12 @@ test('a whole shared walk with a heart rate sends no heart rate', async ({
   );
   await expect(viewer.getByText('They arrived.')).toBeVisible();
   expect(traffic).toContainEqual(expect.stringMatching(/^POST \S+\/pings /));
-  expect(viewerTraffic).toContainEqual(expect.stringMatching(/^FRAME .*"type":"ping"/));
-  expect(findHeartRateLeaks([...traffic, ...viewerTraffic], [HEART_RATE_BPM])).toEqual([]);
+  expect(viewerTraffic).toContainEqual(
+    expect.stringMatching(/^FRAME .*"type":"ping"/),
+  );
+  expect(
+    findHeartRateLeaks([...traffic, ...viewerTraffic], [HEART_RATE_BPM]),
+  ).toEqual([]);
 });
 
 const PLANTED_LEAKS: Record<string, (bpm: number) => void> = {

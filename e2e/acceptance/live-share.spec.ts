@@ -4,9 +4,15 @@ import { confirmShare, test } from '../support/sharing';
 import { expect } from '../support/test';
 import { endWalk, followRoute, startWalk } from '../support/walking';
 
-test('a watcher sees the dot move within 30 s, and then that the walk has ended', async ({ app, page, viewer }) => {
+test('a watcher sees the dot move within 30 s, and then that the walk has ended', async ({
+  app,
+  page,
+  viewer,
+}) => {
   const viewerOrigins = new Set<string>();
-  viewer.on('request', request => viewerOrigins.add(new URL(request.url()).origin));
+  viewer.on('request', request =>
+    viewerOrigins.add(new URL(request.url()).origin),
+  );
   const dot = viewer.getByTitle('Latest position');
   await app.launch({ weather: 'mild' });
   await generateRoute(app, { to: 'Linden Park' });
@@ -14,13 +20,17 @@ test('a watcher sees the dot move within 30 s, and then that the walk has ended'
 
   await viewer.goto(await confirmShare(app, '<b>Mum</b>'));
 
-  await expect(viewer.getByRole('heading', { name: '<b>Mum</b>’s walk' })).toBeVisible();
+  await expect(
+    viewer.getByRole('heading', { name: '<b>Mum</b>’s walk' }),
+  ).toBeVisible();
   await expect(viewer.getByText('Not started yet')).toBeVisible();
   await expect(dot).toBeHidden();
 
   await startWalk(app);
   await followRoute(app, 20);
-  await expect(page.getByRole('button', { name: 'Sharing live' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Sharing live' }),
+  ).toBeVisible();
   await expect(viewer.getByText('On the move')).toBeVisible();
   const firstBox = await dot.boundingBox();
 
@@ -36,17 +46,25 @@ test('a watcher sees the dot move within 30 s, and then that the walk has ended'
   expect([...viewerOrigins]).toEqual([server.url]);
 });
 
-test('a walk ended offline ends its share on reconnection', async ({ app, page, viewer }) => {
+test('a walk ended offline ends its share on reconnection', async ({
+  app,
+  page,
+  viewer,
+}) => {
   await app.launch({ weather: 'mild' });
   await generateRoute(app, { to: 'Linden Park' });
   await startWalk(app);
   await app.pressButton('Share walk');
   await viewer.goto(await confirmShare(app));
   await app.configureSimulator({ isOnline: false });
-  await expect(page.getByRole('button', { name: 'Sharing paused' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Sharing paused' }),
+  ).toBeVisible();
   await endWalk(app);
   await page.reload();
-  await expect(viewer.getByRole('heading', { name: 'Live walk' })).toBeVisible();
+  await expect(
+    viewer.getByRole('heading', { name: 'Live walk' }),
+  ).toBeVisible();
 
   await app.configureSimulator({ isOnline: true });
 

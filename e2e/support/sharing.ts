@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import type { AppDriver } from './AppDriver';
 import { server } from './processes';
 import { test as base, expect } from './test';
@@ -23,11 +23,16 @@ export function createEmail(): string {
 }
 
 /** From Sign-in to "Check your email". Returns the mail that the dev server received. */
-export async function requestSignInMail(app: AppDriver, email: string): Promise<{ link: string; code: string }> {
+export async function requestSignInMail(
+  app: AppDriver,
+  email: string,
+): Promise<{ link: string; code: string }> {
   await app.page.getByRole('textbox', { name: 'Email address' }).fill(email);
   await app.pressButton('Send the link');
   await expect(app.page.getByText('Check your email')).toBeVisible();
-  const response = await app.page.request.get(`${server.url}/dev/mail`, { params: { to: email } });
+  const response = await app.page.request.get(`${server.url}/dev/mail`, {
+    params: { to: email },
+  });
   const [mail] = await response.json();
   return mail;
 }
@@ -39,7 +44,10 @@ export async function signInWithCode(app: AppDriver, email = createEmail()) {
 }
 
 /** Signs in and shares from the open consent form, returns to the screen below, and returns the link. */
-export async function confirmShare(app: AppDriver, displayName = ''): Promise<string> {
+export async function confirmShare(
+  app: AppDriver,
+  displayName = '',
+): Promise<string> {
   await app.page.getByRole('textbox', { name: /^Who is it for/ }).fill('Anna');
   await app.page.getByRole('textbox', { name: /^Your name/ }).fill(displayName);
   await app.pressButton('Sign in to share');

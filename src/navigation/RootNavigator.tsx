@@ -7,13 +7,13 @@ import { OnboardingScreen } from '../features/onboarding';
 import { HourPlannerScreen } from '../features/planner';
 import { useProfile } from '../features/profile';
 import { NavigationRoute } from './screens/NavigationRoute';
-import { WalkSummaryRoute } from './screens/WalkSummaryRoute';
 import { RoutePreview } from './screens/RoutePreview';
 import {
   ShareViewerRoute,
   ShareWalkRoute,
   SignInRoute,
 } from './screens/sharingRoutes';
+import { WalkSummaryRoute } from './screens/WalkSummaryRoute';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './types';
 

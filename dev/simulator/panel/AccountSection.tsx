@@ -10,12 +10,18 @@ export function AccountSection({ handle, output }: SectionProps) {
     <Section title="Account">
       <div className="simulator-row">
         <button onClick={() => handle.signIn(TEST_EMAIL)}>Test login</button>
-        <a href={`${SERVER_URL}/dev/mailbox`} target="_blank">Mailbox</a>
+        <a href={`${SERVER_URL}/dev/mailbox`} target="_blank">
+          Mailbox
+        </a>
       </div>
       {shareUrl && (
         <div className="simulator-row">
-          <button onClick={() => handle.openLink(shareUrl)}>Watch in the app</button>
-          <a href={shareUrl} target="_blank">Watch in a browser</a>
+          <button onClick={() => handle.openLink(shareUrl)}>
+            Watch in the app
+          </button>
+          <a href={shareUrl} target="_blank">
+            Watch in a browser
+          </a>
         </div>
       )}
     </Section>

@@ -2,6 +2,7 @@ package api
 
 import (
 	"net/http"
+	"net/http/httptest"
 	"testing"
 	"testing/fstest"
 
@@ -23,6 +24,20 @@ func TestViewerPageIsPrivate(t *testing.T) {
 	require.Equal(t, "no-referrer", response.Header().Get("Referrer-Policy"))
 	require.Equal(t, "noindex", response.Header().Get("X-Robots-Tag"))
 	require.Contains(t, response.Header().Get("Content-Security-Policy"), "default-src 'self'")
+}
+
+func TestShortPageIsNotLabelledAsGzip(t *testing.T) {
+	request := httptest.NewRequestWithContext(t.Context(), http.MethodGet, "/watch/abc", nil)
+	request.Header.Set("Accept-Encoding", "gzip")
+	recorder := httptest.NewRecorder()
+
+	newPageServer(t).handler.ServeHTTP(recorder, request)
+
+	// Result holds the headers as they were sent; the middleware edits the recorder's afterwards.
+	response := recorder.Result()
+	require.NoError(t, response.Body.Close())
+	require.Empty(t, response.Header.Get("Content-Encoding"))
+	require.Equal(t, "text/html; charset=utf-8", response.Header.Get("Content-Type"))
 }
 
 func TestAssetIsCacheable(t *testing.T) {

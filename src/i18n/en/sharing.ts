@@ -8,7 +8,7 @@ export const sharing = {
       health: 'Your heart rate is never shared.',
     },
     watchers: 'Who is it for? (optional)',
-    watchersPlaceholder: 'Anna, Ben',
+    watchersPlaceholder: 'Names, separated by commas',
     watchersHint: 'A reminder for you. You send the link in the next step.',
     name: 'Your name (optional)',
     nameHint: 'Shown to the people watching.',
@@ -85,11 +85,11 @@ export const sharing = {
       notStarted: {
         label: 'Not started yet',
         message:
-          'This is the planned route. A dot appears when the walk begins.',
+          'This is the planned route. You’ll see where they are once they set off.',
       },
       moving: {
         label: 'On the move',
-        message: 'The dot moves by itself. There’s no need to refresh.',
+        message: 'The map updates by itself as they walk.',
       },
       stationary: {
         label: 'Resting',

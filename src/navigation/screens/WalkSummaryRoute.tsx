@@ -1,5 +1,4 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-
 import { NewBadges } from '../../features/achievements';
 import { StrainSummary } from '../../features/guardian';
 import { WalkSummaryScreen } from '../../features/walk';

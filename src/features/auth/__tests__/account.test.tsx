@@ -1,5 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createApiError, FIXED_SESSION, FIXED_TOKEN } from '../../../../dev/fakes/api';
+import {
+  createApiError,
+  FIXED_SESSION,
+  FIXED_TOKEN,
+} from '../../../../dev/fakes/api';
 import { pressByRole } from '../../../../test/interactions';
 import { renderWithServices } from '../../../../test/render';
 import { renderApp } from '../../../../test/renderApp';
@@ -17,7 +21,11 @@ async function renderSignedInSection() {
 }
 
 async function confirmDeletion() {
-  await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Delete account' }).at(-1)!));
+  await act(async () =>
+    fireEvent.press(
+      screen.getAllByRole('button', { name: 'Delete account' }).at(-1)!,
+    ),
+  );
 }
 
 async function openLink(url: string, services = createTestServices()) {
@@ -28,22 +36,32 @@ async function openLink(url: string, services = createTestServices()) {
 
 async function openCodeStep() {
   const services = await openLink('dapple://sign-in');
-  fireEvent.changeText(screen.getByLabelText('Email address'), ' walker@example.com ');
+  fireEvent.changeText(
+    screen.getByLabelText('Email address'),
+    ' walker@example.com ',
+  );
   await pressByRole('button', 'Send the link');
-  return { services, codeField: await screen.findByLabelText('Six-digit code') };
+  return {
+    services,
+    codeField: await screen.findByLabelText('Six-digit code'),
+  };
 }
 
 test('the session is stored in the keychain only', async () => {
   const services = createTestServices();
   await setSession(services, FIXED_SESSION);
   await services.clock.advance(0);
-  const withKeychain = createTestServices({ secureStorage: services.secureStorage });
+  const withKeychain = createTestServices({
+    secureStorage: services.secureStorage,
+  });
   const keys = await services.storage.getAllKeys();
 
   await loadSession(withKeychain);
 
   expect(getSession(withKeychain)).toEqual(FIXED_SESSION);
-  expect((await Promise.all(keys.map(services.storage.getItem))).join()).not.toContain(FIXED_SESSION.sessionToken);
+  expect(
+    (await Promise.all(keys.map(services.storage.getItem))).join(),
+  ).not.toContain(FIXED_SESSION.sessionToken);
 });
 
 test('a mailed link signs in and closes the screen', async () => {
@@ -83,7 +101,9 @@ test('a wrong code is explained beside the field', async () => {
 
   fireEvent.changeText(codeField, '111111');
 
-  expect(await screen.findByText(/code is wrong or has expired/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/code is wrong or has expired/),
+  ).toBeOnTheScreen();
 });
 
 test('a passkey signs in without an address', async () => {
@@ -96,11 +116,17 @@ test('a passkey signs in without an address', async () => {
 
 test('adding a passkey sends the device’s credential', async () => {
   const services = await renderSignedInSection();
-  const finishRegistration = jest.spyOn(services.accounts, 'finishPasskeyRegistration');
+  const finishRegistration = jest.spyOn(
+    services.accounts,
+    'finishPasskeyRegistration',
+  );
 
   await pressByRole('button', /^Add a passkey/);
 
-  expect(finishRegistration).toHaveBeenCalledWith('fixed-session', { ceremonyId: 'fixed-ceremony', credential: services.passkeys.credential });
+  expect(finishRegistration).toHaveBeenCalledWith('fixed-session', {
+    ceremonyId: 'fixed-ceremony',
+    credential: services.passkeys.credential,
+  });
 });
 
 test('deleting the account keeps local data by default', async () => {
@@ -109,7 +135,10 @@ test('deleting the account keeps local data by default', async () => {
 
   await confirmDeletion();
 
-  expect(getProfile(services)).toMatchObject({ accountId: null, birthYear: 1948 });
+  expect(getProfile(services)).toMatchObject({
+    accountId: null,
+    birthYear: 1948,
+  });
 });
 
 test('deleting the account also deletes local data when chosen', async () => {
@@ -119,27 +148,39 @@ test('deleting the account also deletes local data when chosen', async () => {
 
   await confirmDeletion();
 
-  expect(getProfile(services)).toMatchObject({ accountId: null, birthYear: null });
+  expect(getProfile(services)).toMatchObject({
+    accountId: null,
+    birthYear: null,
+  });
 });
 
 test('a failed deletion is shown and deletes nothing', async () => {
   const services = await renderSignedInSection();
-  jest.spyOn(services.accounts, 'deleteAccount').mockRejectedValue(new ApiError());
+  jest
+    .spyOn(services.accounts, 'deleteAccount')
+    .mockRejectedValue(new ApiError());
   await pressByRole('button', 'Delete account');
   await pressByRole('switch', /^Also delete data/);
 
   await confirmDeletion();
 
   expect(await screen.findByText(/can’t be reached/)).toBeOnTheScreen();
-  expect(getProfile(services)).toMatchObject({ accountId: 'fixed-account', birthYear: 1948 });
+  expect(getProfile(services)).toMatchObject({
+    accountId: 'fixed-account',
+    birthYear: 1948,
+  });
 });
 
 test('a 401 on deletion asks for sign-in, and then for confirmation again', async () => {
   const services = createTestServices();
   await setSession(services, FIXED_SESSION);
-  jest.spyOn(services.accounts, 'deleteAccount').mockRejectedValue(createApiError('unauthorized'));
+  jest
+    .spyOn(services.accounts, 'deleteAccount')
+    .mockRejectedValue(createApiError('unauthorized'));
   await renderApp(services);
-  await act(async () => getNavigationRef(services).navigate('Tabs', { screen: 'Settings' }));
+  await act(async () =>
+    getNavigationRef(services).navigate('Tabs', { screen: 'Settings' }),
+  );
   await pressByRole('button', 'Delete account');
   await confirmDeletion();
 

@@ -6,10 +6,21 @@ const meta = {
   component: AccountSettingsView,
   parameters: { layout: 'padded' },
   args: {
-    email: 'walker@example.com', canUsePasskey: true, isAddingPasskey: false, isSigningOut: false,
-    isConfirmingDeletion: false, isDeleting: false, deletionFailure: null, shouldDeleteLocalData: false,
-    onSignIn: () => {}, onAddPasskey: () => {}, onSignOut: () => {}, onRequestDeletion: () => {},
-    onShouldDeleteLocalDataChange: () => {}, onDelete: () => {}, onCancelDeletion: () => {},
+    email: 'walker@example.com',
+    canUsePasskey: true,
+    isAddingPasskey: false,
+    isSigningOut: false,
+    isConfirmingDeletion: false,
+    isDeleting: false,
+    deletionFailure: null,
+    shouldDeleteLocalData: false,
+    onSignIn: () => {},
+    onAddPasskey: () => {},
+    onSignOut: () => {},
+    onRequestDeletion: () => {},
+    onShouldDeleteLocalDataChange: () => {},
+    onDelete: () => {},
+    onCancelDeletion: () => {},
   },
 } satisfies Meta<typeof AccountSettingsView>;
 export default meta;
@@ -17,6 +28,17 @@ type Story = StoryObj<typeof meta>;
 
 export const SignedIn: Story = {};
 export const SignedOut: Story = { args: { email: null } };
-export const AddingPasskey: Story = { args: { email: 'a.very.long.address.of.a.keen.walker@mail.example.com', isAddingPasskey: true } };
+export const AddingPasskey: Story = {
+  args: {
+    email: 'a.very.long.address.of.a.keen.walker@mail.example.com',
+    isAddingPasskey: true,
+  },
+};
 export const ConfirmDeletion: Story = { args: { isConfirmingDeletion: true } };
-export const DeletionFailed: Story = { args: { isConfirmingDeletion: true, shouldDeleteLocalData: true, deletionFailure: 'unreachable' } };
+export const DeletionFailed: Story = {
+  args: {
+    isConfirmingDeletion: true,
+    shouldDeleteLocalData: true,
+    deletionFailure: 'unreachable',
+  },
+};

@@ -1,7 +1,12 @@
 import { parseAudience, validateAudience } from '../core/audienceForm';
 
 test('labels are split, trimmed and listed once', () => {
-  expect(parseAudience({ watchers: ' Anna,, Ben  Lee; Anna, ', displayName: '  Mum ' })).toEqual({
+  expect(
+    parseAudience({
+      watchers: ' Anna,, Ben  Lee; Anna, ',
+      displayName: '  Mum ',
+    }),
+  ).toEqual({
     watcherLabels: ['Anna', 'Ben Lee'],
     displayName: 'Mum',
   });
@@ -14,5 +19,7 @@ test.each([
   ['a'.repeat(61), '', { watchers: 'labelTooLong' }],
   ['', 'a'.repeat(61), { displayName: 'nameTooLong' }],
 ])('validates case %#', (watchers, displayName, expected) => {
-  expect(validateAudience(parseAudience({ watchers, displayName }))).toEqual(expected);
+  expect(validateAudience(parseAudience({ watchers, displayName }))).toEqual(
+    expected,
+  );
 });

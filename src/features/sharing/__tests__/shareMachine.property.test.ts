@@ -1,18 +1,40 @@
 import fc from 'fast-check';
 import type { WalkSample } from '../core/pings';
-import { getNextWrite, reduceShareState, type ShareAction, type ShareWrite } from '../core/shareMachine';
-import { INITIAL_SHARE_STATE, SHARE_STATE_FORMAT, type ShareState } from '../core/shareState';
+import {
+  getNextWrite,
+  reduceShareState,
+  type ShareAction,
+  type ShareWrite,
+} from '../core/shareMachine';
+import {
+  INITIAL_SHARE_STATE,
+  SHARE_STATE_FORMAT,
+  type ShareState,
+} from '../core/shareState';
 
 const PARAMETERS = { seed: 7, numRuns: 150 };
 const HOUR_MS = 3_600_000;
 
 const stepArbitrary = fc.record({
-  type: fc.constantFrom('create', 'walk', 'walk', 'reroute', 'finish', 'switchWalk', 'stop', 'wait', 'send', 'acknowledge', 'gone'),
+  type: fc.constantFrom(
+    'create',
+    'walk',
+    'walk',
+    'reroute',
+    'finish',
+    'switchWalk',
+    'stop',
+    'wait',
+    'send',
+    'acknowledge',
+    'gone',
+  ),
   count: fc.integer({ min: 1, max: 70 }),
 });
 const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 40, size: 'max' });
 
-type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+type Step =
+  typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
 interface Transition {
   action: ShareAction;
@@ -30,7 +52,13 @@ function buildSample(walkIndex: number, nowMs: number): WalkSample {
     position,
     isMoving: true,
     gpsStatus: 'good',
-    lastFix: { ...position, accuracyM: 5, timestampMs: nowMs, speedMps: 1.3, headingDeg: 0 },
+    lastFix: {
+      ...position,
+      accuracyM: 5,
+      timestampMs: nowMs,
+      speedMps: 1.3,
+      headingDeg: 0,
+    },
     updatedAtMs: nowMs,
   };
 }
@@ -51,7 +79,13 @@ function runSteps(steps: Step[]): Transition[] {
 
   for (const [stepIndex, { type, count }] of steps.entries()) {
     if (type === 'create') {
-      dispatch({ type: 'created', id: `share-${stepIndex}`, url: '', audience: state.audience, nowMs });
+      dispatch({
+        type: 'created',
+        id: `share-${stepIndex}`,
+        url: '',
+        audience: state.audience,
+        nowMs,
+      });
     } else if (type === 'walk') {
       for (let index = 0; index < count; index++) {
         nowMs += 15_000;
@@ -72,7 +106,11 @@ function runSteps(steps: Step[]): Transition[] {
     } else if (type === 'send') {
       sentWrite = getNextWrite(state);
     } else if (sentWrite) {
-      dispatch(type === 'gone' ? { type: 'shareGone', shareId: sentWrite.shareId } : { type: 'writeSettled', write: sentWrite });
+      dispatch(
+        type === 'gone'
+          ? { type: 'shareGone', shareId: sentWrite.shareId }
+          : { type: 'writeSettled', write: sentWrite },
+      );
       sentWrite = null;
     }
   }
@@ -80,7 +118,10 @@ function runSteps(steps: Step[]): Transition[] {
 }
 
 function assertEachTransition(isValid: (transition: Transition) => boolean) {
-  fc.assert(fc.property(stepsArbitrary, steps => runSteps(steps).every(isValid)), PARAMETERS);
+  fc.assert(
+    fc.property(stepsArbitrary, steps => runSteps(steps).every(isValid)),
+    PARAMETERS,
+  );
 }
 
 function listOpenIds({ share, queuedEnds }: ShareState): string[] {
@@ -88,33 +129,52 @@ function listOpenIds({ share, queuedEnds }: ShareState): string[] {
 }
 
 test('a share starts only on confirmation', () => {
-  assertEachTransition(({ action, before, after }) => !after.share || after.share.id === before.share?.id || action.type === 'created');
+  assertEachTransition(
+    ({ action, before, after }) =>
+      !after.share ||
+      after.share.id === before.share?.id ||
+      action.type === 'created',
+  );
 });
 
 test('at most 50 pings are queued', () => {
-  assertEachTransition(({ after }) => (after.share?.queuedPings.length ?? 0) <= 50);
+  assertEachTransition(
+    ({ after }) => (after.share?.queuedPings.length ?? 0) <= 50,
+  );
 });
 
 test('a share holds positions of one walk only, taken before its expiry', () => {
   assertEachTransition(
     ({ after: { share } }) =>
-      !share || share.queuedPings.every(ping => `walk-${ping.lat}` === share.walkId && Date.parse(ping.ts) < share.expiresAtMs),
+      !share ||
+      share.queuedPings.every(
+        ping =>
+          `walk-${ping.lat}` === share.walkId &&
+          Date.parse(ping.ts) < share.expiresAtMs,
+      ),
   );
 });
 
 test('no share survives the end of its walk or Stop sharing', () => {
-  assertEachTransition(({ action, after }) => !['walkFinished', 'stopped'].includes(action.type) || after.share === null);
+  assertEachTransition(
+    ({ action, after }) =>
+      !['walkFinished', 'stopped'].includes(action.type) ||
+      after.share === null,
+  );
 });
 
 test('a share is forgotten only after the server closed it or it expired', () => {
   assertEachTransition(({ action, before, after, nowMs }) =>
     listOpenIds(before).every(id => {
-      const record = before.queuedEnds.find(end => end.shareId === id) ?? before.share;
+      const record =
+        before.queuedEnds.find(end => end.shareId === id) ?? before.share;
       return (
         listOpenIds(after).includes(id) ||
         (record !== null && nowMs >= record.expiresAtMs) ||
         (action.type === 'shareGone' && action.shareId === id) ||
-        (action.type === 'writeSettled' && action.write.type === 'end' && action.write.shareId === id)
+        (action.type === 'writeSettled' &&
+          action.write.type === 'end' &&
+          action.write.shareId === id)
       );
     }),
   );
@@ -123,10 +183,14 @@ test('a share is forgotten only after the server closed it or it expired', () =>
 test('a reachable state is valid for storage, and drains once the server answers', () => {
   fc.assert(
     fc.property(stepsArbitrary, steps => {
-      let state = SHARE_STATE_FORMAT.schema.parse(runSteps(steps).at(-1)?.after ?? INITIAL_SHARE_STATE);
+      let state = SHARE_STATE_FORMAT.schema.parse(
+        runSteps(steps).at(-1)?.after ?? INITIAL_SHARE_STATE,
+      );
       for (let writeCount = 0; writeCount < 100; writeCount++) {
         const write = getNextWrite(state);
-        state = write ? reduceShareState(state, { type: 'writeSettled', write }) : state;
+        state = write
+          ? reduceShareState(state, { type: 'writeSettled', write })
+          : state;
       }
       return getNextWrite(state) === null;
     }),

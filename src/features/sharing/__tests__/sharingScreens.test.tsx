@@ -1,5 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createApiError, FIXED_CODE, FIXED_SESSION } from '../../../../dev/fakes/api';
+import {
+  createApiError,
+  FIXED_CODE,
+  FIXED_SESSION,
+} from '../../../../dev/fakes/api';
 import { pressByRole } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 import { createTestServices } from '../../../../test/services';
@@ -25,9 +29,15 @@ async function renderSharedWalk() {
 }
 
 async function signInWithCode() {
-  fireEvent.changeText(await screen.findByLabelText('Email address'), 'walker@example.com');
+  fireEvent.changeText(
+    await screen.findByLabelText('Email address'),
+    'walker@example.com',
+  );
   await pressByRole('button', 'Send the link');
-  fireEvent.changeText(await screen.findByLabelText('Six-digit code'), FIXED_CODE);
+  fireEvent.changeText(
+    await screen.findByLabelText('Six-digit code'),
+    FIXED_CODE,
+  );
 }
 
 test('sign-in returns to the filled form, and sharing starts only on confirmation', async () => {
@@ -42,7 +52,9 @@ test('sign-in returns to the filled form, and sharing starts only on confirmatio
   await pressByRole('button', 'Start sharing');
 
   expect(await screen.findByText('Anna, Ben')).toBeOnTheScreen();
-  expect(services.shareSheet.sharedTexts).toEqual(['Follow my walk live on Dapple: https://dapple.example/watch/share-1']);
+  expect(services.shareSheet.sharedTexts).toEqual([
+    'Follow my walk live on Dapple: https://dapple.example/watch/share-1',
+  ]);
 });
 
 test('an unreachable server shows "Sharing paused" until it answers again', async () => {
@@ -82,10 +94,20 @@ test('signing in after a 401 resumes the same link', async () => {
 
 test('the expiry warning offers a new link, which replaces the old one', async () => {
   const services = await renderSharedWalk();
-  act(() => dispatchShareAction(services, { type: 'timePassed', nowMs: services.clock.now() + 5.9 * 3_600_000 }));
+  act(() =>
+    dispatchShareAction(services, {
+      type: 'timePassed',
+      nowMs: services.clock.now() + 5.9 * 3_600_000,
+    }),
+  );
 
   await pressByRole('button', 'Send a new link');
 
-  expect(services.shares.records.map(record => record.endReason)).toEqual(['revoked', null]);
-  expect(services.shareSheet.sharedTexts).toEqual([expect.stringContaining('share-2')]);
+  expect(services.shares.records.map(record => record.endReason)).toEqual([
+    'revoked',
+    null,
+  ]);
+  expect(services.shareSheet.sharedTexts).toEqual([
+    expect.stringContaining('share-2'),
+  ]);
 });

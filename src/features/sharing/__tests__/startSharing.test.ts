@@ -1,8 +1,16 @@
 import { createApiError, FIXED_SESSION } from '../../../../dev/fakes/api';
 import { getGridPoint } from '../../../../test/fixtures/corridor';
 import { listRestingFixes } from '../../../../test/fixtures/fixes';
-import { createTestServices, type TestServices } from '../../../../test/services';
-import { emitFixes, GRID_ROUTE, startGridWalk, walkGrid } from '../../../../test/walking';
+import {
+  createTestServices,
+  type TestServices,
+} from '../../../../test/services';
+import {
+  emitFixes,
+  GRID_ROUTE,
+  startGridWalk,
+  walkGrid,
+} from '../../../../test/walking';
 import { ApiError } from '../../../api';
 import { decodePolyline, getDistanceM } from '../../../lib/geo';
 import { deleteLocalData } from '../../../storage';
@@ -31,8 +39,18 @@ async function startSharedWalk() {
   return { services, controller, record: services.shares.records[0] };
 }
 
-async function restartApp({ storage, secureStorage, files, shares }: TestServices) {
-  const services = createTestServices({ storage, secureStorage, files, shares });
+async function restartApp({
+  storage,
+  secureStorage,
+  files,
+  shares,
+}: TestServices) {
+  const services = createTestServices({
+    storage,
+    secureStorage,
+    files,
+    shares,
+  });
   await loadSession(services);
   await startSharing(services);
   await loadWalks(services);
@@ -46,7 +64,12 @@ function setOnline({ shares, connectivity }: TestServices, isOnline: boolean) {
 }
 
 function listGapsS(pings: { ts: string }[]): number[] {
-  return pings.slice(1).map((ping, index) => (Date.parse(ping.ts) - Date.parse(pings[index].ts)) / 1000);
+  return pings
+    .slice(1)
+    .map(
+      (ping, index) =>
+        (Date.parse(ping.ts) - Date.parse(pings[index].ts)) / 1000,
+    );
 }
 
 test('a share made before Start sends no position until the walk starts', async () => {
@@ -60,7 +83,10 @@ test('a share made before Start sends no position until the walk starts', async 
   await walkGrid(services, [0, 0], [0, 5]);
 
   expect(record.pings).not.toEqual([]);
-  expect(getActiveWalk(services)).toMatchObject({ id: record.walkId, shareId: 'share-1' });
+  expect(getActiveWalk(services)).toMatchObject({
+    id: record.walkId,
+    shareId: 'share-1',
+  });
 });
 
 test('a moving walker pings every 15 s', async () => {
@@ -68,7 +94,11 @@ test('a moving walker pings every 15 s', async () => {
 
   await walkGrid(services, [0, 20], [0, 120]);
 
-  expect(listGapsS(record.pings.filter(ping => ping.status === 'moving').slice(0, 4))).toEqual([15, 15, 15]);
+  expect(
+    listGapsS(
+      record.pings.filter(ping => ping.status === 'moving').slice(0, 4),
+    ),
+  ).toEqual([15, 15, 15]);
 });
 
 test('a resting walker pings every 60 s', async () => {
@@ -77,7 +107,11 @@ test('a resting walker pings every 60 s', async () => {
   await emitFixes(services, listRestingFixes(getGridPoint(0, 20), 240));
 
   const pings = record.pings.slice(-3);
-  expect(pings.map(ping => ping.status)).toEqual(['stationary', 'stationary', 'stationary']);
+  expect(pings.map(ping => ping.status)).toEqual([
+    'stationary',
+    'stationary',
+    'stationary',
+  ]);
   expect(listGapsS(pings)).toEqual([60, 60]);
 });
 
@@ -98,7 +132,9 @@ test('heading back replaces the route and changes the status', async () => {
   await walkGrid(services, [0, 120], [0, 105]);
 
   expect(record.pings.at(-1)?.status).toBe('returning');
-  expect(getDistanceM(decodePolyline(record.polyline).at(-1)!, getGridPoint(0, 0))).toBeLessThan(1);
+  expect(
+    getDistanceM(decodePolyline(record.polyline).at(-1)!, getGridPoint(0, 0)),
+  ).toBeLessThan(1);
 });
 
 test('after an outage, the newest 50 pings are sent, newest first', async () => {
@@ -113,7 +149,9 @@ test('after an outage, the newest 50 pings are sent, newest first', async () => 
   await new Promise(resolve => setImmediate(resolve));
 
   expect(listGapsS(record.pings)).toEqual(Array(49).fill(-60));
-  expect(services.clock.now() - Date.parse(record.pings[0].ts)).toBeLessThanOrEqual(61_000);
+  expect(
+    services.clock.now() - Date.parse(record.pings[0].ts),
+  ).toBeLessThanOrEqual(61_000);
 });
 
 test('a walk ended offline ends its share on reconnection, and sends no more positions', async () => {
@@ -149,7 +187,10 @@ test('a restored walk keeps its share', async () => {
 
   const restarted = await restartApp(services);
 
-  expect(getShareState(restarted).share).toMatchObject({ id: 'share-1', walkId: getActiveWalk(restarted)?.id });
+  expect(getShareState(restarted).share).toMatchObject({
+    id: 'share-1',
+    walkId: getActiveWalk(restarted)?.id,
+  });
 });
 
 test('a walk that ends while its link is being created leaves no share', async () => {
@@ -166,12 +207,18 @@ test('a walk that ends while its link is being created leaves no share', async (
 
 test.each(['not_found', 'share_ended'] as const)('%s is final', async code => {
   const { services } = await startSharedWalk();
-  const addPing = jest.spyOn(services.shares, 'addPing').mockRejectedValue(createApiError(code));
+  const addPing = jest
+    .spyOn(services.shares, 'addPing')
+    .mockRejectedValue(createApiError(code));
 
   await walkGrid(services, [0, 20], [0, 100]);
 
   expect(addPing).toHaveBeenCalledTimes(1);
-  expect(getShareState(services)).toMatchObject({ share: null, queuedEnds: [], hasLapsed: true });
+  expect(getShareState(services)).toMatchObject({
+    share: null,
+    queuedEnds: [],
+    hasLapsed: true,
+  });
 });
 
 test('Stop sharing revokes the link and leaves the walk running', async () => {
@@ -188,12 +235,16 @@ test('the walker is warned once, 15 minutes before the 6-hour cap', async () => 
   const show = jest.spyOn(services.notifications, 'show');
   const { expiresAtMs } = getShareState(services).share!;
   getWalkController(services).pause();
-  jest.spyOn(services.clock, 'now').mockReturnValue(expiresAtMs - 15 * MINUTE_MS);
+  jest
+    .spyOn(services.clock, 'now')
+    .mockReturnValue(expiresAtMs - 15 * MINUTE_MS);
 
   services.appVisibility.setVisible(false);
   services.appVisibility.setVisible(true);
 
-  expect(show.mock.calls).toEqual([[expect.objectContaining({ title: 'Your link ends at 9:00 PM' })]]);
+  expect(show.mock.calls).toEqual([
+    [expect.objectContaining({ title: 'Your link ends at 9:00 PM' })],
+  ]);
 });
 
 test('signing out revokes an open link first', async () => {
@@ -221,5 +272,8 @@ test('deleting local data revokes an open link and forgets the names', async () 
   await services.clock.advance(0);
 
   expect(services.shares.records[0].endReason).toBe('revoked');
-  expect(getShareState(services).audience).toEqual({ displayName: '', watcherLabels: [] });
+  expect(getShareState(services).audience).toEqual({
+    displayName: '',
+    watcherLabels: [],
+  });
 });

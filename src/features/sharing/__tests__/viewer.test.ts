@@ -1,7 +1,14 @@
 import { createApiError } from '../../../../dev/fakes/api';
 import { createFakeShares } from '../../../../dev/fakes/api/shares';
-import { createFakeClock, DEFAULT_START_TIME_MS } from '../../../../dev/fakes/platform/clock';
-import { buildLiveShare, buildPing, buildViewerState } from '../../../../test/fixtures/shares';
+import {
+  createFakeClock,
+  DEFAULT_START_TIME_MS,
+} from '../../../../dev/fakes/platform/clock';
+import {
+  buildLiveShare,
+  buildPing,
+  buildViewerState,
+} from '../../../../test/fixtures/shares';
 import { ApiError, type ShareEvent } from '../../../api';
 import { describeLiveWalk, describeOutcome } from '../viewer/describeViewer';
 import { followShare, type ViewerState } from '../viewer/followShare';
@@ -10,13 +17,16 @@ function openViewer() {
   const shares = createFakeShares();
   const clock = createFakeClock();
   const states: ViewerState[] = [];
-  const stopFollowing = followShare({ shares, clock }, 'share-1', state => states.push(state));
+  const stopFollowing = followShare({ shares, clock }, 'share-1', state =>
+    states.push(state),
+  );
   return {
     shares,
     clock,
     stopFollowing,
     getState: () => states.at(-1),
-    emitEvent: (event: ShareEvent) => [...shares.streams].forEach(stream => stream.onEvent(event)),
+    emitEvent: (event: ShareEvent) =>
+      [...shares.streams].forEach(stream => stream.onEvent(event)),
     async dropConnection() {
       [...shares.streams].forEach(stream => stream.onClose());
       await clock.advance(0);
@@ -29,20 +39,30 @@ test('a ping is dated by its arrival, whatever the walker’s clock says', async
   viewer.emitEvent({ type: 'snapshot', share: buildLiveShare() });
   await viewer.clock.advance(15_000);
 
-  viewer.emitEvent({ type: 'ping', ping: buildPing({ lat: 51, ts: '2020-01-01T00:00:00Z' }) });
+  viewer.emitEvent({
+    type: 'ping',
+    ping: buildPing({ lat: 51, ts: '2020-01-01T00:00:00Z' }),
+  });
 
-  expect(viewer.getState()).toMatchObject({ share: { lastPing: { lat: 51 } }, updatedAtMs: DEFAULT_START_TIME_MS + 15_000 });
+  expect(viewer.getState()).toMatchObject({
+    share: { lastPing: { lat: 51 } },
+    updatedAtMs: DEFAULT_START_TIME_MS + 15_000,
+  });
 });
 
 test('a repeated snapshot does not make a ping from a fast clock look new', async () => {
   const viewer = openViewer();
-  const share = buildLiveShare({ lastPing: buildPing({ ts: '2030-01-01T00:00:00Z' }) });
+  const share = buildLiveShare({
+    lastPing: buildPing({ ts: '2030-01-01T00:00:00Z' }),
+  });
   viewer.emitEvent({ type: 'snapshot', share });
   await viewer.clock.advance(70_000);
 
   viewer.emitEvent({ type: 'snapshot', share });
 
-  expect(viewer.getState()).toMatchObject({ updatedAtMs: DEFAULT_START_TIME_MS });
+  expect(viewer.getState()).toMatchObject({
+    updatedAtMs: DEFAULT_START_TIME_MS,
+  });
 });
 
 test('a lost connection keeps the map and reconnects', async () => {
@@ -50,7 +70,10 @@ test('a lost connection keeps the map and reconnects', async () => {
   viewer.emitEvent({ type: 'snapshot', share: buildLiveShare() });
   viewer.shares.error = new ApiError();
   await viewer.dropConnection();
-  expect(viewer.getState()).toMatchObject({ phase: 'live', isConnected: false });
+  expect(viewer.getState()).toMatchObject({
+    phase: 'live',
+    isConnected: false,
+  });
 
   await viewer.clock.advance(1_000);
   viewer.emitEvent({ type: 'snapshot', share: buildLiveShare() });
@@ -69,7 +92,10 @@ test('a handshake that hangs falls back to a plain request', async () => {
 
 test.each([
   [createApiError('not_found'), { phase: 'unknown' }],
-  [createApiError('share_ended', { endReason: 'expired' }), { phase: 'ended', reason: 'expired' }],
+  [
+    createApiError('share_ended', { endReason: 'expired' }),
+    { phase: 'ended', reason: 'expired' },
+  ],
 ])('a failed handshake with %s is final', async (error, expected) => {
   const viewer = openViewer();
   viewer.shares.error = error;
@@ -109,16 +135,23 @@ test.each([
   ['stationary', 160, 'No signal'],
   ['paused', 120, 'Paused'],
   ['returning', 10, 'Heading back'],
-] as const)('a %s ping that is %d s old reads "%s"', (status, ageS, expected) => {
-  const state = buildViewerState({ lastPing: buildPing({ status }) });
+] as const)(
+  'a %s ping that is %d s old reads "%s"',
+  (status, ageS, expected) => {
+    const state = buildViewerState({ lastPing: buildPing({ status }) });
 
-  expect(describeLiveWalk(state, DEFAULT_START_TIME_MS + ageS * 1000).label).toBe(expected);
-});
+    expect(
+      describeLiveWalk(state, DEFAULT_START_TIME_MS + ageS * 1000).label,
+    ).toBe(expected);
+  },
+);
 
 test('a disconnected viewer does not blame the walker’s phone', () => {
   const state = { ...buildViewerState(), isConnected: false };
 
-  expect(describeLiveWalk(state, DEFAULT_START_TIME_MS + 600_000).label).toBe('Out of date');
+  expect(describeLiveWalk(state, DEFAULT_START_TIME_MS + 600_000).label).toBe(
+    'Out of date',
+  );
 });
 
 test.each([

@@ -23,13 +23,18 @@ import { useTranslation } from '../../../i18n';
 import { decodePolyline } from '../../../lib/geo';
 import {
   createStyles,
+  mapColors,
   radius,
   shadows,
   spacing,
   tones,
   TOUCH_TARGET,
 } from '../../../theme';
-import { buildEndpointMarkers, buildRoutePolylines } from '../../routes';
+import {
+  buildEndpointMarkers,
+  buildRoutePolylines,
+  MapDot,
+} from '../../routes';
 import { WalkerMarker } from '../../walk';
 import { describeLiveWalk, type WalkerStatus } from '../viewer/describeViewer';
 import type { LiveViewerState } from '../viewer/followShare';
@@ -76,10 +81,20 @@ export function LiveWalk({
       }),
     [polyline, points],
   );
+  // The start is hollow, so that it is not mistaken for the walker.
   const markers = buildEndpointMarkers(
     points[0] ?? null,
     points.at(-1) ?? null,
     ENDPOINT_SIZE,
+  ).map(marker =>
+    marker.id === 'start'
+      ? {
+          ...marker,
+          content: (
+            <MapDot isHollow color={mapColors.shaded} size={ENDPOINT_SIZE} />
+          ),
+        }
+      : marker,
   );
   if (lastPing) {
     markers.push({

@@ -1,7 +1,11 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
-import { OpenShareRowView, ShareButtonView, ShareChipView } from './shareControls.view';
+import {
+  OpenShareRowView,
+  ShareButtonView,
+  ShareChipView,
+} from './shareControls.view';
 import { ShareNoticeView } from './ShareNotice.view';
 
 const meta = {
@@ -9,8 +13,12 @@ const meta = {
   component: ShareNoticeView,
   parameters: { layout: 'padded' },
   args: {
-    notice: { type: 'expiring', expiresAtMs: Date.UTC(2026, 6, 15, 19) }, isCreating: false, failure: null,
-    onSignIn: () => {}, onRenew: () => {}, onDismiss: () => {},
+    notice: { type: 'expiring', expiresAtMs: Date.UTC(2026, 6, 15, 19) },
+    isCreating: false,
+    failure: null,
+    onSignIn: () => {},
+    onRenew: () => {},
+    onDismiss: () => {},
   },
 } satisfies Meta<typeof ShareNoticeView>;
 export default meta;
@@ -18,7 +26,9 @@ type Story = StoryObj<typeof meta>;
 
 export const Expiring: Story = {};
 export const SignedOut: Story = { args: { notice: { type: 'signedOut' } } };
-export const RenewalFailed: Story = { args: { notice: { type: 'lapsed' }, failure: 'unreachable' } };
+export const RenewalFailed: Story = {
+  args: { notice: { type: 'lapsed' }, failure: 'unreachable' },
+};
 export const Controls: Story = {
   render: () => (
     <>
@@ -34,4 +44,6 @@ export const Controls: Story = {
   ),
 };
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});

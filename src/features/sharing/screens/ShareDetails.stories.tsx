@@ -5,9 +5,16 @@ const meta = {
   title: 'Sharing/Details',
   component: ShareDetailsView,
   args: {
-    status: 'live', url: 'https://dapple.example/watch/hT3kq9ZrV0cXw7LmN2aB5g', watchers: 'Anna, Ben',
-    expiresAtMs: Date.UTC(2026, 6, 15, 19), isConfirmingStop: false,
-    onConfirmingStopChange: () => {}, onSendLink: () => {}, onSignIn: () => {}, onStop: () => {}, onBack: () => {},
+    status: 'live',
+    url: 'https://dapple.example/watch/hT3kq9ZrV0cXw7LmN2aB5g',
+    watchers: 'Anna, Ben',
+    expiresAtMs: Date.UTC(2026, 6, 15, 19),
+    isConfirmingStop: false,
+    onConfirmingStopChange: () => {},
+    onSendLink: () => {},
+    onSignIn: () => {},
+    onStop: () => {},
+    onBack: () => {},
   },
 } satisfies Meta<typeof ShareDetailsView>;
 export default meta;
