@@ -14,7 +14,7 @@ const (
 	// Alternatives weigh comfort less than the best route does, so that they offer a more direct way.
 	alternativePenaltyScale = 0.25
 	// Alternatives need not be optimal, and an estimate this much too high halves their search.
-	alternativeEstimateFactor = 1.3
+	alternativeEstimateFactor = 1.5
 	// The last part of a route is not avoided: every alternative needs it, and the search would flood the area looking for a way round.
 	avoidedShare = 0.88
 	// An alternative that would rank first by its score may cost this much more than the best route.
@@ -25,7 +25,7 @@ var (
 	// When the most comfortable route is too long, the search repeats with its penalties scaled down.
 	penaltyScales = [...]float32{1, 0.3, 0.1, 0.035}
 	// An alternative that is too similar is searched again with the next penalty.
-	avoidancePenalties = [...]float32{0.5, 1.5, 4}
+	avoidancePenalties = [...]float32{0.7, 2, 5}
 )
 
 func (t *tripPlanner) findCandidates(ctx context.Context) ([]*candidate, error) {

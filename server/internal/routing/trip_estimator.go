@@ -6,6 +6,9 @@ const (
 	// The backward search expects each remaining metre to have this share of the shortest route's penalties.
 	// That is not a strict lower bound: it visits less than half the nodes for routes that cost about 1% more.
 	expectedPenaltyShare = 0.5
+	// Penalties even out over a long trip, so both shares grow by up to this much between the two lengths.
+	longTripExtraShare                = 0.2
+	shortTripLengthM, longTripLengthM = 2500, 5000
 	// Senior and Stroller have an exact bound on their other penalties, so only the weather is an expectation.
 	expectedWeatherShare = 0.7
 	// Length bounds are about this much below the real length.
@@ -43,12 +46,13 @@ func (t *tripPlanner) newEstimator(ctx context.Context) (*tripEstimator, error) 
 
 func (t *tripPlanner) newEstimateToStart() func(node uint32) float32 {
 	lengthToStart := t.lengthLandmarks.newBound(t.start)
+	extraShare := longTripExtraShare * clamp((t.shortest.lengthM-shortTripLengthM)/(longTripLengthM-shortTripLengthM), 0, 1)
 	if !t.profile.hasStrictLimits() {
-		costPerM := 1 + expectedPenaltyShare*(t.shortest.comfortCost/t.shortest.lengthM-1)
+		costPerM := 1 + (expectedPenaltyShare+extraShare)*(t.shortest.comfortCost/t.shortest.lengthM-1)
 		return func(node uint32) float32 { return costPerM * lengthToStart.getCost(node) }
 	}
 	fixedCostToStart := t.accessibleLandmarks.newBound(t.start)
-	weatherCostPerM := expectedWeatherShare * t.shortest.weatherCost / t.shortest.lengthM
+	weatherCostPerM := (expectedWeatherShare + extraShare) * t.shortest.weatherCost / t.shortest.lengthM
 	return func(node uint32) float32 {
 		return fixedCostToStart.getCost(node) + weatherCostPerM*lengthToStart.getCost(node)
 	}
