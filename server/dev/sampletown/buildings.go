@@ -60,11 +60,11 @@ func (t *town) fillBlock(block polygon) {
 			return
 		}
 	}
-	distanceM := block.center().length() * t.getRandom(0.9, 1.1)
+	distanceM := block.getCenter().measureLength() * t.getRandom(0.9, 1.1)
 	switch {
 	case block.contains(marketSquare):
 		t.addMarketSquare(block)
-	case block.center().distance(businessQuarter) < 130:
+	case block.getCenter().measureDistance(businessQuarter) < 130:
 		t.addTowers(block)
 	case distanceM < 520:
 		t.addPerimeterBuildings(block, centerStyle)
@@ -78,9 +78,9 @@ func (t *town) fillBlock(block polygon) {
 // getBuildableArea returns block without its streets and a further marginM.
 func (t *town) getBuildableArea(block polygon, marginM float64) polygon {
 	area := block
-	for _, edge := range block.edges() {
-		setbackM := getSetbackM(t.findStreet(edge.midpoint())) + marginM
-		area = area.clip(edge.locate(0, setbackM), edge.direction().rotateLeft())
+	for _, edge := range block.listEdges() {
+		setbackM := getSetbackM(t.findStreet(edge.getMidpoint())) + marginM
+		area = area.clip(edge.locate(0, setbackM), edge.getDirection().rotateLeft())
 	}
 	return area
 }
@@ -88,33 +88,33 @@ func (t *town) getBuildableArea(block polygon, marginM float64) polygon {
 // addPerimeterBuildings builds a row along each street of block, around a courtyard.
 func (t *town) addPerimeterBuildings(block polygon, style buildingStyle) {
 	buildable := t.getBuildableArea(block, style.frontGardenM)
-	if buildable.area() <= 0 {
+	if buildable.measureArea() <= 0 {
 		return
 	}
 	remaining := buildable
 	rowDepthM := style.depthM[1] + style.gapM/2
-	for _, front := range buildable.edges() {
-		inward := front.direction().rotateLeft()
+	for _, front := range buildable.listEdges() {
+		inward := front.getDirection().rotateLeft()
 		row := remaining.slice(front.start, inward, 0, rowDepthM)
 		remaining = remaining.clip(front.locate(0, rowDepthM), inward)
-		if row.area() > style.minFootprintAreaM2 {
+		if row.measureArea() > style.minFootprintAreaM2 {
 			t.addBuildingRow(row, front, style)
 		}
 	}
 	courtyard := remaining
-	if courtyard.area() < 400 {
+	if courtyard.measureArea() < 400 {
 		return
 	}
 	courtyard = courtyard.inset(3)
-	if style.hasGrassInCourtyards && t.random.Float64() < 0.55 && courtyard.area() > 0 {
+	if style.hasGrassInCourtyards && t.random.Float64() < 0.55 && courtyard.measureArea() > 0 {
 		t.addArea(courtyard, osm.Tags{"leisure": "garden", "access": "private"})
 	}
 	t.scatterTrees(courtyard, style.courtyardTreeAreaM2, nil)
 }
 
 func (t *town) addBuildingRow(row polygon, front segment, style buildingStyle) {
-	street := t.findStreet(front.midpoint())
-	along := front.direction()
+	street := t.findStreet(front.getMidpoint())
+	along := front.getDirection()
 	fromM, toM := row.measureExtent(front.start, along)
 	for fromM < toM {
 		endM := fromM + t.getRandom(style.lotWidthM[0], style.lotWidthM[1])
@@ -123,7 +123,7 @@ func (t *town) addBuildingRow(row polygon, front segment, style buildingStyle) {
 		}
 		depthM := t.getRandom(style.depthM[0], style.depthM[1])
 		lot := row.slice(front.start, along, fromM+style.gapM/2, endM-style.gapM/2)
-		if outline := lot.slice(front.start, along.rotateLeft(), 0, depthM); outline.area() >= style.minFootprintAreaM2 {
+		if outline := lot.slice(front.start, along.rotateLeft(), 0, depthM); outline.measureArea() >= style.minFootprintAreaM2 {
 			t.addBuilding(outline, street, style.kind, int(t.getRandom(style.levels[0], style.levels[1])))
 		}
 		fromM = endM
@@ -134,15 +134,15 @@ func (t *town) addBuildingRow(row polygon, front segment, style buildingStyle) {
 func (t *town) addTowers(block polygon) {
 	const plotSizeM, gapM = 48, 6
 	buildable := t.getBuildableArea(block, 1)
-	origin, along := buildable[0], buildable.edges()[0].direction()
+	origin, along := buildable[0], buildable.listEdges()[0].getDirection()
 	minAlongM, maxAlongM := buildable.measureExtent(origin, along)
 	_, maxAcrossM := buildable.measureExtent(origin, along.rotateLeft())
 	for alongM := minAlongM; alongM < maxAlongM; alongM += plotSizeM {
 		for acrossM := 0.0; acrossM < maxAcrossM; acrossM += plotSizeM {
 			outline := buildable.slice(origin, along, alongM, alongM+plotSizeM-gapM).
 				slice(origin, along.rotateLeft(), acrossM, acrossM+plotSizeM-2*gapM)
-			if outline.area() > 350 {
-				t.addBuilding(outline, t.findStreet(outline.center()), "office", int(t.getRandom(8, 19)))
+			if outline.measureArea() > 350 {
+				t.addBuilding(outline, t.findStreet(outline.getCenter()), "office", int(t.getRandom(8, 19)))
 			}
 		}
 	}
@@ -164,7 +164,7 @@ func (t *town) assignAddresses() {
 	}
 	entriesBySide := map[streetSide][]entry{}
 	for _, house := range t.buildings {
-		center := house.outline.center()
+		center := house.outline.getCenter()
 		alongM, isLeft := locateAlongLine(house.street.line, center)
 		side := streetSide{house.street, isLeft}
 		entriesBySide[side] = append(entriesBySide[side], entry{alongM, house.tags})
@@ -185,11 +185,11 @@ func (t *town) assignAddresses() {
 func locateAlongLine(line []vector, point vector) (alongM float64, isLeft bool) {
 	nearestM, traveledM := math.Inf(1), 0.0
 	for _, part := range listSegments(line) {
-		if distanceM := part.distance(point); distanceM < nearestM {
+		if distanceM := part.measureDistance(point); distanceM < nearestM {
 			offset := point.subtract(part.start)
-			nearestM, alongM, isLeft = distanceM, traveledM+offset.dot(part.direction()), part.direction().cross(offset) > 0
+			nearestM, alongM, isLeft = distanceM, traveledM+offset.dot(part.getDirection()), part.getDirection().cross(offset) > 0
 		}
-		traveledM += part.length()
+		traveledM += part.measureLength()
 	}
 	return alongM, isLeft
 }
@@ -197,12 +197,12 @@ func locateAlongLine(line []vector, point vector) (alongM float64, isLeft bool) 
 func (t *town) addBusinesses() {
 	for _, shop := range businesses {
 		host := slices.MinFunc(t.buildings, func(a, b building) int {
-			return cmp.Compare(a.outline[0].distance(shop.position), b.outline[0].distance(shop.position))
+			return cmp.Compare(a.outline[0].measureDistance(shop.position), b.outline[0].measureDistance(shop.position))
 		})
 		shopTags := osm.Tags{shop.key: shop.value, "name": shop.name}
 		for _, key := range []string{"addr:street", "addr:housenumber", "addr:city"} {
 			shopTags[key] = host.tags[key]
 		}
-		t.addPoint(host.outline.center(), shopTags)
+		t.addPoint(host.outline.getCenter(), shopTags)
 	}
 }

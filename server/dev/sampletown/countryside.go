@@ -17,24 +17,24 @@ func (t *town) addCountryside() {
 	southRing := []vector{southBank[0], ringSouthWest, ringOrchard, station, ringFoundry, ringSouthEast, southBank[4]}
 	river := vector{0, riverY}
 	for _, edge := range slices.Concat(listSegments(northRing), listSegments(southRing)) {
-		sector := polygon{edge.start, river.lerp(edge.start, 2.2), river.lerp(edge.end, 2.2), edge.end}
-		t.addFields(sector.clip(edge.locate(0, -14), edge.direction().rotateLeft().scale(-1)))
+		sector := polygon{edge.start, river.interpolate(edge.start, 2.2), river.interpolate(edge.end, 2.2), edge.end}
+		t.addFields(sector.clip(edge.locate(0, -14), edge.getDirection().rotateLeft().scale(-1)))
 	}
 	t.addRailway()
 }
 
 func (t *town) addFields(area polygon) {
-	if area.area() < t.getRandom(40_000, 130_000) {
+	if area.measureArea() < t.getRandom(40_000, 130_000) {
 		// The fields thin out with distance, so the map has no hard edge.
-		if field := area.inset(5); field.area() > 0 && area.center().length() < t.getRandom(2200, 3200) {
+		if field := area.inset(5); field.measureArea() > 0 && area.getCenter().measureLength() < t.getRandom(2200, 3200) {
 			t.addArea(field, fieldTags[t.random.IntN(len(fieldTags))])
 		}
 		return
 	}
 	longest := area.findLongestEdge()
-	origin := longest.locate(longest.length()*t.getRandom(0.35, 0.65), 0)
-	t.addFields(area.clip(origin, longest.direction()))
-	t.addFields(area.clip(origin, longest.direction().scale(-1)))
+	origin := longest.locate(longest.measureLength()*t.getRandom(0.35, 0.65), 0)
+	t.addFields(area.clip(origin, longest.getDirection()))
+	t.addFields(area.clip(origin, longest.getDirection().scale(-1)))
 }
 
 func (t *town) addRailway() {

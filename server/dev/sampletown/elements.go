@@ -71,15 +71,17 @@ func insertJunctions(line []vector, others []segment) []vector {
 		junctions := []vector{part.end}
 		for _, other := range others {
 			switch crossing, isCrossing := part.intersect(other); {
-			case part.distance(other.start) < touchToleranceM:
+			case part.measureDistance(other.start) < touchToleranceM:
 				junctions = append(junctions, other.start)
-			case part.distance(other.end) < touchToleranceM:
+			case part.measureDistance(other.end) < touchToleranceM:
 				junctions = append(junctions, other.end)
-			case isCrossing && min(crossing.distance(part.start), crossing.distance(part.end)) > touchToleranceM:
+			case isCrossing && min(crossing.measureDistance(part.start), crossing.measureDistance(part.end)) > touchToleranceM:
 				junctions = append(junctions, crossing)
 			}
 		}
-		slices.SortFunc(junctions, func(a, b vector) int { return cmp.Compare(a.distance(part.start), b.distance(part.start)) })
+		slices.SortFunc(junctions, func(a, b vector) int {
+			return cmp.Compare(a.measureDistance(part.start), b.measureDistance(part.start))
+		})
 		result = append(result, junctions...)
 	}
 	return slices.Compact(result)
@@ -89,9 +91,9 @@ func insertJunctions(line []vector, others []segment) []vector {
 func densify(line []vector) []vector {
 	result := []vector{line[0]}
 	for _, part := range listSegments(line) {
-		stepCount := math.Ceil(part.length() / maxSegmentLengthM)
+		stepCount := math.Ceil(part.measureLength() / maxSegmentLengthM)
 		for step := 1.0; step < stepCount; step++ {
-			result = append(result, part.start.lerp(part.end, step/stepCount))
+			result = append(result, part.start.interpolate(part.end, step/stepCount))
 		}
 		result = append(result, part.end)
 	}

@@ -9,16 +9,16 @@ import (
 // vector is a position or direction in plan coordinates: metres east and north of the town centre, before warping.
 type vector struct{ x, y float64 }
 
-func (v vector) add(w vector) vector             { return vector{v.x + w.x, v.y + w.y} }
-func (v vector) subtract(w vector) vector        { return vector{v.x - w.x, v.y - w.y} }
-func (v vector) scale(factor float64) vector     { return vector{v.x * factor, v.y * factor} }
-func (v vector) dot(w vector) float64            { return v.x*w.x + v.y*w.y }
-func (v vector) cross(w vector) float64          { return v.x*w.y - v.y*w.x }
-func (v vector) length() float64                 { return math.Sqrt(v.dot(v)) }
-func (v vector) distance(w vector) float64       { return v.subtract(w).length() }
-func (v vector) normalize() vector               { return v.scale(1 / v.length()) }
-func (v vector) rotateLeft() vector              { return vector{-v.y, v.x} }
-func (v vector) lerp(w vector, t float64) vector { return v.add(w.subtract(v).scale(t)) }
+func (v vector) add(w vector) vector                    { return vector{v.x + w.x, v.y + w.y} }
+func (v vector) subtract(w vector) vector               { return vector{v.x - w.x, v.y - w.y} }
+func (v vector) scale(factor float64) vector            { return vector{v.x * factor, v.y * factor} }
+func (v vector) dot(w vector) float64                   { return v.x*w.x + v.y*w.y }
+func (v vector) cross(w vector) float64                 { return v.x*w.y - v.y*w.x }
+func (v vector) measureLength() float64                 { return math.Sqrt(v.dot(v)) }
+func (v vector) measureDistance(w vector) float64       { return v.subtract(w).measureLength() }
+func (v vector) normalize() vector                      { return v.scale(1 / v.measureLength()) }
+func (v vector) rotateLeft() vector                     { return vector{-v.y, v.x} }
+func (v vector) interpolate(w vector, t float64) vector { return v.add(w.subtract(v).scale(t)) }
 
 // offsetPolar returns the point radiusM from v at angleDeg, anticlockwise from east.
 func (v vector) offsetPolar(radiusM, angleDeg float64) vector {
@@ -28,26 +28,26 @@ func (v vector) offsetPolar(radiusM, angleDeg float64) vector {
 
 type segment struct{ start, end vector }
 
-func (s segment) length() float64   { return s.start.distance(s.end) }
-func (s segment) direction() vector { return s.end.subtract(s.start).normalize() }
-func (s segment) midpoint() vector  { return s.start.lerp(s.end, 0.5) }
+func (s segment) measureLength() float64 { return s.start.measureDistance(s.end) }
+func (s segment) getDirection() vector   { return s.end.subtract(s.start).normalize() }
+func (s segment) getMidpoint() vector    { return s.start.interpolate(s.end, 0.5) }
 
 // locate returns the point alongM from the start and leftM to the left of the segment.
 func (s segment) locate(alongM, leftM float64) vector {
-	direction := s.direction()
+	direction := s.getDirection()
 	return s.start.add(direction.scale(alongM)).add(direction.rotateLeft().scale(leftM))
 }
 
-func (s segment) distance(point vector) float64 {
-	alongM := min(max(point.subtract(s.start).dot(s.direction()), 0), s.length())
-	return point.distance(s.locate(alongM, 0))
+func (s segment) measureDistance(point vector) float64 {
+	alongM := min(max(point.subtract(s.start).dot(s.getDirection()), 0), s.measureLength())
+	return point.measureDistance(s.locate(alongM, 0))
 }
 
 // intersect returns the point at which two segments cross.
 func (s segment) intersect(other segment) (vector, bool) {
 	a, b, offset := s.end.subtract(s.start), other.end.subtract(other.start), other.start.subtract(s.start)
 	t, u := offset.cross(b)/a.cross(b), offset.cross(a)/a.cross(b)
-	return s.start.lerp(s.end, t), t > 0 && t < 1 && u > 0 && u < 1
+	return s.start.interpolate(s.end, t), t > 0 && t < 1 && u > 0 && u < 1
 }
 
 func listSegments(line []vector) []segment {
@@ -70,9 +70,9 @@ func sampleCurve(stepCount int, curve func(t float64) vector) []vector {
 // createArc returns a quadratic curve from start to end whose control point is bendM left of the midpoint.
 func createArc(start, end vector, bendM float64) []vector {
 	chord := segment{start, end}
-	control := chord.locate(chord.length()/2, bendM)
-	return sampleCurve(int(chord.length()/15)+2, func(t float64) vector {
-		return start.lerp(control, t).lerp(control.lerp(end, t), t)
+	control := chord.locate(chord.measureLength()/2, bendM)
+	return sampleCurve(int(chord.measureLength()/15)+2, func(t float64) vector {
+		return start.interpolate(control, t).interpolate(control.interpolate(end, t), t)
 	})
 }
 
@@ -93,14 +93,14 @@ func createBlob(center vector, radiusM, irregularity float64) polygon {
 	})[:vertexCount]
 }
 
-func (p polygon) close() []vector  { return append(slices.Clone(p), p[0]) }
-func (p polygon) edges() []segment { return listSegments(p.close()) }
+func (p polygon) close() []vector      { return append(slices.Clone(p), p[0]) }
+func (p polygon) listEdges() []segment { return listSegments(p.close()) }
 
 func (p polygon) findLongestEdge() segment {
-	return slices.MaxFunc(p.edges(), func(a, b segment) int { return cmp.Compare(a.length(), b.length()) })
+	return slices.MaxFunc(p.listEdges(), func(a, b segment) int { return cmp.Compare(a.measureLength(), b.measureLength()) })
 }
 
-func (p polygon) area() float64 {
+func (p polygon) measureArea() float64 {
 	sum := 0.0
 	for index, vertex := range p {
 		sum += vertex.cross(p[(index+1)%len(p)])
@@ -108,7 +108,7 @@ func (p polygon) area() float64 {
 	return sum / 2
 }
 
-func (p polygon) center() vector {
+func (p polygon) getCenter() vector {
 	var sum vector
 	for _, vertex := range p {
 		sum = sum.add(vertex)
@@ -138,7 +138,7 @@ func (p polygon) clip(origin, normal vector) polygon {
 			clipped = append(clipped, a)
 		}
 		if min(sideA, sideB) < -toleranceM && max(sideA, sideB) > toleranceM {
-			clipped = append(clipped, a.lerp(b, sideA/(sideA-sideB)))
+			clipped = append(clipped, a.interpolate(b, sideA/(sideA-sideB)))
 		}
 	}
 	return clipped
@@ -152,8 +152,8 @@ func (p polygon) slice(origin, direction vector, fromM, toM float64) polygon {
 // inset moves every edge of a convex polygon inwards by distanceM.
 func (p polygon) inset(distanceM float64) polygon {
 	result := p
-	for _, edge := range p.edges() {
-		result = result.clip(edge.locate(0, distanceM), edge.direction().rotateLeft())
+	for _, edge := range p.listEdges() {
+		result = result.clip(edge.locate(0, distanceM), edge.getDirection().rotateLeft())
 	}
 	return result
 }

@@ -56,10 +56,10 @@ func (t *town) plantPark(lawn polygon, paths []*way, clearings ...polygon) {
 func (t *town) addBenches(line []vector, spacingM, leftM float64) {
 	nextM := spacingM / 2
 	for _, part := range listSegments(line) {
-		for ; nextM < part.length(); nextM += spacingM {
+		for ; nextM < part.measureLength(); nextM += spacingM {
 			t.addPoint(part.locate(nextM, leftM), osm.Tags{"amenity": "bench"})
 		}
-		nextM -= part.length()
+		nextM -= part.measureLength()
 	}
 }
 
@@ -67,7 +67,7 @@ func (t *town) addGardenSquare(name string, block polygon) {
 	lawn := t.getBuildableArea(block, 0)
 	t.addArea(lawn, osm.Tags{"leisure": "park", "name": name})
 	firstPathIndex := len(t.paths)
-	center := block.center()
+	center := block.getCenter()
 	ring := createBlob(center, 18, 0)
 	t.addBenches(t.addPath("", "fine_gravel", ring.close()).line, 38, 3)
 	for _, corner := range block {
@@ -80,7 +80,7 @@ func (t *town) addGardenSquare(name string, block polygon) {
 func findNearestVertex(vertices []vector, point vector) vector {
 	nearest := vertices[0]
 	for _, vertex := range vertices {
-		if vertex.distance(point) < nearest.distance(point) {
+		if vertex.measureDistance(point) < nearest.measureDistance(point) {
 			nearest = vertex
 		}
 	}
@@ -90,17 +90,17 @@ func findNearestVertex(vertices []vector, point vector) vector {
 func (t *town) addMarketSquare(block polygon) {
 	paving := t.getBuildableArea(block, -2)
 	t.addArea(paving, osm.Tags{"place": "square", "name": "Market Square"})
-	center := block.center()
+	center := block.getCenter()
 	for _, corner := range block {
 		t.addPath("Market Square", "paving_stones", []vector{corner, center})
 	}
 	border := paving.inset(6)
-	for _, edge := range border.edges() {
+	for _, edge := range border.listEdges() {
 		t.addTreeRow(edge, 0, 12)
 	}
 	t.addBenches(border.close(), 70, 4)
 	t.addPoint(center.add(vector{14, 0}), osm.Tags{"amenity": "drinking_water", "name": "Market Fountain"})
-	t.addPoint(border[0].lerp(border[1], 0.5), osm.Tags{"amenity": "toilets"})
+	t.addPoint(border[0].interpolate(border[1], 0.5), osm.Tags{"amenity": "toilets"})
 }
 
 func (t *town) addLindenPark() {
@@ -116,9 +116,9 @@ func (t *town) addLindenPark() {
 	firstPathIndex := len(t.paths)
 	t.addBenches(t.addPath("Pond Walk", "fine_gravel", lakeWalk.close()).line, 80, 3)
 	t.addBenches(t.addPath("Lime Walk", "dirt", outerWalk.close()).line, 120, 3)
-	for _, edge := range boundary.edges() {
+	for _, edge := range boundary.listEdges() {
 		t.addPath("", "compacted", createArc(edge.start, findNearestVertex(lakeWalk, edge.start), 45))
-		t.addPath("", "grass", createArc(edge.midpoint(), findNearestVertex(lakeWalk, edge.midpoint()), -25))
+		t.addPath("", "grass", createArc(edge.getMidpoint(), findNearestVertex(lakeWalk, edge.getMidpoint()), -25))
 	}
 	t.addPoint(lakeWalk[0].add(vector{9, 0}), osm.Tags{"amenity": "cafe", "name": "The Boathouse"})
 	t.addPoint(lakeWalk[36].add(vector{0, -5}), osm.Tags{"amenity": "drinking_water"})

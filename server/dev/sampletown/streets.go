@@ -92,7 +92,7 @@ func (t *town) findStreet(point vector) *way {
 	nearestM := math.Inf(1)
 	for _, street := range t.streets {
 		for index := range len(street.line) - 1 {
-			if distanceM := (segment{street.line[index], street.line[index+1]}).distance(point); distanceM < nearestM {
+			if distanceM := (segment{street.line[index], street.line[index+1]}).measureDistance(point); distanceM < nearestM {
 				nearest, nearestM = street, distanceM
 			}
 		}
@@ -102,18 +102,18 @@ func (t *town) findStreet(point vector) *way {
 
 // subdivide cuts area with side streets, recursively, and returns the resulting blocks.
 func (t *town) subdivide(area polygon) []polygon {
-	maxBlockAreaM2 := 13_000 + 9*area.center().length()
-	if area.area() < maxBlockAreaM2*t.getRandom(0.8, 1.2) {
+	maxBlockAreaM2 := 13_000 + 9*area.getCenter().measureLength()
+	if area.measureArea() < maxBlockAreaM2*t.getRandom(0.8, 1.2) {
 		return []polygon{area}
 	}
 	longest := area.findLongestEdge()
-	start := t.snapToJunction(longest, longest.locate(longest.length()*t.getRandom(0.4, 0.6), 0))
-	ray := segment{start, longest.locate(start.distance(longest.start)+t.getRandom(-300, 300), 3000)}
-	for _, edge := range area.edges() {
+	start := t.snapToJunction(longest, longest.locate(longest.measureLength()*t.getRandom(0.4, 0.6), 0))
+	ray := segment{start, longest.locate(start.measureDistance(longest.start)+t.getRandom(-300, 300), 3000)}
+	for _, edge := range area.listEdges() {
 		if end, isHit := ray.intersect(edge); isHit && edge != longest {
 			cut := segment{start, t.snapToJunction(edge, end)}
 			t.addSideStreet(cut)
-			normal := cut.direction().rotateLeft()
+			normal := cut.getDirection().rotateLeft()
 			return append(t.subdivide(area.clip(start, normal)), t.subdivide(area.clip(start, normal.scale(-1)))...)
 		}
 	}
@@ -125,7 +125,7 @@ func (t *town) snapToJunction(edge segment, point vector) vector {
 	const snapDistanceM = 30
 	for _, street := range t.streets {
 		for _, vertex := range street.line {
-			if vertex.distance(point) < snapDistanceM && edge.distance(vertex) < touchToleranceM {
+			if vertex.measureDistance(point) < snapDistanceM && edge.measureDistance(vertex) < touchToleranceM {
 				return vertex
 			}
 		}
@@ -143,18 +143,18 @@ func (t *town) addSideStreet(cut segment) {
 		segments := listSegments(street.line)
 		first, last := segments[0], segments[len(segments)-1]
 		for _, candidate := range []segment{cut, {cut.end, cut.start}} {
-			if last.end == candidate.start && last.direction().dot(candidate.direction()) > minAlignment {
+			if last.end == candidate.start && last.getDirection().dot(candidate.getDirection()) > minAlignment {
 				street.line = append(street.line, candidate.end)
 				return
 			}
-			if first.start == candidate.end && first.direction().dot(candidate.direction()) > minAlignment {
+			if first.start == candidate.end && first.getDirection().dot(candidate.getDirection()) > minAlignment {
 				street.line = slices.Insert(street.line, 0, candidate.start)
 				return
 			}
 		}
 	}
 	t.addStreet(getStreetName(len(t.streets)), "residential", cut.start, cut.end)
-	if cut.midpoint().length() < 250 && cut.length() < 130 {
+	if cut.getMidpoint().measureLength() < 250 && cut.measureLength() < 130 {
 		t.streets[len(t.streets)-1].tags["surface"] = "sett"
 	}
 }
@@ -185,7 +185,7 @@ func (t *town) furnishStreets() {
 
 // addTreeRow plants a tree every spacingM, leftM to the left of line, and leaves the junctions clear.
 func (t *town) addTreeRow(line segment, leftM, spacingM float64) {
-	for alongM := spacingM; alongM < line.length()-spacingM/2; alongM += spacingM {
+	for alongM := spacingM; alongM < line.measureLength()-spacingM/2; alongM += spacingM {
 		point := line.locate(alongM, leftM)
 		if isClear(point, t.streets, 5.5) && isClear(point, t.paths, 2.5) {
 			t.addTree(point, t.getRandom(10, 15))
@@ -197,7 +197,7 @@ func (t *town) addTreeRow(line segment, leftM, spacingM float64) {
 func isClear(point vector, ways []*way, clearanceM float64) bool {
 	for _, candidate := range ways {
 		for index := range len(candidate.line) - 1 {
-			if (segment{candidate.line[index], candidate.line[index+1]}).distance(point) < clearanceM {
+			if (segment{candidate.line[index], candidate.line[index+1]}).measureDistance(point) < clearanceM {
 				return false
 			}
 		}

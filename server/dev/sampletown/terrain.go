@@ -35,7 +35,7 @@ func getDisplacement(point vector) vector {
 		y: 26*math.Sin(point.x/240) + 11*math.Sin((point.x-point.y)/150),
 	}
 	meanderM := 170 * math.Sin(point.x/390) * getGaussian(point.y-riverY, 600)
-	return sway.add(vector{0, -meanderM}).scale(1 - getGaussian(point.distance(beaconHill), 450))
+	return sway.add(vector{0, -meanderM}).scale(1 - getGaussian(point.measureDistance(beaconHill), 450))
 }
 
 func getGaussian(distanceM, sigmaM float64) float64 {
@@ -61,8 +61,8 @@ func convertToPlan(position geo.LatLng) vector {
 
 func getElevationM(point vector) float64 {
 	valleyM := 20 + 0.005*math.Abs(point.y-riverY)
-	summitDistanceM := point.distance(beaconHill)
+	summitDistanceM := point.measureDistance(beaconHill)
 	coneM := hillGrade * max(0, hillRadiusM-max(summitDistanceM, terraceRadiusM))
 	knollM := knollGrade * max(0, knollRadiusM-summitDistanceM)
-	return valleyM + coneM + knollM + 24*getGaussian(point.distance(chapelHill), 190)
+	return valleyM + coneM + knollM + 24*getGaussian(point.measureDistance(chapelHill), 190)
 }

@@ -33,7 +33,7 @@ type town struct {
 
 // Generate returns the elements of the town, identical on every call.
 func Generate() *osm.Extract {
-	t := &town{random: rand.New(rand.NewPCG(7, 15))} //nolint:gosec // The fixed seed makes the town reproducible.
+	t := &town{random: rand.New(rand.NewPCG(7, 15))}
 	t.addPrincipalStreets()
 	var blocks []polygon
 	for _, district := range listDistricts() {

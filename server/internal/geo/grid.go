@@ -23,7 +23,7 @@ type Grid struct {
 
 type cell struct{ column, row int32 }
 
-func (c cell) key() uint32 { return uint32(c.row+maxCellIndex)<<16 | uint32(c.column+maxCellIndex) }
+func (c cell) getKey() uint32 { return uint32(c.row+maxCellIndex)<<16 | uint32(c.column+maxCellIndex) }
 
 // NewGrid indexes the items 0 to itemCount-1 by the rectangles that getBounds returns.
 func NewGrid(itemCount int, cellSizeM float64, getBounds func(item int) Rect) *Grid {
@@ -35,7 +35,7 @@ func NewGrid(itemCount int, cellSizeM float64, getBounds func(item int) Rect) *G
 		first, last := grid.locateCell(bounds.Min), grid.locateCell(bounds.Max)
 		for row := first.row; row <= last.row; row++ {
 			for column := first.column; column <= last.column; column++ {
-				entries = append(entries, uint64(cell{column, row}.key())<<32|uint64(item))
+				entries = append(entries, uint64(cell{column, row}.getKey())<<32|uint64(item))
 			}
 		}
 	}
@@ -60,8 +60,8 @@ func (g *Grid) Search(query Rect) iter.Seq[uint32] {
 	return func(yield func(uint32) bool) {
 		first, last := g.locateCell(query.Min), g.locateCell(query.Max)
 		for row := first.row; row <= last.row; row++ {
-			lastKey := cell{last.column, row}.key()
-			i, _ := slices.BinarySearch(g.cellKeys, cell{first.column, row}.key())
+			lastKey := cell{last.column, row}.getKey()
+			i, _ := slices.BinarySearch(g.cellKeys, cell{first.column, row}.getKey())
 			for ; i < len(g.cellKeys) && g.cellKeys[i] <= lastKey; i++ {
 				for _, item := range g.items[g.cellStarts[i]:g.cellStarts[i+1]] {
 					if g.isFirstMatch(item, query, g.cellKeys[i]) && !yield(item) {
@@ -80,7 +80,7 @@ func (g *Grid) isFirstMatch(item uint32, query Rect, cellKey uint32) bool {
 	if !bounds.Intersects(query) {
 		return false
 	}
-	return g.locateCell(Point{max(bounds.Min.X, query.Min.X), max(bounds.Min.Y, query.Min.Y)}).key() == cellKey
+	return g.locateCell(Point{max(bounds.Min.X, query.Min.X), max(bounds.Min.Y, query.Min.Y)}).getKey() == cellKey
 }
 
 func (g *Grid) locateCell(point Point) cell {

@@ -13,25 +13,25 @@ var (
 	wheeled   = cyclists | strollers
 )
 
-// verdict is what an access tag says.
-type verdict uint8
+// permission is what an access tag says.
+type permission uint8
 
 const (
-	verdictUnspecified verdict = iota
-	verdictAllowed
-	verdictDenied
+	permissionUnspecified permission = iota
+	permissionAllowed
+	permissionDenied
 )
 
-// parseVerdict reads an access value. A list such as "customers;yes" allows access if any entry does.
-func parseVerdict(value string) verdict {
-	result := verdictUnspecified
+// parsePermission reads an access value. A list such as "customers;yes" allows access if any entry does.
+func parsePermission(value string) permission {
+	result := permissionUnspecified
 	for entry := range strings.SplitSeq(value, ";") {
 		switch strings.TrimSpace(entry) {
 		case "yes", "designated", "permissive", "destination", "official", "public", "dismount", "optional_sidepath":
-			return verdictAllowed
+			return permissionAllowed
 		case "no", "private", "customers", "permit", "military", "delivery", "agricultural", "forestry",
 			"residents", "employees", "members", "emergency", "restricted", "use_sidepath":
-			result = verdictDenied
+			result = permissionDenied
 		}
 	}
 	return result
@@ -40,12 +40,12 @@ func parseVerdict(value string) verdict {
 // isModeAllowed applies the most specific tag: modeKey, then each of generalKeys, then the default.
 // A general tag can lift a more general ban, but access=yes does not open a footway to bicycles.
 func isModeAllowed(tags osm.Tags, isDefaultAllowed bool, modeKey string, generalKeys ...string) bool {
-	if modeVerdict := parseVerdict(tags[modeKey]); modeVerdict != verdictUnspecified {
-		return modeVerdict == verdictAllowed
+	if modePermission := parsePermission(tags[modeKey]); modePermission != permissionUnspecified {
+		return modePermission == permissionAllowed
 	}
 	for _, key := range generalKeys {
-		if generalVerdict := parseVerdict(tags[key]); generalVerdict != verdictUnspecified {
-			return generalVerdict == verdictAllowed && isDefaultAllowed
+		if generalPermission := parsePermission(tags[key]); generalPermission != permissionUnspecified {
+			return generalPermission == permissionAllowed && isDefaultAllowed
 		}
 	}
 	return isDefaultAllowed

@@ -40,7 +40,7 @@ func (c *collector) addAmenity(feature *osm.Feature) {
 	c.isAmenityCovered = append(c.isAmenityCovered, kind == region.AmenityShelter || tags.IsSet("covered") || tags.Is("shelter", "yes"))
 }
 
-func isPublic(tags osm.Tags) bool { return parseVerdict(tags["access"]) != verdictDenied }
+func isPublic(tags osm.Tags) bool { return parsePermission(tags["access"]) != permissionDenied }
 
 // attachAmenities lists the amenities within reach of each edge.
 func attachAmenities(r *region.Region) {

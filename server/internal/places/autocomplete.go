@@ -78,7 +78,7 @@ func (s *Store) runQueries(ctx context.Context, queries []query, near *geo.LatLn
 		if (number == 0 || number >= minPostcode) && slices.ContainsFunc(matches, isCompleteAddress) {
 			continue
 		}
-		houseNumber := pgtype.Int4{Int32: int32(number), Valid: current.houseNumber != ""} //nolint:gosec // At most 6 digits.
+		houseNumber := pgtype.Int4{Int32: int32(number), Valid: current.houseNumber != ""}
 		candidates, err := s.queryPlaces(ctx, searchSQL, current.formatFilter(), current.formatExactName(), position, distanceScale, houseNumber)
 		if err != nil {
 			return nil, err

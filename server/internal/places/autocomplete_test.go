@@ -33,6 +33,7 @@ func newAddressStore(t *testing.T) *Store {
 		newPOI("Torstraße", "highway=bus_stop", locate(0, 800)),
 		newAddress("Torstraße", "12/1", locate(30, 900)),
 		newAddress("Avenue Princesse Grâce", "12 bis", locate(60, 3000)),
+		newPOI("Karlmarx Kiosk", "shop=kiosk", locate(0, -1000)),
 		newPOI("Neckarwiese", "leisure=park", locate(0, -900)),
 		newAddress("Unmapped Yard", "7", locate(0, -700)),
 	)...)

@@ -78,8 +78,7 @@ func (s *Store) findIndexedTerms(ctx context.Context, terms []string) (map[strin
 }
 
 // listJoinsAndParts returns every term that respaceTokens can look up.
-func listJoinsAndParts(tokens []string) []string {
-	terms := slices.Clone(tokens)
+func listJoinsAndParts(tokens []string) (terms []string) {
 	for index, token := range tokens {
 		if index > 0 {
 			terms = append(terms, tokens[index-1]+token)
@@ -110,7 +109,7 @@ func respaceTokens(tokens []string, isIndexed map[string]bool) (respaced []strin
 		case index+1 < len(tokens) && isIndexed[token+tokens[index+1]]:
 			index++
 			respaced = append(respaced, token+tokens[index])
-		case !isIndexed[token] && splitIndex >= 0:
+		case splitIndex >= 0:
 			respaced = append(respaced, splits[splitIndex]...)
 		default:
 			respaced = append(respaced, token)

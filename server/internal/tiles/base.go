@@ -39,7 +39,7 @@ func (c *canvas) drawAreas(r *region.Region, view viewport) {
 			c.addPolygon(r, view, rings)
 		}
 		c.fill(areaPaints[kind])
-		if region.AreaKind(kind) == region.AreaWater { //nolint:gosec // kind indexes areaPaints.
+		if region.AreaKind(kind) == region.AreaWater {
 			for _, ring := range seaRings.Get(r) {
 				c.addRing(c.project(view, ring))
 			}
@@ -90,7 +90,7 @@ const maxOverviewZoom = 12
 var overviewLines = region.NewDerived(func(r *region.Region) (indexes []uint32) {
 	for index, line := range r.Lines {
 		if lineStyles[line.Kind].minZoom <= maxOverviewZoom {
-			indexes = append(indexes, uint32(index)) //nolint:gosec // Tables have 32-bit indexes.
+			indexes = append(indexes, uint32(index))
 		}
 	}
 	return indexes

@@ -82,7 +82,7 @@ var getBlendTable = sync.OnceValue(func() *blendTable {
 		for opacity := range maxOpacity + 1 {
 			for index, bottom := range table.palette {
 				blended := blendColors(bottom, table.palette[top], opacity)
-				table.results[top][opacity][index] = uint8(table.palette.Index(blended)) //nolint:gosec // Below paletteSize.
+				table.results[top][opacity][index] = uint8(table.palette.Index(blended))
 			}
 		}
 	}
@@ -92,7 +92,7 @@ var getBlendTable = sync.OnceValue(func() *blendTable {
 // buildPalette starts with the paints, then repeatedly adds the blend of two paints that is worst represented.
 func buildPalette() (palette color.Palette) {
 	for _, rgb := range paintColors {
-		palette = append(palette, color.RGBA{R: uint8(rgb >> 16), G: uint8(rgb >> 8), B: uint8(rgb), A: 0xFF}) //nolint:gosec // Byte extraction.
+		palette = append(palette, color.RGBA{R: uint8(rgb >> 16), G: uint8(rgb >> 8), B: uint8(rgb), A: 0xFF})
 	}
 	var blends []color.Color
 	for top := range paintCount {
@@ -127,7 +127,7 @@ func getChannels(c color.Color) [3]int {
 func blendColors(bottom, top color.Color, opacity int) color.Color {
 	from, to := getChannels(bottom), getChannels(top)
 	blend := func(channel int) uint8 {
-		return uint8((from[channel]*(maxOpacity-opacity) + to[channel]*opacity + maxOpacity/2) / maxOpacity) //nolint:gosec // A mean of bytes.
+		return uint8((from[channel]*(maxOpacity-opacity) + to[channel]*opacity + maxOpacity/2) / maxOpacity)
 	}
 	return color.RGBA{R: blend(0), G: blend(1), B: blend(2), A: 0xFF}
 }

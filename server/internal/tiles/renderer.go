@@ -73,7 +73,7 @@ func (r *Renderer) render(
 	for _, candidate := range regions {
 		if _, isVisible := newViewport(candidate, tile); isVisible {
 			visible = append(visible, candidate)
-			key.revisionHash = maphash.Comparable(r.seed, [2]uint64{key.revisionHash, uint64(candidate.Revision)}) //nolint:gosec // Hashed only.
+			key.revisionHash = maphash.Comparable(r.seed, [2]uint64{key.revisionHash, uint64(candidate.Revision)})
 		}
 	}
 	hasWorld := !key.isShadow && tile.Z <= maxWorldZoom

@@ -55,7 +55,7 @@ func appendSide(outline, line []vector, radius float64, capStyle lineCap) []vect
 }
 
 func appendArc(outline []vector, center, offset vector, angle float64) []vector {
-	stepCount := math.Ceil(float64(countHalfCircleSteps(offset.length())) * angle / math.Pi)
+	stepCount := math.Ceil(float64(countHalfCircleSteps(offset.measureLength())) * angle / math.Pi)
 	step := newUnitVector(angle / stepCount)
 	for range int(stepCount) + 1 {
 		outline = append(outline, center.add(offset))
@@ -70,7 +70,7 @@ func (m *mask) addDashes(line []vector, width, dashLength float64) {
 	nextStart := 0.0
 	for index := range len(line) - 1 {
 		step := line[index+1].subtract(line[index])
-		length, direction := step.length(), step.normalize()
+		length, direction := step.measureLength(), step.normalize()
 		for ; nextStart < length; nextStart += 2 * dashLength {
 			start := line[index].add(direction.scale(nextStart))
 			if margin := width + dashLength; min(start.x, start.y) > -margin && max(start.x, start.y) < Size+margin {

@@ -10,8 +10,8 @@ func (v vector) subtract(w vector) vector    { return vector{v.x - w.x, v.y - w.
 func (v vector) scale(factor float64) vector { return vector{v.x * factor, v.y * factor} }
 func (v vector) dot(w vector) float64        { return v.x*w.x + v.y*w.y }
 func (v vector) cross(w vector) float64      { return v.x*w.y - v.y*w.x }
-func (v vector) length() float64             { return math.Sqrt(v.dot(v)) }
-func (v vector) normalize() vector           { return v.scale(1 / v.length()) }
+func (v vector) measureLength() float64      { return math.Sqrt(v.dot(v)) }
+func (v vector) normalize() vector           { return v.scale(1 / v.measureLength()) }
 
 // rotate turns v by the angle from the x axis to the unit vector direction.
 func (v vector) rotate(direction vector) vector {
