@@ -15,7 +15,9 @@ test('a Stroller loop from the foot of the hill stays within 5%', async ({
   const segments = routes.flatMap(route => route.segments);
   expect(segments.filter(segment => segment.gradePct === null)).toEqual([]);
   expect(segments.filter(isSteep)).toEqual([]);
-  await expect(page.getByText(/^Max slope [1-5]%$/)).toBeInViewport();
+  await expect(
+    page.getByText(/^(Est\. max|Max) slope [1-5]%$/),
+  ).toBeInViewport();
   await expect(page.getByText('No steps')).toBeInViewport();
   await expect(page.getByTestId('slope-warning')).toBeHidden();
 });

@@ -1,3 +1,8 @@
 export * from './tokens';
 export { getNavigationTheme } from './navigationTheme';
-export { createStyles, useIsLargeText, useTheme } from './useTheme';
+export {
+  createStyles,
+  useIsLargeText,
+  useIsSpaceLimited,
+  useTheme,
+} from './useTheme';

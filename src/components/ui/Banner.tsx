@@ -120,6 +120,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,
     minWidth: TOUCH_TARGET,
+    paddingVertical: spacing.md,
     marginTop: -spacing.sm,
     marginBottom: -spacing.md,
   },

@@ -2,6 +2,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import {
   useCallback,
   useEffect,
@@ -15,6 +16,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { createStyles, spacing, TOUCH_TARGET } from '../../theme';
+import { Icon } from './Icon';
 import { useBottomPadding } from './Screen';
 import {
   SheetStateContext,
@@ -23,11 +25,13 @@ import {
   SheetBackground,
   useSheetStyles,
 } from './sheetParts';
+import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const DEFAULT_MAX_COLLAPSED_SHARE = 0.66;
 /** The expanded sheet stops below the buttons that float on the map. */
 const FLOATING_BUTTON_ROW_HEIGHT = TOUCH_TARGET + spacing.xl;
+const MORE_ROW_HEIGHT = 32;
 const HANDLE_HIT_SLOP = (TOUCH_TARGET - SHEET_HANDLE_HEIGHT) / 2;
 
 interface MapSheetProps {
@@ -102,8 +106,8 @@ export function MapSheet({
     collapsedHeight + 1,
     screenHeight - mapHeight,
   );
-  const isExpandable =
-    hasDetails || (screenHeight > 0 && contentHeight > collapsedHeight);
+  const isSummaryClipped = screenHeight > 0 && contentHeight > collapsedHeight;
+  const isExpandable = hasDetails || isSummaryClipped;
   const snapPoints = useMemo(
     () =>
       isExpandable ? [collapsedHeight, expandedHeight] : [collapsedHeight],
@@ -187,6 +191,18 @@ export function MapSheet({
           </SheetStateContext>
         </BottomSheetScrollView>
       </BottomSheet>
+      {isSummaryClipped && !isOpen && (
+        <Touchable
+          hitSlop={{ top: TOUCH_TARGET - MORE_ROW_HEIGHT }}
+          onPress={() => sheetRef.current?.snapToIndex(1)}
+          style={styles.moreRow}
+        >
+          <Icon icon={ChevronUp} size={16} color="primary" />
+          <Text variant="label" color="primary" maxFontSizeMultiplier={1.5}>
+            {t('showMore')}
+          </Text>
+        </Touchable>
+      )}
       <View
         onLayout={handleFooterLayout}
         style={[
@@ -209,6 +225,17 @@ const useStyles = createStyles(({ colors }) => ({
   },
   section: { gap: spacing.md, paddingHorizontal: spacing.lg },
   details: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  moreRow: {
+    minHeight: MORE_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

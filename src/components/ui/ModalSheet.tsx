@@ -30,6 +30,8 @@ interface ModalSheetProps {
   title?: string;
   /** Fills the screen instead of fitting the content, for content whose height keeps changing. */
   isFullHeight?: boolean;
+  /** Ignores taps outside the sheet and swipes, for a question that a stray touch must not answer. */
+  isAnswerRequired?: boolean;
   children: ReactNode;
   testID?: string;
 }
@@ -47,6 +49,18 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
+function InertBackdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      pressBehavior="none"
+      accessible={false}
+    />
+  );
+}
+
 function Handle() {
   const sheetStyles = useSheetStyles();
   return (
@@ -56,17 +70,31 @@ function Handle() {
   );
 }
 
+function BlankHandle() {
+  return <View style={useSheetStyles().handle} />;
+}
+
 /**
  * A sheet above the whole app. Sheets stack, so an alert can open over another sheet.
  * The content renders in a portal and cannot use the screen's navigation context.
  */
 export function ModalSheet({ isVisible, ...props }: ModalSheetProps) {
   const [isMounted, setIsMounted] = useState(isVisible);
+  const [wasVisible, setWasVisible] = useState(isVisible);
+  // The library cannot reopen a sheet that is still closing, so each presentation is a new instance.
+  const [presentationCount, setPresentationCount] = useState(0);
+  if (isVisible !== wasVisible) {
+    setWasVisible(isVisible);
+    if (isVisible) {
+      setPresentationCount(presentationCount + 1);
+    }
+  }
   if (isVisible && !isMounted) {
     setIsMounted(true);
   }
   return isMounted ? (
     <PresentedSheet
+      key={presentationCount}
       {...props}
       isVisible={isVisible}
       onDismissed={() => setIsMounted(false)}
@@ -80,6 +108,7 @@ function PresentedSheet({
   onDismissed,
   title,
   isFullHeight = false,
+  isAnswerRequired = false,
   children,
   testID,
 }: ModalSheetProps & { onDismissed: () => void }) {
@@ -118,9 +147,10 @@ function PresentedSheet({
       enableDynamicSizing={!isFullHeight}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       keyboardBlurBehavior="restore"
-      backdropComponent={Backdrop}
+      enablePanDownToClose={!isAnswerRequired}
+      backdropComponent={isAnswerRequired ? InertBackdrop : Backdrop}
       backgroundComponent={SheetBackground}
-      handleComponent={Handle}
+      handleComponent={isAnswerRequired ? BlankHandle : Handle}
       onChange={() => setHasOpened(true)}
       onDismiss={handleDismiss}
     >

@@ -6,6 +6,7 @@ import {
   needsGentleRoute,
   type PlannedRoute,
 } from './plannedRoute';
+import { hasSteepPart, hasSteps } from './terrain';
 
 /** When the compliant route is this many times longer, the flagged shortest route is offered too. */
 const LONG_DETOUR_RATIO = 2;
@@ -18,10 +19,8 @@ export interface RouteChoices {
   flaggedShortest: PlannedRoute | null;
 }
 
-export function isFlagged(route: Route): boolean {
-  return route.segments.some(
-    segment => segment.isOverGradeCap || segment.hasSteps,
-  );
+function isFlagged(route: Route): boolean {
+  return hasSteepPart(route) || hasSteps(route);
 }
 
 export function canChooseFlaggedShortest({

@@ -2,6 +2,7 @@ import { t } from '../../i18n';
 import type { en } from '../../i18n/en';
 import { formatDistance, formatDuration, type Units } from '../../lib/format';
 import type { PlannedRoute } from './plannedRoute';
+import { hasSteps } from './terrain';
 
 /** A smaller gain, in percentage points, is within the error of the shade model. */
 const MIN_EXPOSURE_GAIN_PCT = 3;
@@ -83,11 +84,8 @@ export function describeComparison(
   }
   const detourM = route.distanceM - shortest.distanceM;
   if (flaggedShortest && detourM > MAX_DIRECT_DETOUR_M) {
-    const hasSteps = flaggedShortest.route.segments.some(
-      segment => segment.hasSteps,
-    );
     return t(
-      hasSteps
+      hasSteps(flaggedShortest.route)
         ? 'routes:comparison.avoidsSteps'
         : 'routes:comparison.avoidsSlopes',
       { distance: formatDistance(detourM, units) },

@@ -103,21 +103,3 @@ export function createChartScale(
     getAlongM: (x: number) => distanceM * clamp((x - box.left) / width, 0, 1),
   };
 }
-
-/** Keeps the first item, then each one at least `minGap` past the last one kept. `items` is sorted. */
-export function thinByGap<Item>(
-  items: readonly Item[],
-  getPosition: (item: Item) => number,
-  minGap: number,
-): Item[] {
-  const kept: Item[] = [];
-  for (const item of items) {
-    if (
-      kept.length === 0 ||
-      getPosition(item) - getPosition(kept[kept.length - 1]) >= minGap
-    ) {
-      kept.push(item);
-    }
-  }
-  return kept;
-}

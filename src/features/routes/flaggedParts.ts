@@ -65,6 +65,15 @@ export function listFlaggedParts({
   return parts;
 }
 
+/** Steps first, then the steepest slopes, so that a crowded map or chart keeps the worst parts. */
+export function sortBySeverity(parts: readonly FlaggedPart[]): FlaggedPart[] {
+  return [...parts].sort(
+    (first, second) =>
+      Number(second.kind === 'steps') - Number(first.kind === 'steps') ||
+      second.gradePct - first.gradePct,
+  );
+}
+
 function describeNearbySeat(
   { startM, endM }: FlaggedPart,
   { route }: PlannedRoute,

@@ -17,6 +17,8 @@ export {
   weightingSchema,
   type PlannedRoute,
 } from './plannedRoute';
+export { getExposurePct } from './comparison';
+export { hasSteepPart, hasSteps } from './terrain';
 export { openRepeat } from './previewStore';
 export { buildRoutePolylines, type RouteLine } from './routePolylines';
 export {

@@ -35,7 +35,7 @@ export const routes = {
     placeholders: { start: 'Choose a start', end: 'Where to?' },
     swap: 'Swap start and destination',
     generate: 'Generate',
-    generating: 'Finding comfortable routes…',
+    generating: 'Finding routes…',
     loopMeasure: 'Measure the loop by',
     loopMeasures: { distance: 'Distance', duration: 'Time' },
     loopLength: 'Loop length',
@@ -71,7 +71,6 @@ export const routes = {
   search: {
     titles: { start: 'Start from', end: 'Go to' },
     field: 'Address or place',
-
     chooseOnMap: 'Choose on the map',
     searching: 'Searching',
     unnamed: 'Unnamed place',
@@ -230,12 +229,25 @@ export const routes = {
       message:
         'Shade makes no difference at this time. Some paths may be unlit.',
     },
+    outdated: {
+      title: 'The sun has moved on',
+      message: 'This shade and weather are for an earlier time.',
+      action: 'Update for now',
+    },
+    changed: {
+      title: 'The map has changed here',
+      message:
+        'This route can’t be checked, and its figures are from {{day}}, {{time}}. Plan it again to be sure.',
+    },
+    steps: {
+      title: 'This route now has steps',
+      message:
+        'The map shows no ramp beside them. Plan it again for a step-free way. Its figures are from {{day}}, {{time}}.',
+    },
     stored: {
       title: 'Stored figures · {{day}}, {{time}}',
       unreachable:
         'Dapple can’t reach its server, so shade and weather aren’t up to date. You can still start.',
-      changed:
-        'The map has changed along this route, so it can’t be checked. Plan it again to be sure.',
       failed:
         'They couldn’t be updated, so shade and weather may differ. You can still start.',
     },
@@ -245,11 +257,13 @@ export const routes = {
     hasSteps: 'Has steps',
     hasRampedSteps: 'Steps with a ramp',
     maxSlope: 'Max slope {{grade}}%',
+    estimatedMaxSlope: 'Est. max slope {{grade}}%',
     slopesUnknown: 'Slopes unknown',
     slopesPartlyUnknown: 'Some slopes unknown',
     restStopCount_one: '{{count}} rest stop',
     restStopCount_other: '{{count}} rest stops',
     noRestStops: 'No rest stops',
+    roughSurface: '{{distance}} of cobbles or sand',
     steepest: 'Steepest slope',
     unknown: 'Unknown',
     restStops: 'Rest stops',

@@ -5,6 +5,7 @@ export const ui = {
   closeSheet: 'Close this sheet',
   undo: 'Undo',
   showDetails: 'Show details',
+  showMore: 'Show more',
   hideDetails: 'Hide details',
   decrease: 'Decrease: {{label}}',
   increase: 'Increase: {{label}}',

@@ -37,6 +37,7 @@ const meta = {
     isVisible: true,
     strain: HIGH_HEAT_STRAIN,
     units: 'metric',
+    persona: 'senior',
     weighting: 'summer',
     isSunDown: false,
     preview,
@@ -83,8 +84,10 @@ export const ColdWithSteepWayBack: Story = {
   },
 };
 
+export const AtTheStart: Story = { args: { preview: emptyPreview } };
+
 export const Planning: Story = { args: { preview: undefined } };
 
 export const NoWayFound: Story = {
-  args: { preview: emptyPreview, hasRoutingFailed: true },
+  args: { hasRoutingFailed: true },
 };

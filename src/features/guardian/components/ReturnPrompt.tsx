@@ -37,14 +37,12 @@ export function ReturnPrompt() {
   });
 
   function handleCall(phoneNumber: string) {
-    services.links
-      .callPhone(phoneNumber)
-      .catch(() =>
-        showToast({
-          message: t('prompt.callFailed', { phoneNumber }),
-          isError: true,
-        }),
-      );
+    services.links.callPhone(phoneNumber).catch(() =>
+      showToast({
+        message: t('prompt.callFailed', { phoneNumber }),
+        isError: true,
+      }),
+    );
   }
 
   if (!walk || !guardian.strain) return null;
@@ -53,6 +51,7 @@ export function ReturnPrompt() {
       isVisible={isVisible}
       strain={guardian.strain}
       units={units}
+      persona={walk.persona}
       weighting={walk.planned.weighting}
       isSunDown={walk.weather?.isDay === false}
       preview={preview}

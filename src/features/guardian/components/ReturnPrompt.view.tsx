@@ -3,7 +3,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Flag from 'lucide-react-native/icons/flag';
 import Phone from 'lucide-react-native/icons/phone';
 import { StyleSheet, View } from 'react-native';
-import type { Weighting } from '../../../api';
+import type { Persona, Route, Weighting } from '../../../api';
 import {
   Banner,
   Button,
@@ -17,11 +17,12 @@ import {
   formatDuration,
   type Units,
 } from '../../../lib/format';
-import { spacing, useIsLargeText } from '../../../theme';
+import { spacing, useIsSpaceLimited } from '../../../theme';
 import type { Profile } from '../../profile';
+import { hasSteepPart, hasSteps, needsGentleRoute } from '../../routes';
 import type { NearestAmenity, ReturnPreview, ReturnTarget } from '../../walk';
 import type { Strain } from '../strain/strain';
-import { describeStrainParts } from '../strainParts';
+import { describeStrainParts, findMainCause } from '../strainParts';
 import { ReturnRouteCard } from './ReturnRouteCard';
 import { StrainHeading } from './StrainHeading';
 import { StrainPartRow } from './StrainPartRow';
@@ -30,6 +31,7 @@ export interface ReturnPromptViewProps {
   isVisible: boolean;
   strain: Strain;
   units: Units;
+  persona: Persona;
   weighting: Weighting;
   isSunDown: boolean;
   /** Undefined while the ways back are being planned. */
@@ -57,19 +59,17 @@ export function ReturnPromptView(props: ReturnPromptViewProps) {
     onDismiss,
   } = props;
   const { t } = useTranslation('guardian');
-  const isLargeText = useIsLargeText();
+  const isSpaceLimited = useIsSpaceLimited();
   const causes = describeStrainParts(strain, units)
     .filter(part => part.strain >= 1)
     .map(part => <StrainPartRow key={part.name} part={part} />);
-  const routeAndAlternatives = (
-    <>
-      <ReturnRouteCard
-        route={preview?.toStart}
-        weighting={weighting}
-        isSunDown={isSunDown}
-      />
-      <Alternatives {...props} />
-    </>
+  const returnRoute = (
+    <ReturnRouteCard
+      route={preview?.toStart}
+      weighting={weighting}
+      isSunDown={isSunDown}
+      needsSlopes={needsGentleRoute(props.persona)}
+    />
   );
   const actions = (
     <View style={styles.actions}>
@@ -91,21 +91,36 @@ export function ReturnPromptView(props: ReturnPromptViewProps) {
   return (
     <ModalSheet
       isVisible={isVisible}
+      isAnswerRequired
       onClose={onDismiss}
       testID="return-prompt"
     >
       <StrainHeading strain={strain} title={t('prompt.title')} />
-      {/* With large text the sheet scrolls, so the answer comes straight after the question. */}
-      {isLargeText && actions}
-      {causes}
-      {routeAndAlternatives}
-      {!isLargeText && actions}
+      {isSpaceLimited ? (
+        // The sheet scrolls, so the way back with its warnings and the answer come first.
+        <>
+          {returnRoute}
+          {actions}
+          <Alternatives {...props} />
+          {causes}
+        </>
+      ) : (
+        <>
+          {causes}
+          {returnRoute}
+          <Alternatives {...props} />
+          {actions}
+        </>
+      )}
       <Disclaimer align="center" />
     </ModalSheet>
   );
 }
 
 function Alternatives({
+  strain,
+  isSunDown,
+  isRouting,
   preview,
   contact,
   units,
@@ -114,10 +129,19 @@ function Alternatives({
   onCall,
 }: ReturnPromptViewProps) {
   const { t } = useTranslation('guardian');
+  const describeDestination = (route: Route) =>
+    [
+      t('prompt.destination', { duration: formatDuration(route.durationS) }),
+      hasSteps(route) && t('prompt.destinationSteps'),
+      hasSteepPart(route) && t('prompt.destinationSteep'),
+    ]
+      .filter(Boolean)
+      .join(' · ');
   const amenities = [
     {
-      nearest: preview?.shadedBench,
-      name: t('prompt.shadedBench'),
+      // Sitting still in the shade would add to cold strain.
+      nearest: findMainCause(strain) === 'cold' ? null : preview?.shadedBench,
+      name: t(isSunDown ? 'prompt.bench' : 'prompt.shadedBench'),
       icon: Armchair,
     },
     { nearest: preview?.water, name: t('prompt.water'), icon: Droplet },
@@ -127,9 +151,8 @@ function Alternatives({
       {preview?.toDestination && (
         <Chip
           icon={Flag}
-          label={t('prompt.destination', {
-            duration: formatDuration(preview.toDestination.durationS),
-          })}
+          label={describeDestination(preview.toDestination)}
+          disabled={isRouting}
           onPress={() => onAccept('destination')}
           style={styles.alternative}
         />
@@ -144,6 +167,7 @@ function Alternatives({
                 place: name,
                 distance: formatDistance(nearest.distanceM, units),
               })}
+              disabled={isRouting}
               onPress={() => onGoToAmenity(nearest)}
               style={styles.alternative}
             />

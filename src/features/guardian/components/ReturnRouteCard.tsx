@@ -4,19 +4,27 @@ import { Skeleton, Text } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatDuration } from '../../../lib/format';
 import { createStyles, radius, spacing } from '../../../theme';
-import { ExposureBar } from '../../routes';
+import {
+  ExposureBar,
+  getExposurePct,
+  hasSteepPart,
+  hasSteps,
+} from '../../routes';
 
 interface ReturnRouteCardProps {
-  /** Undefined while it is being planned; null when there is none to show. */
+  /** Undefined while it is being planned; null when the walker is at the start. */
   route: Route | null | undefined;
   weighting: Weighting;
   isSunDown: boolean;
+  /** True for a persona that must be told when slopes are unknown. */
+  needsSlopes: boolean;
 }
 
 export function ReturnRouteCard({
   route,
   weighting,
   isSunDown,
+  needsSlopes,
 }: ReturnRouteCardProps) {
   const { t } = useTranslation('guardian');
   const styles = useStyles();
@@ -25,11 +33,16 @@ export function ReturnRouteCard({
   if (route === null) {
     return (
       <View style={styles.card}>
-        <Text variant="detail">{t('prompt.noPreview')}</Text>
+        <Text variant="detail">{t('prompt.atStart')}</Text>
       </View>
     );
   }
-  const shadePct = Math.round(route.shadePct);
+  const metric = weighting === 'winter' ? 'sun' : 'shade';
+  const warnings = [
+    hasSteps(route) && t('prompt.steps'),
+    hasSteepPart(route) && t('prompt.steep'),
+    needsSlopes && route.maxGradePct === null && t('prompt.slopesUnknown'),
+  ].filter(warning => warning !== false);
   return (
     <View style={styles.card}>
       <View style={styles.titleRow}>
@@ -39,25 +52,20 @@ export function ReturnRouteCard({
         {!isSunDown && (
           <Text
             variant="bodyStrong"
-            color={weighting === 'winter' ? 'warning' : 'primary'}
+            color={metric === 'sun' ? 'warning' : 'primary'}
           >
-            {weighting === 'winter'
-              ? t('prompt.sun', { percent: 100 - shadePct })
-              : t('prompt.shade', { percent: shadePct })}
+            {t(`prompt.${metric}`, {
+              percent: getExposurePct(route.shadePct, metric),
+            })}
           </Text>
         )}
       </View>
       {!isSunDown && <ExposureBar segments={route.segments} height={8} />}
-      {route.segments.some(({ hasSteps }) => hasSteps) && (
-        <Text variant="label" color="warning">
-          {t('prompt.steps')}
+      {warnings.map(warning => (
+        <Text key={warning} variant="label" color="warning">
+          {warning}
         </Text>
-      )}
-      {route.segments.some(({ isOverGradeCap }) => isOverGradeCap) && (
-        <Text variant="label" color="warning">
-          {t('prompt.steep')}
-        </Text>
-      )}
+      ))}
     </View>
   );
 }

@@ -42,11 +42,11 @@ export function StrainHeading({
         </Ring>
       )}
       <View style={styles.texts}>
-        <Text role="heading" variant={isLargeText ? 'heading' : 'title'}>
+        <Text role="heading" variant={isLargeText ? 'bodyStrong' : 'title'}>
           {title}
         </Text>
         {isLargeText && isAvailable && (
-          <Text variant="label">{t('strainLabel', { strain: total })}</Text>
+          <Text variant="detail">{t('strainLabel', { strain: total })}</Text>
         )}
         {subtitle !== undefined && (
           <Text variant="detail" color="textSecondary">

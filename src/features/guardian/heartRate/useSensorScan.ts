@@ -51,6 +51,8 @@ export function useSensorScan() {
       if (state === 'on') {
         stopRadio = startRadio();
       } else {
+        // A listed device cannot be reached now, and the list would hide the reason.
+        setDevices([]);
         setStatus(BLUETOOTH_PROBLEMS[state]);
       }
     });

@@ -14,6 +14,7 @@ import {
 } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import type { HeartRateDevice } from '../../../platform';
+import { useIsLargeText } from '../../../theme';
 import { SensorIllustration } from '../components/SensorIllustration';
 import type { ConnectionStatus } from '../heartRate/sensorConnection';
 import type { ScanStatus } from '../heartRate/useSensorScan';
@@ -43,6 +44,9 @@ export interface SensorPairingViewProps {
 export function SensorPairingView(props: SensorPairingViewProps) {
   const { status, pairedDevice, foundDevices, bpm, onPair, onBack } = props;
   const { t } = useTranslation('guardian');
+  const isLargeText = useIsLargeText();
+  const reading =
+    status === 'connected' && bpm !== null ? `${bpm} ${t('bpm')}` : undefined;
   return (
     <Screen
       header={<Header title={t('pairing.title')} onBack={onBack} />}
@@ -66,7 +70,9 @@ export function SensorPairingView(props: SensorPairingViewProps) {
       ) : (
         <EmptyState
           illustration={
-            <SensorIllustration isActive={ACTIVE_STATUSES.includes(status)} />
+            !isLargeText && (
+              <SensorIllustration isActive={ACTIVE_STATUSES.includes(status)} />
+            )
           }
           title={t(`pairing.statuses.${status}.title`)}
           message={t(`pairing.statuses.${status}.message`)}
@@ -78,11 +84,12 @@ export function SensorPairingView(props: SensorPairingViewProps) {
             icon={HeartPulse}
             tone="primary"
             title={pairedDevice.name ?? t('pairing.unnamedDevice')}
+            subtitle={isLargeText ? reading : undefined}
             trailing={
-              status === 'connected' &&
-              bpm !== null && (
+              !isLargeText &&
+              reading !== undefined && (
                 <Text variant="heading" isTabular>
-                  {bpm} {t('bpm')}
+                  {reading}
                 </Text>
               )
             }

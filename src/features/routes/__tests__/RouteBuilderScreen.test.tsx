@@ -118,35 +118,33 @@ test('a spot picked on the map keeps its own position and takes the nearest addr
 });
 
 test('a loop by time sends a duration and no destination', async () => {
-  const { planRoutes } = await renderBuilder(setDestination);
+  const { planRoutes, onGenerated } = await renderBuilder(setDestination);
   await press('Loop', 'radio');
   await press('Time', 'radio');
   await press('Increase: Loop length');
   await press('Senior', 'radio');
   await press('Generate');
 
-  await waitFor(() =>
-    expect(planRoutes).toHaveBeenCalledWith({
-      mode: 'loop',
-      start: ROUTE_START,
-      targetDurationS: 2100,
-      persona: 'senior',
-      departureAt: '2026-07-15T13:00:00.000Z',
-      seasonOverride: 'auto',
-    }),
-  );
+  await waitFor(() => expect(onGenerated).toHaveBeenCalled());
+  expect(planRoutes).toHaveBeenCalledWith({
+    mode: 'loop',
+    start: ROUTE_START,
+    targetDurationS: 2100,
+    persona: 'senior',
+    departureAt: '2026-07-15T13:00:00.000Z',
+    seasonOverride: 'auto',
+  });
 });
 
 test('the chosen hour is the departure time of the request', async () => {
-  const { planRoutes } = await renderBuilder(setDestination);
+  const { planRoutes, onGenerated } = await renderBuilder(setDestination);
   await press('Leave now');
   await press('7 PM', 'radio');
   await press('Generate');
 
-  await waitFor(() =>
-    expect(planRoutes.mock.calls[0][0].departureAt).toBe(
-      '2026-07-15T17:00:00.000Z',
-    ),
+  await waitFor(() => expect(onGenerated).toHaveBeenCalled());
+  expect(planRoutes.mock.calls[0][0].departureAt).toBe(
+    '2026-07-15T17:00:00.000Z',
   );
 });
 

@@ -1,9 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildRoute,
   buildRoutePlan,
   buildSavedRoute,
-  DEPARTURE_AT,
   ROUTE_START,
   SHADY_ROUTE,
 } from '../../../../test/fixtures/routes';
@@ -57,7 +56,7 @@ function renderPlan(
     mode: 'ab',
     start: ROUTE_START,
     persona,
-    departureAt: DEPARTURE_AT,
+    departureAt: '2026-07-15T14:00:00.000Z',
   };
   const choices = createRouteChoices(
     request,
@@ -74,14 +73,17 @@ function renderPlan(
   return renderScreen(services);
 }
 
-function renderRepeat(evaluateRoute: () => Promise<RoutePlan>) {
+function renderRepeat(
+  evaluateRoute: () => Promise<RoutePlan>,
+  persona: Persona = 'walker',
+) {
   const services = createTestServices();
   jest
     .spyOn(services.router, 'evaluateRoute')
     .mockImplementation(evaluateRoute);
   openRepeat(
     services,
-    buildSavedRoute({ departureAt: '2026-07-14T08:30:00Z' }),
+    buildSavedRoute({ persona, departureAt: '2026-07-14T08:30:00Z' }),
   );
   return renderScreen(services);
 }
@@ -135,6 +137,15 @@ describe('a generated plan', () => {
     expect(getSelected()?.name).toBe('To Linden Park');
   });
 
+  test('a preview left open past its departure can be updated for now', async () => {
+    const { services, getSelected } = renderPlan({});
+    await act(() => services.clock.advance(90 * 60_000));
+    press('Update for now');
+
+    await screen.findByRole('button', { name: 'Shadows at 4:30 PM' });
+    expect(getSelected()?.departureAt).toBe('2026-07-15T14:30:00.000Z');
+  });
+
   test('Save stores the selected route', async () => {
     const { services } = renderPlan({ routes: [SHADY_ROUTE, DIRECT_ROUTE] });
     press(/^Most direct/, 'radio');
@@ -177,6 +188,24 @@ describe('slopes and steps', () => {
     );
     expect(screen.getByText('Has steps')).toBeOnTheScreen();
     expect(screen.queryByText('No steps')).toBeNull();
+  });
+
+  test('a Walker sees that a route has steps without opening the details', () => {
+    renderPlan({ routes: [buildRoute([{ lengthM: 20, hasSteps: true }])] });
+    expect(screen.getByText(/^Has steps · /)).toBeOnTheScreen();
+  });
+
+  test('the slope mark says when it is an estimate', () => {
+    renderPlan({ notices: ['grades_estimated'] }, 'senior');
+    expect(screen.getByText('Est. max slope 2%')).toBeOnTheScreen();
+  });
+
+  test('cobbles have a mark for Stroller', () => {
+    renderPlan(
+      { routes: [buildRoute([{ lengthM: 200, isRough: true }])] },
+      'stroller',
+    );
+    expect(screen.getByText('200 m of cobbles or sand')).toBeOnTheScreen();
   });
 
   test('an unavoidable slope raises an advisory with the disclaimer', () => {
@@ -244,6 +273,19 @@ describe('a repeat', () => {
     expect(
       screen.getByText('Walker · 80% shade · Comfort 88'),
     ).toBeOnTheScreen();
+  });
+
+  test('steps mapped since saving replace the step-free mark with a warning', async () => {
+    const error = new ApiError({
+      code: 'no_step_free_route',
+      status: 422,
+      title: '',
+      detail: '',
+    });
+    renderRepeat(() => Promise.reject(error), 'stroller');
+
+    await screen.findByText('This route now has steps');
+    expect(screen.queryByText('No steps')).toBeNull();
   });
 
   test('offline, hands no outdated weather to the slots', async () => {

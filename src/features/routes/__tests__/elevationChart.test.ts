@@ -1,4 +1,4 @@
-import { createChartScale, getElevationAt, thinByGap } from '../elevationChart';
+import { createChartScale, getElevationAt } from '../elevationChart';
 
 const BOX = { left: 0, right: 100, top: 0, bottom: 60 };
 const buildSamples = (elevationsM: (number | null)[]) =>
@@ -36,10 +36,4 @@ test('a touch beyond the chart maps to the end of the route', () => {
   expect(
     createChartScale(buildSamples([10, 11]), 800, BOX).getAlongM(140),
   ).toBe(800);
-});
-
-test('thinning drops the items that would overlap', () => {
-  expect(thinByGap([0, 10, 30, 45, 60], position => position, 30)).toEqual([
-    0, 30, 60,
-  ]);
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ModalSheet, Text } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatDay, formatHour } from '../../../lib/format';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText } from '../../../theme';
 import { listDepartureHours } from '../departure';
 
 interface DepartureSheetProps {
@@ -23,6 +23,7 @@ export function DepartureSheet({
   onClose,
 }: DepartureSheetProps) {
   const { t } = useTranslation('routes');
+  const isLargeText = useIsLargeText();
   const hours = listDepartureHours(nowMs).map(timeMs => ({
     timeMs,
     day: formatDay(timeMs, nowMs),
@@ -55,7 +56,10 @@ export function DepartureSheet({
             {hours
               .filter(hour => hour.day === day)
               .map(({ timeMs }) => (
-                <View key={timeMs} style={styles.cell}>
+                <View
+                  key={timeMs}
+                  style={[styles.cell, isLargeText && styles.wideCell]}
+                >
                   <Chip
                     label={formatHour(timeMs)}
                     isSelected={timeMs === departureAtMs}
@@ -79,5 +83,6 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.xs,
   },
   cell: { minWidth: '25%', padding: spacing.xs },
+  wideCell: { minWidth: '50%' },
   hour: { paddingHorizontal: spacing.sm },
 });

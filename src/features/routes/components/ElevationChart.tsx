@@ -19,10 +19,14 @@ import {
   createChartScale,
   getElevationAt,
   getElevationRange,
-  thinByGap,
   type ChartPoint,
 } from '../elevationChart';
-import { roundGradePct, type FlaggedPart } from '../flaggedParts';
+import {
+  roundGradePct,
+  sortBySeverity,
+  type FlaggedPart,
+} from '../flaggedParts';
+import { thinByGap } from '../thinByGap';
 import { AMENITY_ICONS } from './amenityIcons';
 
 const REST_ICON_SIZE = 24;
@@ -71,7 +75,7 @@ export function ElevationChart({
     box,
   );
   const lines = buildLines({ startM: 0, endM: distanceM });
-  const flaggedLines = flaggedParts.flatMap(part =>
+  const flaggedLines = sortBySeverity(flaggedParts).flatMap(part =>
     buildLines(part).map(points => ({ part, points })),
   );
   const gradeLabels = flaggedLines

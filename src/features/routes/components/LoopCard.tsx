@@ -100,5 +100,5 @@ const styles = StyleSheet.create({
   },
   stacked: { gap: spacing.sm },
   value: { flexShrink: 1, paddingLeft: spacing.sm },
-  measure: { width: 162 },
+  measure: { width: 152 },
 });

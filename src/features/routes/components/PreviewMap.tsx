@@ -14,9 +14,9 @@ import type {
   MapPolyline,
 } from '../../../platform';
 import { mapColors } from '../../../theme';
-import { thinByGap } from '../elevationChart';
-import type { FlaggedPart } from '../flaggedParts';
+import { sortBySeverity, type FlaggedPart } from '../flaggedParts';
 import { needsGentleRoute, type PlannedRoute } from '../plannedRoute';
+import { thinByGap } from '../thinByGap';
 import { AMENITY_ICONS } from './amenityIcons';
 import { FLAG_ICONS } from './FlaggedPartList';
 import { MapDot } from './mapMarkers';
@@ -48,15 +48,17 @@ function buildRouteMarkers(
         />
       ),
     })),
-    ...thinByGap(flaggedParts, part => part.startM, minGapM).map(
-      ({ kind, startM, endM }) => ({
-        id: `${kind}-${startM}`,
-        position: getPointAt(line, (startM + endM) / 2),
-        content: (
-          <MapDot color={mapColors.flagged} size={24} icon={FLAG_ICONS[kind]} />
-        ),
-      }),
-    ),
+    ...thinByGap(
+      sortBySeverity(flaggedParts),
+      part => part.startM,
+      minGapM,
+    ).map(({ kind, startM, endM }) => ({
+      id: `${kind}-${startM}`,
+      position: getPointAt(line, (startM + endM) / 2),
+      content: (
+        <MapDot color={mapColors.flagged} size={24} icon={FLAG_ICONS[kind]} />
+      ),
+    })),
   ];
 }
 

@@ -1,12 +1,6 @@
-import Armchair from 'lucide-react-native/icons/armchair';
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import TriangleRight from 'lucide-react-native/icons/triangle-right';
 import { StyleSheet, View } from 'react-native';
-import type { Route } from '../../../api';
 import { Pill, Text } from '../../../components/ui';
 import { t as translate, useTranslation } from '../../../i18n';
 import {
@@ -16,28 +10,10 @@ import {
 } from '../../../lib/format';
 import { spacing } from '../../../theme';
 import { getExposureMetric, getExposurePct } from '../comparison';
-import { roundGradePct } from '../flaggedParts';
 import { needsGentleRoute, type PlannedRoute } from '../plannedRoute';
+import { describeTerrain } from '../terrain';
+import { AccessMarks } from './AccessMarks';
 import { ExposureBar, ExposureLegend } from './ExposureBar';
-
-function describeSlope({ maxGradePct, segments }: Route): string {
-  if (maxGradePct !== null) {
-    return translate('routes:terrain.maxSlope', {
-      grade: roundGradePct(maxGradePct),
-    });
-  }
-  return translate(
-    segments.some(segment => segment.gradePct !== null)
-      ? 'routes:terrain.slopesPartlyUnknown'
-      : 'routes:terrain.slopesUnknown',
-  );
-}
-
-function describeRestStops({ restStops }: Route): string {
-  return restStops.length > 0
-    ? translate('routes:terrain.restStopCount', { count: restStops.length })
-    : translate('routes:terrain.noRestStops');
-}
 
 /** "Stroller · 71% shade · Comfort 84". */
 function describeScores(planned: PlannedRoute): string {
@@ -53,48 +29,14 @@ function describeScores(planned: PlannedRoute): string {
     .join(' · ');
 }
 
-function AccessMarks({
-  planned: { route, persona, gradeCapPct },
-}: {
-  planned: PlannedRoute;
-}) {
-  const { t } = useTranslation('routes');
-  const hasSteps = route.segments.some(segment => segment.hasSteps);
-  const stepsLabel = t(
-    persona === 'stroller' ? 'terrain.hasRampedSteps' : 'terrain.hasSteps',
-  );
-  const isSlopeUnknown = route.maxGradePct === null;
-  const needsCare =
-    route.maxGradePct === null || route.maxGradePct > gradeCapPct;
-  return (
-    <View style={styles.marks}>
-      {hasSteps ? (
-        <Pill isCompact tone="danger" icon={TriangleAlert} label={stepsLabel} />
-      ) : (
-        <Pill
-          isCompact
-          tone="success"
-          icon={Check}
-          label={t('terrain.noSteps')}
-        />
-      )}
-      <Pill
-        isCompact
-        tone={needsCare ? 'warning' : 'neutral'}
-        icon={isSlopeUnknown ? CircleQuestionMark : TriangleRight}
-        label={describeSlope(route)}
-      />
-      <Pill isCompact icon={Armchair} label={describeRestStops(route)} />
-    </View>
-  );
-}
-
 interface RouteSummaryProps {
   planned: PlannedRoute;
   comparison: string | null;
   units: Units;
   /** False when candidate cards already show the shade and the comfort score. */
   hasScores: boolean;
+  /** False when the route's steps and slopes may no longer be true. */
+  hasAccessMarks: boolean;
   isExpanded: boolean;
   onToggleDetails: () => void;
 }
@@ -104,6 +46,7 @@ export function RouteSummary({
   comparison,
   units,
   hasScores,
+  hasAccessMarks,
   isExpanded,
   onToggleDetails,
 }: RouteSummaryProps) {
@@ -145,13 +88,15 @@ export function RouteSummary({
       {isSunUp && <ExposureBar segments={route.segments} />}
       <View style={styles.wrappingRow}>
         {isSunUp && <ExposureLegend />}
-        {!isGentle && (
+        {hasAccessMarks && !isGentle && (
           <Text variant="caption" color="textSecondary">
-            {`${describeSlope(route)} · ${describeRestStops(route)}`}
+            {describeTerrain(route)}
           </Text>
         )}
       </View>
-      {isGentle && <AccessMarks planned={planned} />}
+      {hasAccessMarks && isGentle && (
+        <AccessMarks planned={planned} units={units} />
+      )}
     </View>
   );
 }
@@ -167,5 +112,4 @@ const styles = StyleSheet.create({
     rowGap: spacing.xxs,
   },
   headline: { flexShrink: 1 },
-  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -13,15 +13,14 @@ import { getElevationAt, getElevationRange } from '../elevationChart';
 import { sumLengthM } from '../exposureRuns';
 import { roundGradePct, type FlaggedPart } from '../flaggedParts';
 import type { PlannedRoute } from '../plannedRoute';
+import { getRoughLengthM } from '../terrain';
 import { ElevationChart } from './ElevationChart';
 
 /** Says how far the slopes can be trusted, and how much of the way is rough. */
-function listCaveats(
-  { route: { segments }, notices }: PlannedRoute,
-  units: Units,
-): string[] {
+function listCaveats({ route, notices }: PlannedRoute, units: Units): string[] {
+  const { segments } = route;
   const unknownSegments = segments.filter(segment => segment.gradePct === null);
-  const roughM = sumLengthM(segments.filter(segment => segment.isRough));
+  const roughM = getRoughLengthM(route);
   const caveats: string[] = [];
   if (unknownSegments.length === segments.length) {
     caveats.push(translate('routes:terrain.allUnknown'));

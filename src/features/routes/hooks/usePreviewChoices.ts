@@ -1,17 +1,13 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { getApiErrorCode, type ApiErrorCode } from '../../../api';
+import { getApiErrorCode } from '../../../api';
 import { useServices } from '../../../services';
+import { getStoredCause, isPlanOutdated, type Freshness } from '../freshness';
 import type { PreviewSource } from '../previewStore';
 import { fetchChoices, removeWeather } from '../refreshChoices';
 
-/** Whether the figures on screen are for the departure time. */
-export type Freshness =
-  | { status: 'current' | 'updating' }
-  | { status: 'stored'; storedAtMs: number; errorCode: ApiErrorCode };
-
 /** Returns fresh choices when the server can give them, and until then the ones in hand. */
-export function usePreviewChoices(source: PreviewSource) {
+export function usePreviewChoices(source: PreviewSource, nowMs: number) {
   const services = useServices();
   const { refreshAtMs } = source;
   const [first] = source.choices.candidates;
@@ -32,22 +28,26 @@ export function usePreviewChoices(source: PreviewSource) {
         : removeWeather(source.choices, refreshAtMs),
     [source.choices, refreshAtMs],
   );
+  const choices = data ?? storedChoices;
 
   function getFreshness(): Freshness {
     if (data || refreshAtMs === null) {
-      return { status: 'current' };
+      const departureAtMs = Date.parse(choices.candidates[0].departureAt);
+      return {
+        status: isPlanOutdated(departureAtMs, nowMs) ? 'outdated' : 'current',
+      };
     }
     return error && !isFetching
       ? {
           status: 'stored',
           storedAtMs: Date.parse(first.departureAt),
-          errorCode: getApiErrorCode(error),
+          cause: getStoredCause(getApiErrorCode(error)),
         }
       : { status: 'updating' };
   }
 
   return {
-    choices: data ?? storedChoices,
+    choices,
     freshness: getFreshness(),
     retry: refetch,
   };

@@ -218,6 +218,18 @@ export const FailureLoopLength = createFailureStory({
   remedies: ['useNearestLength', 'editStart'],
   nearestDistanceM: 2100,
 });
+export const FailureLocation = createFailureStory({
+  reason: 'locationUnavailable',
+  remedies: ['retry', 'editStart'],
+});
+export const FailureTooClose = createFailureStory({
+  reason: 'tooClose',
+  remedies: ['editEnd'],
+});
+export const FailureBusy = createFailureStory({
+  reason: 'busy',
+  remedies: ['retry'],
+});
 export const FailureUnreachable = createFailureStory({
   reason: 'unreachable',
   remedies: ['retry'],

@@ -7,7 +7,7 @@ import { useTranslation } from '../../../i18n';
 import type { Units } from '../../../lib/format';
 import type { LatLng } from '../../../lib/geo';
 import type { MapCamera } from '../../../platform';
-import { spacing } from '../../../theme';
+import { spacing, useIsSpaceLimited } from '../../../theme';
 import type { EndpointField, RouteDraft } from '../builderStore';
 import {
   BuilderStatusBanner,
@@ -25,7 +25,6 @@ import {
 } from '../components/MapPicker';
 import { PersonaPicker } from '../components/PersonaPicker';
 import { resolveDepartureMs } from '../departure';
-import { useIsSpaceLimited } from '../hooks/useIsSpaceLimited';
 import { styles } from './RouteBuilderScreen.styles';
 
 const MODES = ['ab', 'loop'] as const;

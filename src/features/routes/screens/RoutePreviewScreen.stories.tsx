@@ -3,8 +3,9 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Share2 from 'lucide-react-native/icons/share-2';
 import recordings from '../../../../test/fixtures/sampleTownPlans.json';
 import type { Route, RoutePlan, RouteRequest } from '../../../api';
-import { Button, IconButton } from '../../../components/ui';
+import { Advisory, Button, IconButton } from '../../../components/ui';
 import { createRouteChoices } from '../candidates';
+import { MissingRouteView } from '../components/MissingRoute.view';
 import { RoutePreviewView } from './RoutePreviewScreen.view';
 
 const NOW_MS = Date.parse('2026-07-15T13:00:00Z');
@@ -61,6 +62,7 @@ const meta = {
     onExpandedChange: ignoreEvent,
     onEditDeparture: ignoreEvent,
     onRetry: ignoreEvent,
+    onUpdate: ignoreEvent,
   },
 } satisfies Meta<typeof RoutePreviewView>;
 
@@ -117,18 +119,45 @@ export const SlopesUnknown: Story = {
     isExpanded: true,
   },
 };
+export const SeveralAdvisories: Story = {
+  args: {
+    ...getRouteArgs('strollerFlagged', ({ notices }) => ({
+      notices: [...notices, 'weather_stale'],
+    })),
+    advisories: (
+      <Advisory
+        title="This heat may be too much"
+        message="Going by the forecast, strain would be high after about 22 min. Try a shorter route or another hour."
+      />
+    ),
+  },
+};
+export const Outdated: Story = { args: { freshness: { status: 'outdated' } } };
+export const MissingRoute: Story = {
+  render: () => <MissingRouteView onBack={ignoreEvent} />,
+};
+export const RepeatWithNewSteps: Story = {
+  args: {
+    ...getRouteArgs('strollerDetour', plan => ({
+      routes: plan.routes.slice(0, 1),
+      shortestRoute: undefined,
+    })),
+    isRepeat: true,
+    freshness: { status: 'stored', storedAtMs, cause: 'steps' },
+  },
+};
 export const RepeatUpdating: Story = {
   args: { ...repeat, freshness: { status: 'updating' } },
 };
 export const RepeatOffline: Story = {
   args: {
     ...repeat,
-    freshness: { status: 'stored', storedAtMs, errorCode: 'unreachable' },
+    freshness: { status: 'stored', storedAtMs, cause: 'unreachable' },
   },
 };
 export const RepeatMapChanged: Story = {
   args: {
     ...repeat,
-    freshness: { status: 'stored', storedAtMs, errorCode: 'route_not_matched' },
+    freshness: { status: 'stored', storedAtMs, cause: 'changed' },
   },
 };

@@ -1,13 +1,14 @@
-import RouteOff from 'lucide-react-native/icons/route-off';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { EmptyState, Screen, showToast } from '../../../components/ui';
+import { showToast } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { useNow, useServices } from '../../../services';
 import { useUnits } from '../../profile';
 import { getBuilderStore } from '../builderStore';
 import { DepartureSheet } from '../components/DepartureSheet';
+import { MissingRouteView } from '../components/MissingRoute.view';
 import { resolveDepartureMs } from '../departure';
+import { isEvaluated } from '../freshness';
 import { usePreviewChoices } from '../hooks/usePreviewChoices';
 import type { PlannedRoute } from '../plannedRoute';
 import { getPreviewStore, type PreviewSource } from '../previewStore';
@@ -27,22 +28,12 @@ interface RoutePreviewScreenProps {
 }
 
 export function RoutePreviewScreen(props: RoutePreviewScreenProps) {
-  const { t } = useTranslation(['routes', 'ui']);
   const source = useStore(
     getPreviewStore(useServices()),
     state => state.source,
   );
   if (!source) {
-    return (
-      <Screen>
-        <EmptyState
-          icon={RouteOff}
-          title={t('preview.missing.title')}
-          message={t('preview.missing.message')}
-          action={{ label: t('ui:back'), onPress: props.onBack }}
-        />
-      </Screen>
-    );
+    return <MissingRouteView onBack={props.onBack} />;
   }
   return <RoutePreview {...props} source={source} />;
 }
@@ -58,7 +49,7 @@ function RoutePreview({
   const services = useServices();
   const units = useUnits();
   const nowMs = useNow();
-  const { choices, freshness, retry } = usePreviewChoices(source);
+  const { choices, freshness, retry } = usePreviewChoices(source, nowMs);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const [isChoosingDeparture, setIsChoosingDeparture] = useState(false);
@@ -75,9 +66,8 @@ function RoutePreview({
   );
 
   function changeDeparture(chosenAtMs: number | null) {
-    // Only current choices replace those in hand, so that stored figures keep their own date.
-    const latestChoices =
-      freshness.status === 'current' ? choices : source.choices;
+    // Only evaluated choices replace those in hand, so that stored figures keep their own date.
+    const latestChoices = isEvaluated(freshness) ? choices : source.choices;
     const refreshAtMs = resolveDepartureMs(chosenAtMs, services.clock.now());
     getPreviewStore(services).setState({
       source: { ...source, choices: latestChoices, refreshAtMs },
@@ -104,9 +94,7 @@ function RoutePreview({
       ({ id }) => id === selected.id,
     );
     if (
-      await save(
-        freshness.status === 'current' ? selected : (asCalculated ?? selected),
-      )
+      await save(isEvaluated(freshness) ? selected : (asCalculated ?? selected))
     ) {
       showToast({ message: t('preview.saved') });
     }
@@ -132,6 +120,7 @@ function RoutePreview({
         onExpandedChange={setIsExpanded}
         onEditDeparture={() => setIsChoosingDeparture(true)}
         onRetry={() => retry()}
+        onUpdate={() => changeDeparture(null)}
       />
       <DepartureSheet
         isVisible={isChoosingDeparture}

@@ -11,23 +11,30 @@ import { useTranslation } from '../../../i18n';
 import { formatTime, type Units } from '../../../lib/format';
 import type { Span } from '../../../lib/guide';
 import type { MapPadding } from '../../../platform';
-import { spacing, TOUCH_TARGET, useIsLargeText } from '../../../theme';
+import {
+  spacing,
+  TOUCH_TARGET,
+  useIsLargeText,
+  useIsSpaceLimited,
+} from '../../../theme';
 import type { RouteChoices } from '../candidates';
 import { describeComparison } from '../comparison';
 import { CandidatePicker } from '../components/CandidatePicker';
 import { FlagNotices } from '../components/FlagNotices';
+import { FreshnessNotice } from '../components/FreshnessNotice';
 import { PlanNotices } from '../components/PlanNotices';
 import { PreviewMap } from '../components/PreviewMap';
 import { RouteDetails } from '../components/RouteDetails';
 import { RouteSummary } from '../components/RouteSummary';
 import { listFlaggedParts } from '../flaggedParts';
-import { useIsSpaceLimited } from '../hooks/useIsSpaceLimited';
-import type { Freshness } from '../hooks/usePreviewChoices';
+import { hasMapChanged, isEvaluated, type Freshness } from '../freshness';
 import type { PlannedRoute } from '../plannedRoute';
 import { styles } from './RoutePreviewScreen.styles';
 
 /** Enough map stays visible above the details to show the spot that the user touches in them. */
-const EXPANDED_MAP_SHARE = 0.3;
+const EXPANDED_MAP_SHARE = 0.25;
+/** On a tall screen, leaves room for two advisories above Start. */
+const MAX_SUMMARY_SHARE = 0.74;
 const MAP_MARGIN = 32;
 
 export interface RoutePreviewViewProps {
@@ -48,6 +55,8 @@ export interface RoutePreviewViewProps {
   onExpandedChange: (isExpanded: boolean) => void;
   onEditDeparture: () => void;
   onRetry: () => void;
+  /** Plans an outdated route again for now. */
+  onUpdate: () => void;
 }
 
 /** What the user last touched in the details of the route `routeId`. */
@@ -131,6 +140,12 @@ export function RoutePreviewView(props: RoutePreviewViewProps) {
     selected.id !== choices.flaggedShortest?.id;
   const notices = (
     <>
+      <FreshnessNotice
+        freshness={freshness}
+        nowMs={props.nowMs}
+        onRetry={props.onRetry}
+        onUpdate={props.onUpdate}
+      />
       <FlagNotices
         choices={choices}
         selected={selected}
@@ -140,12 +155,7 @@ export function RoutePreviewView(props: RoutePreviewViewProps) {
         onSelect={onSelect}
       />
       {props.advisories}
-      <PlanNotices
-        notices={selected.notices}
-        freshness={freshness}
-        nowMs={props.nowMs}
-        onRetry={props.onRetry}
-      />
+      {isEvaluated(freshness) && <PlanNotices notices={selected.notices} />}
     </>
   );
   const picker = hasPicker && (
@@ -166,7 +176,7 @@ export function RoutePreviewView(props: RoutePreviewViewProps) {
         flaggedParts={flaggedParts}
         focus={inspection?.focus ?? null}
         cursorM={inspection?.cursorM ?? null}
-        hasShadows={freshness.status === 'current'}
+        hasShadows={isEvaluated(freshness)}
         padding={getMapPadding(top, sheetHeight, isExpanded)}
         coveredHeight={sheetHeight}
         onSelect={onSelect}
@@ -182,13 +192,14 @@ export function RoutePreviewView(props: RoutePreviewViewProps) {
             onPress={() => setInspection(null)}
           />
         )}
-        {!isExpanded && freshness.status === 'current' && (
+        {!isExpanded && isEvaluated(freshness) && (
           <DeparturePill planned={selected} onPress={props.onEditDeparture} />
         )}
       </View>
       <MapSheet
         isExpanded={isExpanded}
         onExpandedChange={onExpandedChange}
+        maxCollapsedShare={isSpaceLimited ? undefined : MAX_SUMMARY_SHARE}
         expandedMapShare={isLargeText ? 0 : EXPANDED_MAP_SHARE}
         expandedScrollOffset={
           hasPicker && !isSpaceLimited ? pickerHeight + spacing.sm : 0
@@ -207,6 +218,7 @@ export function RoutePreviewView(props: RoutePreviewViewProps) {
               )}
               units={units}
               hasScores={!hasPicker}
+              hasAccessMarks={!hasMapChanged(freshness)}
               isExpanded={isExpanded}
               onToggleDetails={() => onExpandedChange(!isExpanded)}
             />
