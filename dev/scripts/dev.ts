@@ -9,6 +9,9 @@ const preview = describePreview(
 );
 const metroPort = getPort('METRO_PORT', 8081);
 
+// Passkeys work only when the preview is opened by this host name.
+console.log(`Browser preview: ${preview.url}`);
+
 concurrently(
   [
     { name: 'server', ...server },

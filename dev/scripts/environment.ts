@@ -29,7 +29,7 @@ export function describePreview(
   serverUrl: string,
   mode: 'sources' | 'build',
 ) {
-  const config = `--config ${PREVIEW_CONFIG_PATH}`;
+  const config = `--config ${PREVIEW_CONFIG_PATH} --logLevel warn`;
   // Relative to the preview's root. Each port has its own, so that two builds can be served at once.
   const buildOptions = `${config} --outDir ../../build/preview-${port}`;
   return {
@@ -37,7 +37,7 @@ export function describePreview(
     command:
       mode === 'sources'
         ? `vite ${config} --port ${port}`
-        : `vite build ${buildOptions} --logLevel warn && vite preview ${buildOptions} --port ${port}`,
+        : `vite build ${buildOptions} && vite preview ${buildOptions} --port ${port}`,
     env: { VITE_SERVER_URL: serverUrl },
   };
 }

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import {
   ApiError,
   type Geocoder,
@@ -30,12 +31,11 @@ export {
   FIXED_REGION,
 } from './records';
 
-const HOUR_MS = 3_600_000;
-
 function createWeatherHours(startAt: string, hourCount: number): WeatherHour[] {
-  const firstHourMs = Math.floor(Date.parse(startAt) / HOUR_MS) * HOUR_MS;
+  const firstHourMs =
+    Math.floor(Date.parse(startAt) / millisecondsInHour) * millisecondsInHour;
   return Array.from({ length: hourCount }, (_, index) =>
-    createWeatherHour(firstHourMs + index * HOUR_MS),
+    createWeatherHour(firstHourMs + index * millisecondsInHour),
   );
 }
 

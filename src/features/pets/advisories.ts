@@ -1,8 +1,8 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { WeatherHour } from '../../api';
 import type { PlannedRoute } from '../routes';
 import { getMaxSafeTempC } from './breeds';
 
-const HOUR_MS = 3_600_000;
 /** The heat advisory begins this far below the breed's limit. */
 const HEAT_MARGIN_C = 3;
 /** From this air temperature, asphalt in the sun can burn paws. */
@@ -45,7 +45,7 @@ export function getRouteAdvisories(
   const hours = weatherHours.filter(
     hour =>
       Date.parse(hour.time) < endMs &&
-      Date.parse(hour.time) + HOUR_MS > startMs,
+      Date.parse(hour.time) + millisecondsInHour > startMs,
   );
   const peakTempC = getPeakTempC(hours);
   return {

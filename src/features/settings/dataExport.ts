@@ -9,57 +9,38 @@ import { getHistoryStore, type WalkEntry, type WalkRecord } from '../walk';
 const EXPORT_FORMAT_VERSION = 1;
 
 // Fields are listed one by one, so that heart rate, strain and share ids stay out, also when a record gains a field.
+const PROFILE_FIELDS: (keyof Profile)[] = [
+  'persona',
+  'dogBreedId',
+  'units',
+  'isDailyNoticeOn',
+  'dailyNoticeHour',
+  'voiceOn',
+  'seasonOverride',
+  'hasBikeLights',
+  'birthYear',
+  'contact',
+];
+const WALK_FIELDS: (keyof WalkEntry)[] = [
+  'id',
+  'routeId',
+  'name',
+  'persona',
+  'state',
+  'distanceM',
+  'durationS',
+  'movingS',
+  'shadePct',
+];
 
-function exportProfile(profile: Profile) {
-  const {
-    persona,
-    dogBreedId,
-    units,
-    isDailyNoticeOn,
-    dailyNoticeHour,
-    voiceOn,
-    seasonOverride,
-    hasBikeLights,
-    birthYear,
-    contact,
-  } = profile;
-  return {
-    persona,
-    dogBreedId,
-    units,
-    isDailyNoticeOn,
-    dailyNoticeHour,
-    voiceOn,
-    seasonOverride,
-    hasBikeLights,
-    birthYear,
-    contact,
-  };
+function pickFields<Source>(source: Source, fields: (keyof Source)[]) {
+  return Object.fromEntries(fields.map(field => [field, source[field]]));
 }
 
 /** Without a readable `record`, the walk keeps the figures of its index entry. */
 function exportWalk(entry: WalkEntry, record: WalkRecord | null) {
-  const {
-    id,
-    routeId,
-    name,
-    persona,
-    state,
-    distanceM,
-    durationS,
-    movingS,
-    shadePct,
-  } = entry;
   return {
-    id,
-    routeId,
-    name,
-    persona,
-    state,
-    distanceM,
-    durationS,
-    movingS,
-    shadePct,
+    ...pickFields(entry, WALK_FIELDS),
     startedAt: new Date(entry.startedAtMs).toISOString(),
     endedAt: new Date(entry.endedAtMs).toISOString(),
     plannedPolyline: record?.planned.route.polyline ?? null,
@@ -83,7 +64,7 @@ export async function buildDataExport(services: Services): Promise<SharedFile> {
     text: JSON.stringify({
       version: EXPORT_FORMAT_VERSION,
       exportedAt: new Date(nowMs).toISOString(),
-      profile: exportProfile(getProfile(services)),
+      profile: pickFields(getProfile(services), PROFILE_FIELDS),
       routes: getSavedRouteStore(services).getState().routes,
       walks,
       badges: getAwards(services).map(({ code, earnedAtMs }) => ({
