@@ -29,8 +29,11 @@ beforeEach(() => jest.useFakeTimers());
 
 // The screenshots use react-native-web. This renders the same stories with React Native's own components.
 describe.each(storyPaths)('%s', path => {
-  const stories = Object.entries<Story>(
-    composeStories(require(join(SOURCE_DIRECTORY, path))),
+  const stories = Object.entries(
+    composeStories(require(join(SOURCE_DIRECTORY, path))) as Record<
+      string,
+      Story
+    >,
   );
 
   test.each(stories)(
