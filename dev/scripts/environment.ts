@@ -30,7 +30,7 @@ export function describePreview(
   mode: 'sources' | 'build',
 ) {
   const config = `--config ${PREVIEW_CONFIG_PATH} --logLevel warn`;
-  // Relative to the preview's root. Each port has its own, so that two builds can be served at once.
+  // Relative to the preview's root. Each port has its own, so that a build never replaces one that is being served.
   const buildOptions = `${config} --outDir ../../build/preview-${port}`;
   return {
     url: `http://localhost:${port}`,
