@@ -22,8 +22,7 @@ export const sharing = {
     },
   },
   failures: {
-    unreachable:
-      'Sharing needs a connection. Check yours and try again. You can still walk without it.',
+    unreachable: 'Sharing needs a connection. Check yours and try again.',
     unknown: 'We couldn’t create the link. Please try again.',
     shareSheet: 'The link couldn’t be sent. Please try again.',
   },

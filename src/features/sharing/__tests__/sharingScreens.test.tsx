@@ -111,3 +111,20 @@ test('the expiry warning offers a new link, which replaces the old one', async (
     expect.stringContaining('share-2'),
   ]);
 });
+
+test('a share link opens the Watch view on a fresh install, with no sign-in', async () => {
+  const services = createTestServices({
+    profile: { hasCompletedOnboarding: false },
+  });
+  services.links.initialUrl = `${services.serverUrl}/watch/share-1`;
+  await renderApp(services);
+  await screen.findByText('Finding the walk…');
+
+  act(() =>
+    services.shares.streams.forEach(stream =>
+      stream.onEvent({ type: 'ended', endReason: 'arrived' }),
+    ),
+  );
+
+  expect(screen.getByText('This walk has ended.')).toBeOnTheScreen();
+});

@@ -115,6 +115,16 @@ test('a resting walker pings every 60 s', async () => {
   expect(listGapsS(pings)).toEqual([60, 60]);
 });
 
+test('a walker who loses GPS while moving is no longer reported as moving', async () => {
+  const { services, record } = await startSharedWalk();
+  await services.clock.advance(2 * MINUTE_MS);
+  record.pings.length = 0;
+
+  await services.clock.advance(5 * MINUTE_MS);
+
+  expect(record.pings.filter(ping => ping.status === 'moving')).toEqual([]);
+});
+
 test('a pause reaches the server within 10 s', async () => {
   const { services, controller, record } = await startSharedWalk();
 
