@@ -52,7 +52,7 @@ func newLimits(planningRatePerMinute int, regions RegionCatalog) *limits {
 	coreCount := runtime.GOMAXPROCS(0)
 	return &limits{
 		regions: regions,
-		// Planning and search also wait for the forecast or the database, so they get more workers than cores.
+		// With two workers per core, a long search or a database query does not hold up the short requests.
 		planning:  newMapClass(planningRatePerMinute, 2*coreCount),
 		search:    newMapClass(planningRatePerMinute*searchRateFactor, 2*coreCount),
 		forecasts: newMapClass(planningRatePerMinute*searchRateFactor, forecastWorkerCount),
@@ -111,26 +111,6 @@ func (l *limits) admitRequest(c *gin.Context) {
 	c.Request = original.WithContext(ctx)
 	defer func() { c.Request = original }()
 	c.Next()
-}
-
-// runOnWorker bounds the number of searches and renders, which need far more memory than a queued request.
-// It wraps the handler alone, so that a client on a slow link holds no worker while it downloads the response.
-func (l *limits) runOnWorker(next StrictHandlerFunc, _ string) StrictHandlerFunc {
-	return func(c *gin.Context, request any) (any, error) {
-		class := l.classify(c.FullPath())
-		if class == nil || class.workers == nil {
-			return next(c, request)
-		}
-		select {
-		case class.workers <- struct{}{}:
-			defer func() { <-class.workers }()
-			return next(c, request)
-		case <-time.After(maxQueueWait):
-			return nil, newOverloadedProblem()
-		case <-c.Done():
-			return nil, c.Err()
-		}
-	}
 }
 
 // RefuseConnection answers a request on a connection beyond the replica's limit, and closes that connection.
