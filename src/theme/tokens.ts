@@ -127,7 +127,7 @@ const lightColors = {
   /** Blue for text and icons. A filled surface uses `primaryFill`. */
   primary: '#2148E8',
   primaryFill: '#2148E8',
-  primaryTint: '#EDF1FF',
+  primaryTint: '#E0E7FF',
   primarySoft: '#A9B8F6',
   primaryDark: '#14278F',
 
