@@ -146,7 +146,9 @@ export function NavigationView(props: NavigationViewProps) {
         ]}
       >
         <GuidanceCard
-          guidance={guidance}
+          guidance={
+            props.isSheetExpanded ? { ...guidance, note: null } : guidance
+          }
           action={guidance.kind === 'status' ? undefined : cardAction}
         />
         <View style={[styles.pills, props.isSheetExpanded && styles.hidden]}>
