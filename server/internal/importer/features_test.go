@@ -256,6 +256,15 @@ func TestPlaceTakesItsNearestTownAndSuburb(t *testing.T) {
 	assert.Equal(t, []string{"amenity=cafe", "Alderford", "Westgate"}, []string{cafe.Category, cafe.City, cafe.District})
 }
 
+func TestPlaceTakesTheCityOfANearbyAddressBeforeTheNearestTown(t *testing.T) {
+	b := newBuilderWithFootway()
+	b.AddNode(parseTags("amenity=cafe name=Linden"), xy{0, 0})
+	b.AddNode(parseTags("addr:street=Main~Street addr:housenumber=1 addr:city=Alderford"), xy{400, 0})
+	b.AddNode(parseTags("place=town name=Eastgate"), xy{300, 0})
+
+	assert.Equal(t, "Alderford", listPlaces(t, b, region.PlacePOI)[0].City)
+}
+
 func TestOtherNamesOfAPlaceArePlacesWithoutACategory(t *testing.T) {
 	b := newBuilderWithFootway()
 	b.AddNode(parseTags("leisure=park name=Stadtpark name:en=City~Park alt_name=Volkspark;stadtpark"), xy{0, 0})

@@ -19,9 +19,6 @@ const (
 	unnamedDuplicateRadiusM = 10
 	// Ways of one name that are further apart than this are different streets.
 	streetGapM = 400
-
-	cityReachM     = 25_000
-	districtReachM = 3000
 )
 
 var (
@@ -115,24 +112,16 @@ func categorizePlace(feature *osm.Feature) (kind region.PlaceKind, category stri
 // listPlaces merges the collected places with the streets of r, removes duplicates and adds each one's locality.
 func listPlaces(r *region.Region, candidates []placeCandidate) []region.Place {
 	candidates = append(removeDuplicates(candidates), listStreets(r)...)
-	var cities, districts []region.Label
-	for _, label := range r.Labels {
-		switch label.Kind {
-		case region.LabelCity, region.LabelTown:
-			cities = append(cities, label)
-		case region.LabelSuburb:
-			districts = append(districts, label)
-		}
-	}
+	localities := newLocalityIndex(r, candidates)
 	places := make([]region.Place, len(candidates))
 	for i, candidate := range candidates {
 		place := candidate.Place
 		place.Position = r.Projection.Unproject(candidate.point)
 		if place.City == "" {
-			place.City = r.GetName(findNearestLabel(cities, candidate.point, cityReachM))
+			place.City = localities.findCity(candidate.point)
 		}
 		if place.Kind != region.PlaceLocality {
-			place.District = r.GetName(findNearestLabel(districts, candidate.point, districtReachM))
+			place.District = localities.findDistrict(candidate.point)
 		}
 		places[i] = place
 	}
@@ -197,14 +186,4 @@ func clusterPoints(points []geo.Point, gapM float64) [][]geo.Point {
 		clusters, points = append(clusters, points[:size]), points[size:]
 	}
 	return clusters
-}
-
-func findNearestLabel(labels []region.Label, point geo.Point, reachM float64) region.NameID {
-	name := region.NoName
-	for _, label := range labels {
-		if distanceM := label.Position.DistanceM(point); distanceM < reachM {
-			name, reachM = label.Name, distanceM
-		}
-	}
-	return name
 }
