@@ -158,6 +158,8 @@ type pathTotals struct {
 	comfortCost, weatherCost float32
 	// limitCost is the sum of the limit penalties.
 	limitCost float32
+	// tier is the highest of any span.
+	tier tier
 }
 
 func (m *costModel) measurePath(p path) pathTotals {
@@ -171,6 +173,9 @@ func (m *costModel) measurePath(p path) pathTotals {
 		totals.limitCost += lengthM * rating.limitPenalty
 		totals.durationS += lengthM * rating.paceSPerM
 		totals.lengthM += lengthM
+		if !s.isEmpty() {
+			totals.tier = max(totals.tier, rating.tier)
+		}
 	}
 	return totals
 }

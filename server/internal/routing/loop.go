@@ -175,13 +175,16 @@ func (l *loop) getRank() float32 {
 	return (l.comfortCost + l.limitCost) / l.lengthM * (1 + 2*l.getDefect())
 }
 
-// selectLoops returns the best distinct loops among those within maxLoopError of the target.
+// selectLoops returns the best distinct loops of the lowest tier among those within maxLoopError of the target.
 func (r *Router) selectLoops(loops []*loop) []*candidate {
 	loops = slices.DeleteFunc(slices.Clone(loops), func(l *loop) bool { return !l.meetsTarget() })
-	slices.SortStableFunc(loops, func(a, b *loop) int { return cmp.Compare(a.getRank(), b.getRank()) })
+	// A search that allows a higher tier can come across a loop that the lower one missed.
+	slices.SortStableFunc(loops, func(a, b *loop) int {
+		return cmp.Or(cmp.Compare(a.tier, b.tier), cmp.Compare(a.getRank(), b.getRank()))
+	})
 	var selected []*candidate
 	for _, l := range loops {
-		if len(selected) < maxCandidateCount && l.getDefect() <= loops[0].getDefect()+maxExtraDefect &&
+		if len(selected) < maxCandidateCount && l.tier == loops[0].tier && l.getDefect() <= loops[0].getDefect()+maxExtraDefect &&
 			l.hasSimilarExcess(loops[0].candidate) && r.isDistinct(l.candidate, selected) {
 			selected = append(selected, l.candidate)
 		}
