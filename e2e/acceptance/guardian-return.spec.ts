@@ -1,3 +1,4 @@
+import { decodePolyline, getDistanceM } from '../../src/lib/geo';
 import type { AppDriver } from '../support/AppDriver';
 import { pairStrap } from '../support/heartRate';
 import { generateRoute } from '../support/planning';
@@ -8,7 +9,6 @@ import {
   waitUntilReadyOffline,
   walkToEnd,
 } from '../support/walking';
-import { decodePolyline, getDistanceM } from '../../src/lib/geo';
 
 const ARRIVAL_RADIUS_M = 25;
 
