@@ -11,6 +11,10 @@ import (
 	"dapple.app/server/internal/region"
 )
 
+// Up to this zoom a tile is so detailed that default compression takes almost half of its time. An offline corridor
+// holds few such tiles, so their size matters little.
+const maxFastCompressionZoom = 14
+
 // canvas holds the buffers for drawing one tile at a time.
 type canvas struct {
 	mask
@@ -61,10 +65,14 @@ func (c *canvas) Get() *png.EncoderBuffer { return c.encoderBuffer }
 // Put implements png.EncoderBufferPool.
 func (c *canvas) Put(buffer *png.EncoderBuffer) { c.encoderBuffer = buffer }
 
-func (c *canvas) encodePNG(palette color.Palette) ([]byte, error) {
+func (c *canvas) encodePNG(palette color.Palette, zoom int) ([]byte, error) {
 	picture := &image.Paletted{Pix: c.pixels, Stride: Size, Rect: image.Rect(0, 0, Size, Size), Palette: palette}
 	var output bytes.Buffer
-	if err := (&png.Encoder{BufferPool: c}).Encode(&output, picture); err != nil {
+	encoder := png.Encoder{BufferPool: c}
+	if zoom <= maxFastCompressionZoom {
+		encoder.CompressionLevel = png.BestSpeed
+	}
+	if err := encoder.Encode(&output, picture); err != nil {
 		return nil, fmt.Errorf("encode tile: %w", err)
 	}
 	return bytes.Clone(output.Bytes()), nil

@@ -99,7 +99,7 @@ func (r *Renderer) render(
 		view, _ := newViewport(source, tile)
 		draw(c, source, view)
 	}
-	encoded, err := c.encodePNG(palette)
+	encoded, err := c.encodePNG(palette, tile.Z)
 	if err == nil {
 		r.cache.Add(key, encoded)
 	}
