@@ -32,9 +32,7 @@ func servePage(files fs.FS, name string) gin.HandlerFunc {
 			return
 		}
 		c.Header("Content-Security-Policy", contentSecurityPolicy)
-		// Not c.Data, which sets Content-Length: the gzip middleware then labels a short, uncompressed body as gzip.
-		c.Header("Content-Type", "text/html; charset=utf-8")
-		c.String(http.StatusOK, "%s", page)
+		c.Data(http.StatusOK, "text/html; charset=utf-8", page)
 	}
 }
 

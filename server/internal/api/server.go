@@ -12,9 +12,10 @@ import (
 	"time"
 
 	"github.com/gin-contrib/cors"
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 	"github.com/prometheus/client_golang/prometheus"
 
 	"dapple.app/server/internal/auth"
@@ -115,7 +116,6 @@ func NewHandler(deps Dependencies) (http.Handler, error) {
 			AllowHeaders:    []string{"Authorization", "*"},
 			ExposeHeaders:   []string{"Retry-After", "Date"},
 		}),
-		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes), gzip.WithExcludedPaths([]string{"/tiles/"})),
 		recoverPanics,
 	)
 	engine.NoRoute(func(c *gin.Context) { writeError(c, newProblem(ProblemCodeNotFound, "no such path")) })
@@ -140,7 +140,18 @@ func NewHandler(deps Dependencies) (http.Handler, error) {
 	RegisterHandlersWithOptions(group, strictHandler, GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeBindingError(c, err) },
 	})
-	return engine, nil
+	return compressResponses(engine)
+}
+
+func compressResponses(next http.Handler) (http.Handler, error) {
+	wrap, err := gzhttp.NewWrapper(
+		gzhttp.MinSize(minCompressedBytes), gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false),
+		gzhttp.ExceptContentTypes([]string{"image/png", "font/woff2"}),
+	)
+	if err != nil {
+		return nil, fmt.Errorf("configure response compression: %w", err)
+	}
+	return wrap(next), nil
 }
 
 // copyContext hands handlers a context that stays valid after the response. Gin reuses the

@@ -23,7 +23,7 @@ type testViewer struct {
 func (s *testServer) dialShare(id string) (viewer *testViewer, status int) {
 	listener := httptest.NewServer(s.handler)
 	s.t.Cleanup(listener.Close)
-	conn, response, err := websocket.DefaultDialer.Dial(strings.Replace(listener.URL, "http", "ws", 1)+"/shares/"+id+"/live", nil)
+	conn, response, err := websocket.DefaultDialer.Dial(strings.Replace(listener.URL, "http", "ws", 1)+"/shares/"+id+"/live", http.Header{"Accept-Encoding": {"gzip"}})
 	require.NotNil(s.t, response, err)
 	require.NoError(s.t, response.Body.Close())
 	if err == nil {
