@@ -58,10 +58,10 @@ func TestWeatherScalesComfortScoreInFullSun(t *testing.T) {
 		hour          weather.Hour
 		expectedScore float64
 	}{
-		"reference day": {weather.Hour{FeelsC: new(28.0), UV: new(6.0), CloudPct: new(0.0)}, 33.3},
-		"overcast":      {weather.Hour{FeelsC: new(28.0), UV: new(6.0), CloudPct: new(100.0)}, 62.5},
-		"high UV":       {weather.Hour{FeelsC: new(28.0), UV: new(11.0), CloudPct: new(0.0)}, 28.6},
-		"mild":          {weather.Hour{FeelsC: new(20.0), UV: new(6.0), CloudPct: new(0.0)}, 45.5},
+		"reference day": {weather.Hour{FeelsC: new(28.0), UV: new(6.0), CloudPct: new(0.0)}, 55.6},
+		"overcast":      {weather.Hour{FeelsC: new(28.0), UV: new(6.0), CloudPct: new(100.0)}, 80.6},
+		"high UV":       {weather.Hour{FeelsC: new(28.0), UV: new(11.0), CloudPct: new(0.0)}, 50},
+		"mild":          {weather.Hour{FeelsC: new(20.0), UV: new(6.0), CloudPct: new(0.0)}, 67.6},
 	} {
 		t.Run(name, func(t *testing.T) {
 			plan := planTrip(t, b, forkStart, forkEnd, newOutingInWeather(region.Walker, summerNoon, test.hour))
@@ -203,4 +203,17 @@ func TestStreetIsCrossedOnlyForAtLeast100MetresOfShade(t *testing.T) {
 
 	assert.Equal(t, []region.Side{region.SideRight}, listSidesWithTreesOver(70))
 	assert.Equal(t, []region.Side{region.SideRight, region.SideLeft}, listSidesWithTreesOver(250))
+}
+
+func TestShadedRouteWithBenchesScoresAtLeast70ForEveryPersona(t *testing.T) {
+	b := newStraightWay(newFootway("Lane"))
+	addWall(b, -100, 1100, -5)
+	for x := 100.0; x < 1000; x += 200 {
+		b.AddNode(osm.Tags{"amenity": "bench"}, xy{x, 2})
+	}
+	for persona := range region.Persona(region.PersonaCount) {
+		if persona != region.Cyclist { // The footway is closed to Cyclist.
+			assert.GreaterOrEqual(t, planTrip(t, b, forkStart, forkEnd, newOuting(persona)).Routes[0].ComfortScore, 70.0, "persona %d", persona)
+		}
+	}
 }

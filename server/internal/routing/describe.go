@@ -26,7 +26,7 @@ func (m *costModel) describeLegs(legs []leg) Route {
 		ShadePct: 100 * measureShadeShare(legs),
 		Segments: m.buildSegments(legs),
 	}
-	var cost float64
+	var penaltyCost float64
 	for i := range legs {
 		l := &legs[i]
 		lengthM := float64(l.lengthM)
@@ -34,7 +34,7 @@ func (m *costModel) describeLegs(legs []leg) Route {
 		route.DistanceM += lengthM
 		route.DurationS += float64(l.getDurationS())
 		route.limitCost += lengthM * float64(l.rating.limitPenalty)
-		cost += lengthM * float64(1+l.rating.penalty+m.getSidePenalty(l.edge, l.span, l.side, l.sun)+m.getSunlitRestPenalty(l.edge, l.sun))
+		penaltyCost += lengthM * float64(l.rating.penalty+m.getSidePenalty(l.edge, l.span, l.side, l.sun)+m.getSunlitRestPenalty(l.edge, l.sun))
 		if l.sun.IsDown() {
 			route.darkM += lengthM
 		}
@@ -48,7 +48,7 @@ func (m *costModel) describeLegs(legs []leg) Route {
 			route.JunctionIndexes = append(route.JunctionIndexes, i+1)
 		}
 	}
-	route.ComfortScore = 100 * route.DistanceM / cost
+	route.ComfortScore = 100 * route.DistanceM / (route.DistanceM + m.profile.scoreWeight*penaltyCost)
 	route.MaxGradePct = findMaxGradePct(route.Segments)
 	route.ElevationProfile = m.buildElevationProfile(legs, route.DistanceM)
 	route.RestStops, route.Amenities = m.listAmenities(legs)

@@ -17,6 +17,11 @@ const (
 	accessibleGradeCapPct = 5
 	// secondsPerMeterAt1Kph converts a speed to a pace.
 	secondsPerMeterAt1Kph = 3.6
+
+	// With these, a good route on a hot day scores about 70 for every persona.
+	// The rest and paw penalties are several times the sun penalty, so their personas have the lower weight.
+	defaultScoreWeight  = 0.4
+	cautiousScoreWeight = 0.15
 )
 
 // profile holds the weights of one persona that do not depend on time or weather.
@@ -36,6 +41,8 @@ type profile struct {
 	stepsPenalty, roughPenalty             float32
 	raisedKerbCostM                        float32
 	seeksRestStops                         bool
+	// scoreWeight scales the penalties in the comfort score. It has no effect on a search.
+	scoreWeight float64
 }
 
 var (
@@ -50,13 +57,13 @@ var profiles = [region.PersonaCount]profile{
 		persona: region.Walker, speedKph: 4.8, uphillSlowdown: 0.04, gradeCapPct: defaultGradeCapPct,
 		surfacePenalties: [...]float32{region.SurfaceGravel: 0.1, region.SurfaceDirt: 0.1, region.SurfaceGrass: 0.2, region.SurfaceSand: 0.5},
 		trafficPenalties: footTrafficPenalties, carriagewayPenalties: footCarriagewayPenalties,
-		stepsPenalty: 1, roughPenalty: 0.2,
+		stepsPenalty: 1, roughPenalty: 0.2, scoreWeight: defaultScoreWeight,
 	},
 	region.Runner: {
 		persona: region.Runner, speedKph: 9.5, uphillSlowdown: 0.05, gradeCapPct: defaultGradeCapPct,
 		surfacePenalties: [...]float32{region.SurfaceCobbles: 0.4, region.SurfaceGravel: 0.1, region.SurfaceGrass: 0.1, region.SurfaceSand: 1},
 		trafficPenalties: footTrafficPenalties, carriagewayPenalties: footCarriagewayPenalties,
-		stepsPenalty: 3, roughPenalty: 0.3,
+		stepsPenalty: 3, roughPenalty: 0.3, scoreWeight: defaultScoreWeight,
 	},
 	region.Cyclist: {
 		persona: region.Cyclist, speedKph: 16, uphillSlowdown: 0.15, gradeCapPct: defaultGradeCapPct,
@@ -66,7 +73,7 @@ var profiles = [region.PersonaCount]profile{
 		},
 		trafficPenalties:     [...]float32{region.TrafficLight: 0.05, region.TrafficModerate: 0.1, region.TrafficBusy: 0.2},
 		carriagewayPenalties: [...]float32{region.TrafficLight: 0.05, region.TrafficModerate: 0.4, region.TrafficBusy: 1.2},
-		roughPenalty:         1.5, raisedKerbCostM: 30,
+		roughPenalty:         1.5, raisedKerbCostM: 30, scoreWeight: defaultScoreWeight,
 	},
 	region.Senior: {
 		persona: region.Senior, speedKph: 3.4, uphillSlowdown: 0.06, gradeCapPct: accessibleGradeCapPct, highestTier: tierSteps,
@@ -75,7 +82,7 @@ var profiles = [region.PersonaCount]profile{
 			region.SurfaceDirt: 0.7, region.SurfaceGrass: 1, region.SurfaceSand: 8,
 		},
 		trafficPenalties: footTrafficPenalties, carriagewayPenalties: cautiousCarriagewayPenalties,
-		stepsPenalty: 5, roughPenalty: 3, raisedKerbCostM: 250, seeksRestStops: true,
+		stepsPenalty: 5, roughPenalty: 3, raisedKerbCostM: 250, seeksRestStops: true, scoreWeight: cautiousScoreWeight,
 	},
 	region.Pet: {
 		persona: region.Pet, speedKph: 4, uphillSlowdown: 0.04, gradeCapPct: defaultGradeCapPct,
@@ -84,7 +91,7 @@ var profiles = [region.PersonaCount]profile{
 			region.SurfaceGravel: 0.2, region.SurfaceSand: 0.2,
 		},
 		trafficPenalties: footTrafficPenalties, carriagewayPenalties: cautiousCarriagewayPenalties,
-		stepsPenalty: 1, roughPenalty: 0.1,
+		stepsPenalty: 1, roughPenalty: 0.1, scoreWeight: cautiousScoreWeight,
 	},
 	region.Stroller: {
 		persona: region.Stroller, speedKph: 4.2, uphillSlowdown: 0.06, gradeCapPct: accessibleGradeCapPct, highestTier: tierOverGradeCap,
@@ -93,7 +100,7 @@ var profiles = [region.PersonaCount]profile{
 			region.SurfaceDirt: 1, region.SurfaceGrass: 2, region.SurfaceSand: 10,
 		},
 		trafficPenalties: footTrafficPenalties, carriagewayPenalties: cautiousCarriagewayPenalties,
-		stepsPenalty: 30, roughPenalty: 4, raisedKerbCostM: 400, seeksRestStops: true,
+		stepsPenalty: 30, roughPenalty: 4, raisedKerbCostM: 400, seeksRestStops: true, scoreWeight: cautiousScoreWeight,
 	},
 }
 

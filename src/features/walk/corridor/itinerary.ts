@@ -133,7 +133,7 @@ export function getRejoinWindow(
       lengthM,
       startM + (isLoopUntouched ? 0 : coveredM) + lookaheadM,
     ),
-    // The comfort score is 100 × length / cost. On a loop, the lowest cost favours rejoining early.
+    // The comfort score discounts penalties, so this cost is low, which favours rejoining early. A loop has the lowest.
     costPerM: isLoop(planned)
       ? 1
       : clamp(100 / planned.route.comfortScore, 1, MAX_COST_PER_M),
