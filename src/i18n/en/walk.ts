@@ -7,6 +7,7 @@ export const walk = {
     hazardNow: 'Take care. {{hazard}} just ahead.',
     offRoute: 'You’re off the route. It’s {{distance}} to the {{direction}}.',
     rerouted: 'Route updated.',
+    turnAround: 'Turn around.',
     backOnRoute: 'You’re back on the route.',
     stopReached:
       'You’ve reached {{name}}. The route continues when you’re ready.',
@@ -59,6 +60,7 @@ export const walk = {
   },
   card: {
     now: 'Now',
+    turnAround: 'Turn around',
     withSide: '{{body}} · {{side}}',
     comfortAfterTurn: 'Then {{comfort}}',
     comfortNow: 'Next {{comfort}}',
@@ -105,6 +107,7 @@ export const walk = {
       water: 'Water in {{distance}}',
       toilets: 'Toilets in {{distance}}',
     },
+    here: 'You can rest here',
     none: 'No more seats on this route',
     shaded: 'In shade',
     exposed: 'In sun',

@@ -1,11 +1,27 @@
 import Armchair from 'lucide-react-native/icons/armchair';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconDisc, Text } from '../../../components/ui';
-import { useTranslation } from '../../../i18n';
+import { t } from '../../../i18n';
 import { formatDistance, type Units } from '../../../lib/format';
 import { spacing, useIsLargeText } from '../../../theme';
 import { getConditions, type ActiveWalk } from '../controller/activeWalk';
 import { getNextRestStop } from '../core/progress';
+
+const HERE_M = 10;
+
+function describeRestStop(
+  restStop: ReturnType<typeof getNextRestStop>,
+  units: Units,
+): string {
+  if (restStop === null) {
+    return t('walk:rest.none');
+  }
+  return restStop.distanceM < HERE_M
+    ? t('walk:rest.here')
+    : t(`walk:rest.next.${restStop.kind}`, {
+        distance: formatDistance(restStop.distanceM, units),
+      });
+}
 
 interface RestStopRowProps {
   walk: ActiveWalk;
@@ -14,7 +30,6 @@ interface RestStopRowProps {
 }
 
 export function RestStopRow({ walk, units, onGoToBench }: RestStopRowProps) {
-  const { t } = useTranslation('walk');
   const isLargeText = useIsLargeText();
   const restStop = getNextRestStop(walk.navigation);
   const hasShadeToReport =
@@ -31,15 +46,11 @@ export function RestStopRow({ walk, units, onGoToBench }: RestStopRowProps) {
         />
         <View accessible style={styles.texts}>
           <Text variant="label" isTabular>
-            {restStop
-              ? t(`rest.next.${restStop.kind}`, {
-                  distance: formatDistance(restStop.distanceM, units),
-                })
-              : t('rest.none')}
+            {describeRestStop(restStop, units)}
           </Text>
           {hasShadeToReport && (
             <Text variant="caption" color="textSecondary">
-              {t(restStop.isShaded ? 'rest.shaded' : 'rest.exposed')}
+              {t(restStop.isShaded ? 'walk:rest.shaded' : 'walk:rest.exposed')}
             </Text>
           )}
         </View>
@@ -47,8 +58,8 @@ export function RestStopRow({ walk, units, onGoToBench }: RestStopRowProps) {
       <Button
         size="small"
         variant="neutral"
-        label={t('rest.nearestBench')}
-        accessibilityHint={t('rest.nearestBenchHint')}
+        label={t('walk:rest.nearestBench')}
+        accessibilityHint={t('walk:rest.nearestBenchHint')}
         onPress={onGoToBench}
       />
     </View>

@@ -8,6 +8,7 @@ import Satellite from 'lucide-react-native/icons/satellite';
 import Sun from 'lucide-react-native/icons/sun';
 import Trees from 'lucide-react-native/icons/trees';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import Wind from 'lucide-react-native/icons/wind';
 import { getManeuverIcon } from '../../../components/maneuverIcon';
 import { t } from '../../../i18n';
@@ -23,6 +24,7 @@ import {
   getUpcomingManeuver,
   getWayBack,
   isAwayFromLeg,
+  mustTurnAround,
 } from '../core/progress';
 
 // A hazard this near takes the place of the comfort line.
@@ -126,6 +128,14 @@ export function getGuidance(walk: ActiveWalk, units: Units): Guidance {
         distance: formatDistance(distanceM, units),
         direction: t(`guide:compass.${direction}`),
       }),
+    };
+  }
+  if (mustTurnAround(navigation)) {
+    return {
+      kind: 'turn',
+      icon: Undo2,
+      title: t('walk:card.now'),
+      body: t('walk:card.turnAround'),
     };
   }
   const { maneuver, distanceM } = getUpcomingManeuver(navigation);

@@ -8,6 +8,7 @@ import {
   getUpcomingManeuver,
   getWayBack,
   isAwayFromLeg,
+  mustTurnAround,
 } from './progress';
 import { createTransition, runSteps } from './transition';
 import type { Cue, NavigationState, Transition } from './types';
@@ -83,9 +84,12 @@ function announceDeparture(state: NavigationState): Transition {
     stretch: getStretchAhead(leg, span.startM),
     following: null,
   };
+  const cues: Cue[] = mustTurnAround(state)
+    ? [{ type: 'turnAround' }, cue]
+    : [cue];
   return createTransition(
     { ...state, announced: { ...state.announced, hasDeparted: true } },
-    { type: 'speak', cue },
+    ...cues.map(dueCue => ({ type: 'speak' as const, cue: dueCue })),
   );
 }
 

@@ -2,9 +2,11 @@ import type { RouteAmenity } from '../../../api/types';
 import { findFirstIndex } from '../../../lib/findFirstIndex';
 import {
   getBearingDeg,
+  getChordBearingDeg,
   getCompassDirection,
   getDistanceM,
   getPointAt,
+  getTurnAngleDeg,
   type CompassDirection,
   type LatLng,
 } from '../../../lib/geo';
@@ -22,6 +24,7 @@ import type { Leg, NavigationState } from './types';
 const MANEUVER_PASSED_M = 5;
 // The maneuver that enters a leg replaces the leg's own maneuvers within this distance.
 const LEG_ENTRY_M = 15;
+const MIN_TURN_AROUND_DEG = 135;
 
 export interface UpcomingManeuver {
   maneuver: Maneuver;
@@ -143,6 +146,26 @@ export function getNextHazard(state: NavigationState) {
       hazards[findFirstIndex(hazards, hazard => hazard.endM > fromM)];
     return item && { item, alongM: item.startM };
   });
+}
+
+/** True at the start of a leg that leads opposite to the way the walker was going. */
+export function mustTurnAround({
+  legs: [leg],
+  match,
+  motion,
+}: NavigationState): boolean {
+  const headingDeg = motion?.headingDeg ?? null;
+  if (headingDeg === null || match.furthestM > leg.startM + MANEUVER_PASSED_M) {
+    return false;
+  }
+  const bearingDeg = getChordBearingDeg(
+    leg.course.line,
+    leg.startM,
+    leg.startM + LEG_ENTRY_M,
+  );
+  return (
+    Math.abs(getTurnAngleDeg(headingDeg, bearingDeg)) >= MIN_TURN_AROUND_DEG
+  );
 }
 
 export interface WayBack {

@@ -126,6 +126,7 @@ export type Cue =
   | {
       type:
         | 'rerouted'
+        | 'turnAround'
         | 'backOnRoute'
         | 'earlyReturn'
         | 'paused'

@@ -246,6 +246,16 @@ describe('returning', () => {
     });
   });
 
+  it('says to turn around when the way back is behind the walker', async () => {
+    const controller = await startOffline();
+    await controller.returnTo('start');
+    await services.clock.advance(0);
+    expect(services.speech.spokenTexts.slice(-2)).toEqual([
+      'Turn around.',
+      'Head south on Avenue 0. Next 200 metres in shade.',
+    ]);
+  });
+
   it('drops the pending stops', async () => {
     const controller = await startOffline();
     await controller.addStop(CAFE);
