@@ -34,6 +34,7 @@ export const guardian = {
       unavailable: 'Guardian unavailable',
     },
     summary: 'At {{threshold}}, Guardian offers a comfortable way back.',
+    returningSummary: 'You’re heading back. Rest whenever you need to.',
     unavailableSummary:
       'It has no forecast and no heart rate to go on. Go by how you feel.',
     noForecast:
@@ -82,7 +83,7 @@ export const guardian = {
       cold: 'This cold may be too much',
     },
     message:
-      'Going by the forecast, strain would be high after about {{duration}}. Try a shorter route or another hour.',
+      'Strain may be high after about {{duration}}. Try a shorter route or another hour.',
   },
   summary: {
     title: 'Strain',

@@ -263,6 +263,7 @@ export const routes = {
     restStopCount_one: '{{count}} rest stop',
     restStopCount_other: '{{count}} rest stops',
     noRestStops: 'No rest stops',
+    longGap: '{{distance}} with no seat',
     roughSurface: '{{distance}} of cobbles or sand',
     steepest: 'Steepest slope',
     unknown: 'Unknown',

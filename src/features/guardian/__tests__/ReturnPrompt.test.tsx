@@ -28,7 +28,7 @@ const FORBIDDEN_TIER = -1;
 const AMENITIES: GridOptions['amenities'] = [
   { kind: 'bench', eastM: 0, northM: 250 },
   { kind: 'bench', eastM: 100, northM: 200, isShaded: true },
-  { kind: 'water', eastM: -200, northM: 200 },
+  { kind: 'water', eastM: -100, northM: 200 },
 ];
 
 interface PromptOptions extends GridOptions {
@@ -120,8 +120,13 @@ test('the bench action leads to the nearest shaded bench', async () => {
 
 test('the water action leads to the nearest water', async () => {
   const services = await renderPrompt({ amenities: AMENITIES });
-  await pressButton(services, 'Water · 200 m');
-  expect(getStopOffsetM(services, -200, 200)).toBeLessThan(1);
+  await pressButton(services, 'Water · 100 m');
+  expect(getStopOffsetM(services, -100, 200)).toBeLessThan(1);
+});
+
+test('water further away than the start is not offered', async () => {
+  await renderPrompt({ amenities: [{ kind: 'water', eastM: 0, northM: 900 }] });
+  expect(screen.queryByRole('button', { name: /^Water/ })).toBeNull();
 });
 
 test('cold strain offers no shaded bench', async () => {

@@ -27,6 +27,9 @@ export function GuardianDetailsView(props: GuardianDetailsViewProps) {
   const { isVisible, strain, units, isReturning, onShowReturn, onClose } =
     props;
   const { t } = useTranslation('guardian');
+  const summary = isReturning
+    ? t('details.returningSummary')
+    : t('details.summary', { threshold: HIGH_STRAIN });
   return (
     <ModalSheet
       isVisible={isVisible}
@@ -40,7 +43,7 @@ export function GuardianDetailsView(props: GuardianDetailsViewProps) {
         subtitle={
           strain.level === 'unavailable'
             ? t('details.unavailableSummary')
-            : t('details.summary', { threshold: HIGH_STRAIN })
+            : summary
         }
       />
       {describeStrainParts(strain, units).map(part => (

@@ -137,6 +137,8 @@ function Alternatives({
     ]
       .filter(Boolean)
       .join(' · ');
+  // A place beyond the start would add strain instead of relieving it.
+  const maxDistanceM = preview?.toStart?.distanceM ?? Infinity;
   const amenities = [
     {
       // Sitting still in the shade would add to cold strain.
@@ -159,7 +161,8 @@ function Alternatives({
       )}
       {amenities.map(
         ({ nearest, name, icon }) =>
-          nearest && (
+          nearest &&
+          nearest.distanceM <= maxDistanceM && (
             <Chip
               key={name}
               icon={icon}

@@ -1,9 +1,11 @@
 import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
 import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
 import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Advisory } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatDuration } from '../../../lib/format';
+import { spacing } from '../../../theme';
 import type { PlannedRoute } from '../../routes';
 import { forecastHighStrain } from '../strain/forecastStrain';
 
@@ -37,7 +39,9 @@ export function StrainWarning({ planned, children }: StrainWarningProps) {
         duration: formatDuration(forecast.afterS),
       })}
     >
-      {children}
+      <View style={styles.suggestion}>{children}</View>
     </Advisory>
   );
 }
+
+const styles = StyleSheet.create({ suggestion: { marginTop: spacing.xs } });

@@ -200,6 +200,14 @@ describe('slopes and steps', () => {
     expect(screen.getByText('Est. max slope 2%')).toBeOnTheScreen();
   });
 
+  test('a long gap between seats has a mark, however many seats there are', () => {
+    const route = buildRoute([{ lengthM: 1000 }], {
+      benchesAtM: [50, 80, 100],
+    });
+    renderPlan({ routes: [route] }, 'senior');
+    expect(screen.getByText('900 m with no seat')).toBeOnTheScreen();
+  });
+
   test('cobbles have a mark for Stroller', () => {
     renderPlan(
       { routes: [buildRoute([{ lengthM: 200, isRough: true }])] },

@@ -1,6 +1,7 @@
 import Armchair from 'lucide-react-native/icons/armchair';
 import Check from 'lucide-react-native/icons/check';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import Footprints from 'lucide-react-native/icons/footprints';
 import Grip from 'lucide-react-native/icons/grip';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import TriangleRight from 'lucide-react-native/icons/triangle-right';
@@ -19,6 +20,8 @@ import {
 
 /** A shorter rough length is a street crossing, which the details still report. */
 const MIN_MARKED_ROUGH_M = 30;
+/** Twice the gap that the routes aim for. A count of rest stops would hide it. */
+const LONG_REST_GAP_M = 600;
 
 interface AccessMarksProps {
   planned: PlannedRoute;
@@ -55,6 +58,17 @@ export function AccessMarks({
         label={describeSlope(route, notices.includes('grades_estimated'))}
       />
       <Pill isCompact icon={Armchair} label={describeRestStops(route)} />
+      {route.restStops.length > 0 &&
+        route.longestRestGapM > LONG_REST_GAP_M && (
+          <Pill
+            isCompact
+            tone="warning"
+            icon={Footprints}
+            label={t('terrain.longGap', {
+              distance: formatDistance(route.longestRestGapM, units),
+            })}
+          />
+        )}
       {roughM >= MIN_MARKED_ROUGH_M && (
         <Pill
           isCompact

@@ -127,7 +127,7 @@ export const SeveralAdvisories: Story = {
     advisories: (
       <Advisory
         title="This heat may be too much"
-        message="Going by the forecast, strain would be high after about 22 min. Try a shorter route or another hour."
+        message="Strain may be high after about 22 min. Try a shorter route or another hour."
       />
     ),
   },
