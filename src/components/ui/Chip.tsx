@@ -30,7 +30,7 @@ export function Chip({ label, icon, isSelected, style, ...props }: ChipProps) {
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark }) => ({
   chip: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
@@ -41,7 +41,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: isDark ? colors.borderStrong : colors.border,
     backgroundColor: colors.card,
   },
   selected: {

@@ -80,7 +80,7 @@ export function CandidatePicker({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isDark }) => ({
   group: { gap: spacing.sm },
   row: { flexDirection: 'row' },
   card: {
@@ -88,7 +88,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingLeft: 10,
     borderRadius: radius.button,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: isDark ? colors.borderStrong : colors.border,
   },
   figure: {
     flexDirection: 'row',

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   Card,
   Divider,
@@ -18,6 +18,8 @@ import { getLoopSteps } from '../loopSteps';
 import { EndpointRow } from './EndpointsCard';
 
 const TARGET_KINDS = ['distance', 'duration'] as const;
+/** Fits the longer label on one line at the default text size. */
+const MEASURE_WIDTH = 162;
 
 interface LoopCardProps {
   start: Endpoint | null;
@@ -36,6 +38,7 @@ export function LoopCard({
 }: LoopCardProps) {
   const { t } = useTranslation('routes');
   const isLargeText = useIsLargeText();
+  const { fontScale } = useWindowDimensions();
   const { steps, index } = getLoopSteps(target, units);
   const isByDistance = target.kind === 'distance';
   const valueText = isByDistance
@@ -61,7 +64,7 @@ export function LoopCard({
           >
             {valueText}
           </Text>
-          <View style={!isLargeText && styles.measure}>
+          <View style={!isLargeText && { width: MEASURE_WIDTH * fontScale }}>
             <SegmentedControl
               label={t('builder.loopMeasure')}
               options={TARGET_KINDS.map(kind => ({
@@ -100,5 +103,4 @@ const styles = StyleSheet.create({
   },
   stacked: { gap: spacing.sm },
   value: { flexShrink: 1, paddingLeft: spacing.sm },
-  measure: { width: 152 },
 });
