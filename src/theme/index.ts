@@ -3,6 +3,7 @@ export { getNavigationTheme } from './navigationTheme';
 export {
   createStyles,
   useIsLargeText,
+  useIsNarrow,
   useIsSpaceLimited,
   useTheme,
 } from './useTheme';

@@ -5,6 +5,7 @@ import { darkTheme, lightTheme, type Theme } from './tokens';
 const LARGE_TEXT_FONT_SCALE = 1.3;
 /** Below this window height, a sheet's usual content no longer fits. */
 const MIN_FULL_LAYOUT_HEIGHT = 760;
+const MAX_NARROW_WIDTH = 360;
 
 export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;
@@ -13,6 +14,11 @@ export function useTheme(): Theme {
 /** True when the system text size is large enough that rows should stack. */
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale > LARGE_TEXT_FONT_SCALE;
+}
+
+/** True on a small phone, where a row must drop its decoration to keep its text on one line. */
+export function useIsNarrow(): boolean {
+  return useWindowDimensions().width <= MAX_NARROW_WIDTH;
 }
 
 /** True when a sheet may not show all of its content: on a short screen, or under large text. */
