@@ -19,7 +19,6 @@ export const pets = {
       'It will reach {{temperature}}. Take water, go slowly and turn back if your dog pants hard.',
     messageFlatFace:
       'It will reach {{temperature}}, and flat-faced dogs overheat quickly. Take water, go slowly and turn back if your dog pants hard.',
-    action: 'Choose a cooler time',
   },
   asphalt: {
     title: 'Hot asphalt for {{distance}}',

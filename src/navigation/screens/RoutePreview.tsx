@@ -18,10 +18,9 @@ export function RoutePreview() {
           <StrainWarning planned={planned}>
             <BetterHourButton planned={planned} onChoose={changeDeparture} />
           </StrainWarning>
-          <PetAdvisories
-            planned={planned}
-            onChooseTime={() => navigation.navigate('HourPlanner')}
-          />
+          <PetAdvisories planned={planned}>
+            <BetterHourButton planned={planned} onChoose={changeDeparture} />
+          </PetAdvisories>
         </>
       )}
     />

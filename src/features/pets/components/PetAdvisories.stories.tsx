@@ -18,7 +18,7 @@ const meta = {
   title: 'Pets/Advisories',
   component: PetAdvisories,
   parameters: { layout: 'padded' },
-  args: { planned: buildPetRoute(29), onChooseTime: () => {} },
+  args: { planned: buildPetRoute(29) },
 } satisfies Meta<typeof PetAdvisories>;
 
 export default meta;

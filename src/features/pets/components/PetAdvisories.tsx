@@ -1,5 +1,6 @@
 import Dog from 'lucide-react-native/icons/dog';
 import PawPrint from 'lucide-react-native/icons/paw-print';
+import type { ReactNode } from 'react';
 import { Advisory } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatDistance, formatTemperature } from '../../../lib/format';
@@ -11,11 +12,12 @@ import { SurfaceCard } from './SurfaceCard';
 
 interface PetAdvisoriesProps {
   planned: PlannedRoute;
-  onChooseTime: () => void;
+  /** A suggestion shown inside the heat advisory, such as a better hour. */
+  children?: ReactNode;
 }
 
 /** The advisories and surfaces of a Pet Owner route. Renders nothing for another persona. */
-export function PetAdvisories({ planned, onChooseTime }: PetAdvisoriesProps) {
+export function PetAdvisories({ planned, children }: PetAdvisoriesProps) {
   const { t } = useTranslation('pets');
   const { dogBreedId, units } = useProfile();
   if (planned.persona !== 'pet') {
@@ -51,8 +53,9 @@ export function PetAdvisories({ planned, onChooseTime }: PetAdvisoriesProps) {
               temperature: formatTemperature(peakTempC, units),
             },
           )}
-          action={{ label: t('heat.action'), onPress: onChooseTime }}
-        />
+        >
+          {children}
+        </Advisory>
       )}
       {hasAsphaltAdvisory && (
         <Advisory
