@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
@@ -21,10 +22,20 @@ import {
 import { describeConditions } from './hourText';
 
 /** A week is scheduled at once, so notices keep coming when the system never runs a refresh. */
+const SCHEDULED_DAY_COUNT = 7;
+
+/**
+ * Android can deliver a notice late. With one id more than the scheduled days, scheduling from
+ * tomorrow does not replace today's notice while it is overdue.
+ */
 const NOTICE_IDS = Array.from(
-  { length: 7 },
-  (_, dayIndex) => `daily-notice-${dayIndex}`,
+  { length: SCHEDULED_DAY_COUNT + 1 },
+  (_, index) => `daily-notice-${index}`,
 );
+
+function getNoticeId(fireAtMs: number): string {
+  return NOTICE_IDS[differenceInCalendarDays(fireAtMs, 0) % NOTICE_IDS.length];
+}
 
 export function isDailyNotice(notificationId: string): boolean {
   return NOTICE_IDS.includes(notificationId);
@@ -35,11 +46,13 @@ export function listNoticeTimes(hour: number, nowMs: number): number[] {
   const getTimeMs = (dayOffset: number) =>
     setHours(addDays(startOfDay(nowMs), dayOffset), hour).getTime();
   const firstDayOffset = getTimeMs(0) > nowMs ? 0 : 1;
-  return NOTICE_IDS.map((_, dayIndex) => getTimeMs(firstDayOffset + dayIndex));
+  return Array.from({ length: SCHEDULED_DAY_COUNT }, (_, dayIndex) =>
+    getTimeMs(firstDayOffset + dayIndex),
+  );
 }
 
 /** The text is fixed when it is scheduled, so it says so if its forecast will be stale at `fireAtMs`. */
-export function composeNotice(
+function composeNotice(
   routeName: string | null,
   plan: HourPlan | null,
   fireAtMs: number,
@@ -76,18 +89,22 @@ function getFavourite(services: Services): SavedRoute | null {
   return findFavouriteRoute(getSavedRouteStore(services).getState().routes);
 }
 
+async function cancelNotices({
+  notifications,
+  pushGateway,
+}: Services): Promise<void> {
+  await Promise.allSettled(
+    NOTICE_IDS.flatMap(id => [
+      notifications.cancel(id),
+      pushGateway.cancel(id),
+    ]),
+  );
+}
+
 async function scheduleNotices(services: Services): Promise<void> {
   const { clock, notifications, pushGateway } = services;
   const profile = getProfile(services);
-  if (!profile.isDailyNoticeOn) {
-    await Promise.allSettled(
-      NOTICE_IDS.flatMap(id => [
-        notifications.cancel(id),
-        pushGateway.cancel(id),
-      ]),
-    );
-    return;
-  }
+  if (!profile.isDailyNoticeOn) return cancelNotices(services);
   const planned = getFavourite(services);
   const fireTimesMs = listNoticeTimes(profile.dailyNoticeHour, clock.now());
   const request =
@@ -97,7 +114,7 @@ async function scheduleNotices(services: Services): Promise<void> {
     request &&
     (await loadHourPlan(services, request, 'notice').catch(() => null));
   const messages = fireTimesMs.map((fireAtMs, dayIndex) => ({
-    id: NOTICE_IDS[dayIndex],
+    id: getNoticeId(fireAtMs),
     fireAtMs,
     ...composeNotice(
       planned?.name ?? null,
@@ -153,7 +170,13 @@ export function startDailyNotice(services: Services): void {
     }
   }
 
-  getProfileStore(services).subscribe(rescheduleIfChanged);
+  getProfileStore(services).subscribe((profile, previous) => {
+    // When the new hour has passed, nothing replaces today's notice for the previous hour.
+    if (profile.dailyNoticeHour !== previous.dailyNoticeHour) {
+      lastRun = lastRun.then(() => cancelNotices(services));
+    }
+    rescheduleIfChanged();
+  });
   getSavedRouteStore(services).subscribe(rescheduleIfChanged);
   services.appVisibility.subscribe(
     () => getProfile(services).isDailyNoticeOn && reschedule(),

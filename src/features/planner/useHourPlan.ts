@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { getApiErrorCode } from '../../api';
+import { getApiErrorCode, type Persona } from '../../api';
 import {
   useLocationPermission,
   useNow,
@@ -50,10 +50,11 @@ function getProblem(error: unknown): HourPlanProblem {
   }
 }
 
-/** Ranks the next 24 hours for `preferredTarget`, else for the streets around the user. */
+/** Ranks the next 24 hours for `preferredTarget`, else for the streets around the user as `persona`. */
 export function useHourPlan(
   preferredTarget: HourPlanTarget | null,
   consumer: HourPlanConsumer,
+  persona?: Persona,
 ): HourPlanResult {
   const services = useServices();
   const profile = useProfile();
@@ -65,7 +66,7 @@ export function useHourPlan(
     (location.position && {
       kind: 'area',
       location: location.position,
-      persona: profile.persona,
+      persona: persona ?? profile.persona,
       name: null,
     });
   const request = target && buildHourPlanRequest(target, profile, hourStartMs);
@@ -111,5 +112,6 @@ export function usePlannerHours(): HourPlanResult {
   return useHourPlan(
     planned ? { kind: 'route', planned } : startArea,
     'planner',
+    persona,
   );
 }

@@ -99,3 +99,21 @@ test('keeps its local hour across a daylight-saving change', () => {
     Date.parse('2026-10-25T08:00:00+01:00'),
   ]);
 });
+
+test('a refresh keeps a notice that is overdue', async () => {
+  const { backgroundRefresh, clock, notifications } = await startNotices(17);
+  const fireAtMs = Date.parse('2026-07-15T17:00:00+02:00');
+  clock.setTime(fireAtMs + 60_000);
+  await backgroundRefresh.runTask();
+  expect([...notifications.scheduled.values()]).toContainEqual(
+    expect.objectContaining({ fireAtMs }),
+  );
+});
+
+test("moving it to an hour that has passed cancels today's notice", async () => {
+  const services = await startNotices(17);
+  await updateProfile(services, { dailyNoticeHour: 8 });
+  await services.backgroundRefresh.runTask();
+  await services.clock.advance(9 * HOUR_MS);
+  expect(services.notifications.history).toEqual([]);
+});

@@ -68,7 +68,7 @@ export function BestHourCard({
       <HourChart
         hours={plan.hours}
         best={best}
-        barColors={heroColors.bars}
+        barColors={{ ...heroColors.bars, otherDay: heroColors.bars.dark }}
         labelColor="onFill"
       />
       {caveat && (

@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet, View } from 'react-native';
 import type { RankedHour } from '../../../api';
 import { Text } from '../../../components/ui';
@@ -19,7 +20,13 @@ const LABEL_INTERVAL = 6;
 interface HourChartProps {
   hours: readonly RankedHour[];
   best: RankedHour | null;
-  barColors: { best: string; daylight: string; dark: string };
+  /** `otherDay` mutes the daylight hours that are not on the day of `best`. */
+  barColors: {
+    best: string;
+    daylight: string;
+    dark: string;
+    otherDay?: string;
+  };
   labelColor: ColorName;
 }
 
@@ -38,6 +45,12 @@ export function HourChart({
   const maxScore = Math.max(...scores);
   const scoreRange = Math.max(maxScore - Math.min(...scores), MIN_SCORE_RANGE);
 
+  function getDaylightColor(hour: RankedHour): string {
+    if (hour === best) return barColors.best;
+    const isOtherDay = best && !isSameDay(hour.time, best.time);
+    return (isOtherDay && barColors.otherDay) || barColors.daylight;
+  }
+
   function getBarStyle(hour: RankedHour) {
     if (!hour.isDaylight)
       return { height: MIN_BAR_HEIGHT / 2, backgroundColor: barColors.dark };
@@ -45,7 +58,7 @@ export function HourChart({
       height:
         HEIGHT -
         ((HEIGHT - MIN_BAR_HEIGHT) * (maxScore - hour.score)) / scoreRange,
-      backgroundColor: hour === best ? barColors.best : barColors.daylight,
+      backgroundColor: getDaylightColor(hour),
     };
   }
 

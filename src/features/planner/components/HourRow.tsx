@@ -20,6 +20,7 @@ import {
   radius,
   spacing,
   useIsLargeText,
+  useIsNarrow,
   type ColorName,
 } from '../../../theme';
 import { isWet } from '../bestHour';
@@ -57,21 +58,20 @@ export function HourRow({ hour, nowMs, units, onPress }: HourRowProps) {
   const { t } = useTranslation('planner');
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const { rank, weather } = hour;
   const timeMs = Date.parse(hour.time);
   const time = timeMs <= nowMs ? t('now') : formatHour(timeMs);
   const day = formatDay(timeMs, nowMs);
   const tempC = weather?.tempC ?? null;
-  const headline = joinPhrases([
-    tempC !== null && formatTemperature(tempC, units),
-    describeRain(hour),
-  ]);
+  const temperature = tempC !== null && formatTemperature(tempC, units);
+  const rain = describeRain(hour);
   const detail =
     rank === null
       ? t('needsLights')
       : describeWeather(hour, units, 'short') || t('noForecast');
   const share = getLightShare(hour);
-  const summary = joinPhrases([headline, detail, describeLight(hour)]);
+  const summary = joinPhrases([temperature, rain, detail, describeLight(hour)]);
 
   return (
     <Touchable
@@ -98,7 +98,8 @@ export function HourRow({ hour, nowMs, units, onPress }: HourRowProps) {
       </View>
       {isLargeText ? (
         <View style={styles.weather}>
-          <Text variant="bodyStrong">{joinPhrases([time, day])}</Text>
+          <Text variant="bodyStrong">{time}</Text>
+          <Text variant="detail">{day}</Text>
           <Text variant="detail" color="textSecondary">
             {summary}
           </Text>
@@ -111,9 +112,14 @@ export function HourRow({ hour, nowMs, units, onPress }: HourRowProps) {
               {day}
             </Text>
           </View>
-          {weather && <Icon {...getSkyIcon(hour)} size={22} />}
+          {weather && !isNarrow && <Icon {...getSkyIcon(hour)} size={22} />}
           <View style={styles.weather}>
-            {headline !== '' && <Text variant="bodyStrong">{headline}</Text>}
+            {temperature && <Text variant="bodyStrong">{temperature}</Text>}
+            {rain && (
+              <Text variant="captionStrong" color="warning">
+                {rain}
+              </Text>
+            )}
             <Text variant="caption" color="textSecondary">
               {detail}
             </Text>

@@ -116,3 +116,11 @@ export const NoPosition: Story = {
     state: { status: 'unavailable', problem: 'noPosition' },
   },
 };
+export const OutsideCoverage: Story = {
+  args: { state: { status: 'unavailable', problem: 'outsideCoverage' } },
+};
+export const OfflineWithForecast: Story = {
+  args: {
+    state: buildState({ isStored: true, forecastFetchedAt: THREE_HOURS_AGO }),
+  },
+};
