@@ -58,7 +58,7 @@ export const getStartupStore = memoizePerServices(() =>
  */
 export async function startApp(services: Services): Promise<void> {
   const store = getStartupStore(services);
-  if (store.getState().status === 'starting') {
+  if (['starting', 'ready'].includes(store.getState().status)) {
     return;
   }
   store.setState({ status: 'starting' });
@@ -75,5 +75,12 @@ export async function startApp(services: Services): Promise<void> {
   } catch (error) {
     console.error('A start-up step failed', error);
     store.setState({ status: 'failed' });
+    // A background launch can fail while the device is locked, which the user need not see.
+    const unsubscribe = services.appVisibility.subscribe(isVisible => {
+      if (isVisible) {
+        unsubscribe();
+        startApp(services);
+      }
+    });
   }
 }

@@ -34,6 +34,20 @@ test('offers a retry when the storage cannot be read at start-up', async () => {
   expect(await screen.findByRole('tab', { name: 'Library' })).toBeOnTheScreen();
 });
 
+test('retries a failed start-up when the app becomes visible', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const services = createTestServices();
+  services.appVisibility.setVisible(false);
+  jest
+    .spyOn(services.storage, 'getItem')
+    .mockRejectedValueOnce(new Error('The device is locked'));
+  await renderApp(services);
+
+  await act(async () => services.appVisibility.setVisible(true));
+
+  expect(await screen.findByRole('tab', { name: 'Library' })).toBeOnTheScreen();
+});
+
 test('shows a failed write', async () => {
   const { services } = await renderApp();
   services.storage.writeError = new Error('Disk full');

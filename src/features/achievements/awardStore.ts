@@ -19,11 +19,18 @@ import {
 
 const AWARDS_KEY = 'awards';
 
+const awardSchema = z.object({
+  code: z.string(),
+  earnedAtMs: z.number(),
+  walkId: z.string(),
+});
+
+// An invalid award is dropped alone, because the history cannot rebuild those of deleted walks.
 const AWARDS_FORMAT: RecordFormat<Award[]> = {
   version: 1,
-  schema: z.array(
-    z.object({ code: z.string(), earnedAtMs: z.number(), walkId: z.string() }),
-  ),
+  schema: z
+    .array(awardSchema.nullable().catch(null))
+    .transform(awards => awards.filter(award => award !== null)),
 };
 
 const getAwardStore = memoizePerServices(services => {

@@ -4,6 +4,8 @@ export {
   PERSONAS,
   PROFILE_FORMAT,
   PROFILE_KEY,
+  SEASON_OVERRIDES,
+  UNIT_SYSTEMS,
   type Profile,
   type ProfileChanges,
 } from './profile';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Persona } from '../../api';
+import { createId } from '../../lib/createId';
 import type { RecordFormat } from '../../storage';
 
 export const PERSONAS = [
@@ -10,6 +11,9 @@ export const PERSONAS = [
   'pet',
   'stroller',
 ] as const satisfies Persona[];
+
+export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
+export const SEASON_OVERRIDES = ['auto', 'summer', 'winter'] as const;
 
 export const DEFAULT_PROFILE_SETTINGS = {
   accountId: null,
@@ -31,19 +35,17 @@ const defaults = DEFAULT_PROFILE_SETTINGS;
 
 // A missing or invalid field takes its default, so it does not cost the user the other settings.
 const profileSchema = z.object({
-  id: z.string(),
+  id: z.string().catch(() => createId()),
   accountId: z.string().nullable().catch(defaults.accountId),
   hasCompletedOnboarding: z.boolean().catch(defaults.hasCompletedOnboarding),
   persona: z.enum(PERSONAS).catch(defaults.persona),
   /** Null stands for "Mixed or not sure". */
   dogBreedId: z.int().nullable().catch(defaults.dogBreedId),
-  units: z.enum(['metric', 'imperial']).catch(defaults.units),
+  units: z.enum(UNIT_SYSTEMS).catch(defaults.units),
   isDailyNoticeOn: z.boolean().catch(defaults.isDailyNoticeOn),
   dailyNoticeHour: z.int().min(0).max(23).catch(defaults.dailyNoticeHour),
   voiceOn: z.boolean().catch(defaults.voiceOn),
-  seasonOverride: z
-    .enum(['auto', 'summer', 'winter'])
-    .catch(defaults.seasonOverride),
+  seasonOverride: z.enum(SEASON_OVERRIDES).catch(defaults.seasonOverride),
   hasBikeLights: z.boolean().catch(defaults.hasBikeLights),
   birthYear: z.int().nullable().catch(defaults.birthYear),
   maxHeartRateBpm: z.int().nullable().catch(defaults.maxHeartRateBpm),

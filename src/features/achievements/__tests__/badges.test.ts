@@ -95,6 +95,19 @@ describe('after one outing', () => {
     expect(getCodes(getAwards(restarted))).toEqual(['outings_1']);
   });
 
+  test('an invalid award hides no other', async () => {
+    const award = { code: 'outings_10', earnedAtMs: 0, walkId: 'deleted-walk' };
+    services.storage.items.set(
+      'awards',
+      JSON.stringify({ version: 1, data: [{ code: 7 }, award] }),
+    );
+
+    const restarted = createTestServices({ storage: services.storage });
+    await startAchievements(restarted);
+
+    expect(getAwards(restarted)).toEqual([award]);
+  });
+
   test('deleting local data removes the badge', async () => {
     await deleteLocalData(services);
 

@@ -16,7 +16,7 @@ test('an invalid field takes its default and leaves the others', async () => {
   const services = createTestServices();
   services.storage.items.set(
     'profile',
-    '{"version":1,"data":{"id":"1","dailyNoticeHour":99,"units":"imperial"}}',
+    '{"version":1,"data":{"id":1,"dailyNoticeHour":99,"units":"imperial"}}',
   );
 
   await loadProfile(services);
