@@ -1,12 +1,21 @@
-import { screen } from '@testing-library/react-native';
-import { buildDailyWalks } from '../../../../test/fixtures/history';
+import { act, screen } from '@testing-library/react-native';
+import {
+  buildDailyWalks,
+  buildFinishedWalk,
+} from '../../../../test/fixtures/history';
 import { buildHourPlan } from '../../../../test/fixtures/hourPlan';
 import {
   buildPlannedRoute,
   ROUTE_START,
 } from '../../../../test/fixtures/routes';
+import { pressByRole, waitForQueries } from '../../../../test/interactions';
 import { renderWithServices } from '../../../../test/render';
-import { createTestServices } from '../../../../test/services';
+import { renderApp } from '../../../../test/renderApp';
+import {
+  createTestServices,
+  type TestServices,
+} from '../../../../test/services';
+import { ApiError } from '../../../api';
 import { getSavedRouteStore } from '../../routes';
 import { getHistoryStore } from '../../walk';
 import { HomeScreen } from '../screens/HomeScreen';
@@ -20,12 +29,14 @@ function createServices(options?: Parameters<typeof createTestServices>[0]) {
   return services;
 }
 
+async function renderHome(services: TestServices) {
+  renderWithServices(<HomeScreen />, services);
+  await waitForQueries(services);
+}
+
 test("shows today's best hour in the user's units", async () => {
-  renderWithServices(
-    <HomeScreen />,
-    createServices({ profile: { units: 'imperial' } }),
-  );
-  expect(await screen.findByText('8 – 9 PM')).toBeOnTheScreen();
+  await renderHome(createServices({ profile: { units: 'imperial' } }));
+  expect(screen.getByText('8 – 9 PM')).toBeOnTheScreen();
   expect(
     screen.getByText('Feels like 82° · UV 2 · 61% shade'),
   ).toBeOnTheScreen();
@@ -37,8 +48,7 @@ test('ranks the hours for the favourite walk', async () => {
   await getSavedRouteStore(services)
     .getState()
     .save(planned, { favourite: true });
-  renderWithServices(<HomeScreen />, services);
-  await screen.findByTestId('best-hour-card');
+  await renderHome(services);
   expect(services.weatherSource.rankHours).toHaveBeenCalledWith(
     expect.objectContaining({ polyline: planned.route.polyline }),
   );
@@ -47,8 +57,8 @@ test('ranks the hours for the favourite walk', async () => {
 test('asks for location when it is denied', async () => {
   const services = createServices();
   services.location.permission.status = 'denied';
-  renderWithServices(<HomeScreen />, services);
-  expect(await screen.findByText('Location is off')).toBeOnTheScreen();
+  await renderHome(services);
+  expect(screen.getByText('Location is off')).toBeOnTheScreen();
 });
 
 test('lists only the three newest walks', async () => {
@@ -56,7 +66,38 @@ test('lists only the three newest walks', async () => {
   await Promise.all(
     buildDailyWalks(5).map(getHistoryStore(services).getState().saveWalk),
   );
-  renderWithServices(<HomeScreen />, services);
-  await screen.findByTestId('best-hour-card');
+  await renderHome(services);
   expect(screen.getAllByRole('button', { name: /^Repeat / })).toHaveLength(3);
+});
+
+test('"See all" opens the history, not the saved routes', async () => {
+  const services = createServices();
+  await getSavedRouteStore(services).getState().save(buildPlannedRoute());
+  await getHistoryStore(services).getState().saveWalk(buildFinishedWalk());
+  await renderApp(services);
+  await waitForQueries(services);
+  await pressByRole('button', 'See all');
+  expect(screen.getByText('July 2026')).toBeOnTheScreen();
+});
+
+test('shows the season override when there is no hour plan', async () => {
+  const services = createServices({ profile: { seasonOverride: 'winter' } });
+  jest
+    .spyOn(services.weatherSource, 'rankHours')
+    .mockRejectedValue(new ApiError());
+  await renderHome(services);
+  expect(screen.getByText('Sun mode')).toBeOnTheScreen();
+});
+
+test('the rings are empty when the app returns after midnight', async () => {
+  const services = createServices();
+  await getHistoryStore(services).getState().saveWalk(buildFinishedWalk());
+  await renderHome(services);
+  await act(async () => {
+    services.appVisibility.setVisible(false);
+    services.clock.setTime(Date.parse('2026-07-16T00:00:30+02:00'));
+    services.appVisibility.setVisible(true);
+  });
+  await waitForQueries(services);
+  expect(screen.getByLabelText(/^Today\D*0 minutes/)).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Icon, IconDisc, Text } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatDistance, type Units } from '../../../lib/format';
-import { spacing, useIsLargeText } from '../../../theme';
+import { spacing, useIsLargeText, useIsNarrow } from '../../../theme';
 import { ExposureBar, RouteThumbnail, type PlannedRoute } from '../../routes';
 
 export interface Favourite {
@@ -26,6 +26,7 @@ export function FavouriteCard({
 }: FavouriteCardProps) {
   const { t } = useTranslation('home');
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const { name, route, weighting, notices } = planned;
   const isSunDown = notices.includes('sun_down');
 
@@ -47,9 +48,11 @@ export function FavouriteCard({
       isPadded={false}
       aria-label={t('favourite.repeat', { name, description })}
       onPress={onPress}
-      style={styles.card}
+      style={[styles.card, isNarrow && styles.narrowCard]}
     >
-      {!isLargeText && <RouteThumbnail route={route} />}
+      {!isLargeText && (
+        <RouteThumbnail route={route} width={isNarrow ? 64 : 80} />
+      )}
       <View style={styles.texts}>
         <View style={styles.label}>
           <Icon icon={Heart} size={14} color="heart" isFilled />
@@ -81,6 +84,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.md,
   },
+  narrowCard: { gap: spacing.sm },
   texts: { flex: 1, gap: spacing.xxs },
   label: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   labelText: { flexShrink: 1 },

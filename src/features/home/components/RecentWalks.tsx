@@ -9,7 +9,7 @@ import {
 } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatDay, type Units } from '../../../lib/format';
-import { spacing } from '../../../theme';
+import { spacing, useIsLargeText, useIsNarrow } from '../../../theme';
 import { formatLength } from '../../library';
 import { PERSONA_ICONS } from '../../profile';
 import type { WalkEntry } from '../../walk';
@@ -32,6 +32,8 @@ export function RecentWalks({
   onOpenLibrary,
 }: RecentWalksProps) {
   const { t } = useTranslation('home');
+  const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   return (
     <>
       <SectionHeader
@@ -55,7 +57,11 @@ export function RecentWalks({
           <View key={walk.id} style={styles.row}>
             <View style={styles.summary}>
               <ListRow
-                icon={PERSONA_ICONS[walk.persona]}
+                icon={
+                  isNarrow || isLargeText
+                    ? undefined
+                    : PERSONA_ICONS[walk.persona]
+                }
                 title={walk.name}
                 subtitle={`${formatDay(walk.startedAtMs, nowMs)} · ${formatLength(walk, units)}`}
                 trailing={null}

@@ -28,6 +28,7 @@ const meta = {
     walks: SAMPLE_WALKS.slice(0, 3),
     nowMs: HISTORY_NOW_MS,
     units: 'metric',
+    seasonOverride: 'auto',
     onRetry: () => {},
     onNewRoute: () => {},
     onOpenPlanner: () => {},
@@ -114,4 +115,24 @@ export const LocationOff: Story = {
     hourPlan: { status: 'unavailable', problem: 'locationOff' },
     favourite: null,
   },
+};
+
+export const LocationOffWithFavourite: Story = {
+  args: { onAllowLocation: () => {} },
+};
+
+export const AfterDarkInImperial: Story = {
+  args: {
+    nowMs: HISTORY_NOW_MS + 8 * 3_600_000,
+    hourPlan: {
+      status: 'ready',
+      plan: buildHourPlan({ hours: buildHourPlan().hours.slice(8) }),
+    },
+    favourite: {
+      planned: { ...planned, notices: ['sun_down'] },
+      isCurrent: true,
+    },
+    units: 'imperial',
+  },
+  parameters: { profile: { units: 'imperial' } },
 };

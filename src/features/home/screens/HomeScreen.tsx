@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useLocationPermission, useNow, useServices } from '../../../services';
 import { useRepeatWalk } from '../../library';
 import { useHourPlan } from '../../planner';
-import { useUnits } from '../../profile';
+import { useProfile } from '../../profile';
 import { openRepeat, useFavouriteRoute } from '../../routes';
 import { useWalkEntries } from '../../walk';
 import { useFavourite } from '../useFavourite';
@@ -14,7 +14,7 @@ export function HomeScreen() {
   const services = useServices();
   const navigation = useNavigation();
   const nowMs = useNow();
-  const units = useUnits();
+  const { units, seasonOverride } = useProfile();
   const walks = useWalkEntries();
   const repeatWalk = useRepeatWalk();
   const permission = useLocationPermission();
@@ -38,6 +38,7 @@ export function HomeScreen() {
       walks={walks.slice(0, RECENT_WALK_COUNT)}
       nowMs={nowMs}
       units={units}
+      seasonOverride={seasonOverride}
       onAllowLocation={
         savedFavourite && permission.isOff
           ? permission.requestAccess
@@ -48,7 +49,12 @@ export function HomeScreen() {
       onOpenPlanner={() => navigation.navigate('HourPlanner')}
       onRepeatFavourite={handleRepeatFavourite}
       onOpenProgress={() => navigation.navigate('Tabs', { screen: 'Progress' })}
-      onOpenLibrary={() => navigation.navigate('Tabs', { screen: 'Library' })}
+      onOpenLibrary={() =>
+        navigation.navigate('Tabs', {
+          screen: 'Library',
+          params: { section: 'walks' },
+        })
+      }
       onOpenWalk={walkId => navigation.navigate('WalkSummary', { walkId })}
       onRepeatWalk={repeatWalk}
     />

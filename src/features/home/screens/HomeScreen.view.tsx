@@ -1,19 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
-import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Plus from 'lucide-react-native/icons/plus';
-import Sun from 'lucide-react-native/icons/sun';
-import TreeDeciduous from 'lucide-react-native/icons/tree-deciduous';
 import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  Header,
-  Pill,
-  Screen,
-  Skeleton,
-  Text,
-} from '../../../components/ui';
+import { Button, Screen, Skeleton, Text } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
-import { formatLongDate } from '../../../lib/format';
 import { radius, spacing, useIsLargeText } from '../../../theme';
 import { RingsCard } from '../../achievements';
 import {
@@ -21,18 +10,15 @@ import {
   HourPlanProblemNotice,
   type HourPlanState,
 } from '../../planner';
+import type { Profile } from '../../profile';
 import { FavouriteCard, type Favourite } from '../components/FavouriteCard';
+import { HomeHeader } from '../components/HomeHeader';
 import { RecentWalks, type RecentWalksProps } from '../components/RecentWalks';
-
-const SEASON_PILLS = {
-  summer: { icon: TreeDeciduous, tone: 'primary' },
-  winter: { icon: Sun, tone: 'warning' },
-  neutral: { icon: CloudSun, tone: 'success' },
-} as const;
 
 export interface HomeViewProps extends RecentWalksProps {
   hourPlan: HourPlanState;
   favourite: Favourite | null;
+  seasonOverride: Profile['seasonOverride'];
   /** Set when location is off and the hour plan, which is for the favourite, does not say so. */
   onAllowLocation?: () => void;
   onRetry(): void;
@@ -42,16 +28,11 @@ export interface HomeViewProps extends RecentWalksProps {
   onOpenProgress(): void;
 }
 
-function getPartOfDay(timeMs: number) {
-  const hour = new Date(timeMs).getHours();
-  if (hour >= 18 || hour < 4) return 'evening';
-  return hour < 12 ? 'morning' : 'afternoon';
-}
-
 export function HomeView(props: HomeViewProps) {
   const {
     hourPlan,
     favourite,
+    seasonOverride,
     nowMs,
     units,
     onAllowLocation,
@@ -61,24 +42,14 @@ export function HomeView(props: HomeViewProps) {
   const { t } = useTranslation(['home', 'routes']);
   const isLargeText = useIsLargeText();
   const plan = hourPlan.status === 'ready' ? hourPlan.plan : null;
+  const season = seasonOverride === 'auto' ? plan?.weighting : seasonOverride;
   const credits = [
     plan?.forecastFetchedAt && t('routes:preview.forecastCredit'),
     favourite && t('mapCredit'),
   ].filter(Boolean);
   return (
     <Screen testID="home-screen">
-      <Header
-        eyebrow={formatLongDate(nowMs)}
-        title={t(`greetings.${getPartOfDay(nowMs)}`)}
-        trailing={
-          plan && (
-            <Pill
-              {...SEASON_PILLS[plan.weighting]}
-              label={t(`seasons.${plan.weighting}`)}
-            />
-          )
-        }
-      />
+      <HomeHeader nowMs={nowMs} season={season} />
       {hourPlan.status === 'loading' && (
         <Skeleton height={206} borderRadius={radius.card} />
       )}

@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Heart from 'lucide-react-native/icons/heart';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Card,
   Icon,
@@ -11,14 +11,12 @@ import {
 } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import type { Units } from '../../../lib/format';
-import { spacing, useIsLargeText } from '../../../theme';
+import { spacing, useIsLargeText, useIsNarrow } from '../../../theme';
 import { ExposureBar, RouteThumbnail, type SavedRoute } from '../../routes';
 import type { WalkEntry } from '../../walk';
 import { formatLength, formatWalkOutcome, formatWalkStart } from '../itemText';
 import type { LibraryItem } from '../libraryItems';
 import { WalkThumbnail } from './WalkThumbnail';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 function RouteDetails({ saved, units }: { saved: SavedRoute; units: Units }) {
   const { t } = useTranslation(['library', 'profile']);
@@ -42,9 +40,11 @@ function RouteDetails({ saved, units }: { saved: SavedRoute; units: Units }) {
       <Text variant="detail" color="textSecondary">
         {formatLength(saved.route, units)}
       </Text>
-      <View aria-hidden style={styles.exposure}>
-        <ExposureBar segments={saved.route.segments} />
-      </View>
+      {!saved.notices.includes('sun_down') && (
+        <View aria-hidden style={styles.exposure}>
+          <ExposureBar segments={saved.route.segments} />
+        </View>
+      )}
     </>
   );
 }
@@ -101,8 +101,7 @@ export function LibraryCard({
 }: LibraryCardProps) {
   const { t } = useTranslation('library');
   const isLargeText = useIsLargeText();
-  const thumbnailSize =
-    useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 68 : 88;
+  const thumbnailSize = useIsNarrow() ? 68 : 88;
   const thumbnail =
     item.type === 'route' ? (
       <RouteThumbnail route={item.route.route} width={thumbnailSize} />

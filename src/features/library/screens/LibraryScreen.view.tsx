@@ -103,6 +103,7 @@ export function LibraryView({
   const emptyList = isSectionEmpty ? (
     <EmptyState
       illustration={<FoldedMapIllustration />}
+      style={styles.emptySection}
       title={t(`empty.${section}.title`)}
       message={t(`empty.${section}.message`)}
       action={planAction}
@@ -110,6 +111,7 @@ export function LibraryView({
   ) : (
     <EmptyState
       icon={SearchX}
+      style={styles.emptySection}
       title={t('noMatch.title', { query: query.trim() })}
       message={t('noMatch.message')}
       secondaryAction={{

@@ -14,7 +14,12 @@ import {
 import { useTranslation } from '../../../i18n';
 import { createStyles, spacing, useIsLargeText } from '../../../theme';
 import { BreedPicker } from '../../pets';
-import { PERSONA_ICONS, PERSONAS, type Profile } from '../../profile';
+import {
+  PERSONA_ICONS,
+  PERSONAS,
+  UNIT_SYSTEMS,
+  type Profile,
+} from '../../profile';
 import {
   LocationFigure,
   ParkScene,
@@ -23,7 +28,6 @@ import {
 } from '../components/ParkScene';
 import { listSteps, type OnboardingStep } from '../steps';
 
-const UNITS = ['metric', 'imperial'] as const;
 const FIGURES: Partial<Record<OnboardingStep, () => React.JSX.Element>> = {
   welcome: RouteFigure,
   location: LocationFigure,
@@ -131,7 +135,7 @@ function StepContent({ step, choices, onChange }: OnboardingViewProps) {
     case 'units':
       return (
         <ListCard>
-          {UNITS.map(units => (
+          {UNIT_SYSTEMS.map(units => (
             <ListRow
               key={units}
               title={t(`profile:units.${units}`)}

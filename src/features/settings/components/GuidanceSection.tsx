@@ -16,10 +16,10 @@ import {
 import { useTranslation } from '../../../i18n';
 import { formatHourOfDay } from '../../../lib/format';
 import { spacing, useIsLargeText } from '../../../theme';
+import { UNIT_SYSTEMS } from '../../profile';
 import { OptionSheet } from './OptionSheet';
 import { getSheetProps, type ProfileSectionProps } from './sectionProps';
 
-const UNITS = ['metric', 'imperial'] as const;
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 
 export interface NoticeProps {
@@ -87,7 +87,7 @@ export function GuidanceSection(props: ProfileSectionProps & NoticeProps) {
       <OptionSheet
         {...getSheetProps(props, 'units')}
         title={t('guidance.units')}
-        options={UNITS.map(value => ({
+        options={UNIT_SYSTEMS.map(value => ({
           value,
           icon: Ruler,
           title: t(`profile:units.${value}`),

@@ -11,11 +11,10 @@ import {
 } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { BreedSheet, getBreedName } from '../../pets';
-import { PERSONA_ICONS, PERSONAS } from '../../profile';
+import { PERSONA_ICONS, PERSONAS, SEASON_OVERRIDES } from '../../profile';
 import { OptionSheet } from './OptionSheet';
 import { getSheetProps, type ProfileSectionProps } from './sectionProps';
 
-const SEASONS = ['auto', 'summer', 'winter'] as const;
 const SEASON_ICONS = { auto: SunSnow, summer: Sun, winter: Snowflake };
 
 export function RouteSection(props: ProfileSectionProps) {
@@ -72,7 +71,7 @@ export function RouteSection(props: ProfileSectionProps) {
       <OptionSheet
         {...getSheetProps(props, 'season')}
         title={t('routes.season')}
-        options={SEASONS.map(value => ({
+        options={SEASON_OVERRIDES.map(value => ({
           value,
           icon: SEASON_ICONS[value],
           title: t(`seasons.${value}.title`),
