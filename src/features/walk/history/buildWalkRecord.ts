@@ -46,7 +46,11 @@ export function buildWalkRecord(data: WalkData, ending: Ending): WalkRecord {
       hasTrack ? track : navigation.planned.line.points,
     ),
     ...details.vitals,
-    planned,
+    // A walk that turned back did not make the trip that the shortest route is for.
+    planned:
+      navigation.returnTarget === null
+        ? planned
+        : { ...planned, shortest: null },
     track: encodeTrack(track),
     stops: navigation.stops,
     shareId: details.shareId,

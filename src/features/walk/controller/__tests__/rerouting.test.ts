@@ -256,6 +256,17 @@ describe('returning', () => {
     ]);
   });
 
+  it('is not compared with the shortest route to the destination', async () => {
+    const shortest = { distanceM: 300, durationS: 225, shadePct: 0 };
+    const controller = await startOffline({ planned: { shortest } });
+    await controller.returnTo('start');
+    await walkToEnd();
+    const record = await getHistoryStore(services)
+      .getState()
+      .readWalk(getLatestEntry().id);
+    expect(record?.planned.shortest).toBeNull();
+  });
+
   it('drops the pending stops', async () => {
     const controller = await startOffline();
     await controller.addStop(CAFE);
