@@ -51,6 +51,7 @@ type Router struct {
 	region *region.Region
 	// edgeMidpoints is indexed like region.Edges.
 	edgeMidpoints []geo.Point
+	deadEnds      deadEnds
 	// components has one entry per persona and tier, up to the persona's highest tier.
 	components [region.PersonaCount][]*components
 	// lengthLandmarks bound the length of a route. accessibleLandmarks bound its cost for Senior and Stroller,
@@ -67,7 +68,7 @@ func GetRouter(r *region.Region) *Router {
 }
 
 func newRouter(r *region.Region) *Router {
-	router := &Router{region: r, edgeMidpoints: make([]geo.Point, len(r.Edges))}
+	router := &Router{region: r, edgeMidpoints: make([]geo.Point, len(r.Edges)), deadEnds: findDeadEnds(r)}
 	router.treePool.New = func() any { return newTree(len(r.Nodes)) }
 	for i := range r.Edges {
 		edge := &r.Edges[i]

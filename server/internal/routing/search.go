@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"math"
+	"slices"
 
 	"dapple.app/server/internal/region"
 )
@@ -25,7 +26,7 @@ type search struct {
 	*costModel
 	objective
 	// sources lead from the origin to nodes, and targets from nodes to the destination.
-	// Without targets the search settles everything within maxLengthM.
+	// Without targets the search settles everything within maxLengthM, apart from dead ends.
 	sources, targets []span
 	// estimate returns the remaining cost from a node. nil is Dijkstra's algorithm.
 	estimate func(node uint32) float32
@@ -53,6 +54,7 @@ func (s *search) run(ctx context.Context, t *tree) (path, float32, error) {
 	for i, target := range s.targets {
 		targetNodes[i] = getTailNode(s.region, target.edge)
 	}
+	approachNodes := s.deadEnds.listApproachNodes(targetNodes)
 
 	bestCost, bestIndex := infiniteCost, -1
 	for len(t.queue) > 0 {
@@ -77,7 +79,7 @@ func (s *search) run(ctx context.Context, t *tree) (path, float32, error) {
 			}
 		}
 		if s.maxLengthM == 0 || current.lengthM <= s.maxLengthM {
-			s.expandNode(t, node)
+			s.expandNode(t, node, approachNodes)
 		}
 	}
 	if bestIndex < 0 {
@@ -86,9 +88,15 @@ func (s *search) run(ctx context.Context, t *tree) (path, float32, error) {
 	return append(t.tracePath(s.region, targetNodes[bestIndex]), s.targets[bestIndex]), bestCost, nil
 }
 
-func (s *search) expandNode(t *tree, node uint32) {
+// expandNode offers a label to each neighbour of node, except in dead ends other than the sorted approachNodes.
+func (s *search) expandNode(t *tree, node uint32, approachNodes []uint32) {
 	current := &t.labels[node]
 	for _, arc := range s.region.GetArcs(node) {
+		if s.deadEnds.isEntered(node, arc.Target) {
+			if _, isApproach := slices.BinarySearch(approachNodes, arc.Target); !isApproach {
+				continue
+			}
+		}
 		costLimit := infiniteCost
 		if known := &t.labels[arc.Target]; known.generation == t.generation {
 			if known.isSettled {

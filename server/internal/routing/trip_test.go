@@ -171,3 +171,15 @@ func TestPedestrianSnapsToTheSeparateSidewalkOfAStreet(t *testing.T) {
 
 	assert.Equal(t, xy{200, 9}, roundToXY(planTrip(t, b, xy{200, 0}, forkEnd, newOuting(region.Walker)).Routes[0].Points[0]))
 }
+
+func TestTripRunsBetweenTheBranchesOfTwoDeadEnds(t *testing.T) {
+	b := newGrid(300)
+	b.AddWay(newFootway("West"), xy{0, 0}, xy{-100, 0}, xy{-600, 0})
+	b.AddWay(newFootway("West Branch"), xy{-100, 0}, xy{-100, -500})
+	b.AddWay(newFootway("East"), xy{300, 0}, xy{400, 0}, xy{900, 0})
+	b.AddWay(newFootway("East Branch"), xy{400, 0}, xy{400, -500})
+
+	route := planTrip(t, b, xy{-100, -450}, xy{400, -450}, newOuting(region.Walker)).Routes[0]
+
+	assert.Equal(t, []string{"West Branch", "West", "Row", "East", "East Branch"}, listNames(route))
+}
