@@ -12,10 +12,25 @@ export async function pressByRole(
 
 /** Waits until no query is fetching and the screen has rendered every result. */
 export async function waitForQueries(services: Services): Promise<void> {
-  let wasFetching: boolean;
+  const queryClient = getQueryClient(services);
+  const serializeStates = () =>
+    JSON.stringify(
+      queryClient
+        .getQueryCache()
+        .getAll()
+        .map(({ state }) => [
+          state.fetchStatus,
+          state.dataUpdateCount,
+          state.errorUpdateCount,
+        ]),
+    );
+  let previousStates: string;
   do {
-    wasFetching = getQueryClient(services).isFetching() > 0;
-    // React Query notifies its observers from a timer.
+    previousStates = serializeStates();
+    // React Query notifies its observers from a timer, and a render can start a dependent query.
     await act(() => new Promise<void>(resolve => setTimeout(resolve, 0)));
-  } while (wasFetching || getQueryClient(services).isFetching() > 0);
+  } while (
+    queryClient.isFetching() > 0 ||
+    serializeStates() !== previousStates
+  );
 }
