@@ -30,3 +30,11 @@ export function setIcon(id: string, icon: IconNode): void {
     createElement(icon, { 'aria-hidden': 'true' }),
   );
 }
+
+export function subscribeToVisibility(
+  listener: (isVisible: boolean) => void,
+): () => void {
+  const handleChange = () => listener(!document.hidden);
+  document.addEventListener('visibilitychange', handleChange);
+  return () => document.removeEventListener('visibilitychange', handleChange);
+}

@@ -31,7 +31,13 @@ import {
   type ViewerState,
 } from '../src/features/sharing/viewer/followShare';
 import { systemClock } from '../src/platform/native/clock';
-import { getElement, setIcon, setText, setTone } from './dom';
+import {
+  getElement,
+  setIcon,
+  setText,
+  setTone,
+  subscribeToVisibility,
+} from './dom';
 import { applyTheme } from './theme';
 import { createWalkMap, type WalkMap } from './walkMap';
 
@@ -97,10 +103,18 @@ const shares = createShares(createHttpClient(location.origin));
 
 applyTheme();
 renderPage();
-followShare({ shares, clock: systemClock }, shareId, state => {
-  viewerState = state;
-  renderPage();
-});
+followShare(
+  {
+    shares,
+    clock: systemClock,
+    appVisibility: { subscribe: subscribeToVisibility },
+  },
+  shareId,
+  state => {
+    viewerState = state;
+    renderPage();
+  },
+);
 systemClock.setInterval(
   () => viewerState.phase === 'live' && renderPage(),
   VIEWER_REFRESH_INTERVAL_MS,

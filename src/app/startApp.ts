@@ -7,13 +7,17 @@ import { startPetAdvisories } from '../features/pets';
 import { startDailyNotice } from '../features/planner';
 import { loadProfile } from '../features/profile';
 import { loadSavedRoutes } from '../features/routes';
-import { startSharing } from '../features/sharing';
+import { endOrphanedShare, startSharing } from '../features/sharing';
 import { loadWalks } from '../features/walk';
 import { startWearableSync } from '../features/wearable';
 import { startDeepLinks } from '../navigation/deepLinks';
 import { startNoticeNavigation } from '../navigation/noticeNavigation';
 import { startWalkNavigation } from '../navigation/walkNavigation';
-import { memoizePerServices, type Services } from '../services';
+import {
+  memoizePerServices,
+  startBackgroundRefresh,
+  type Services,
+} from '../services';
 import { startFailedWriteAlerts } from './failedWriteAlerts';
 
 type StartupStep = (services: Services) => void | Promise<void>;
@@ -34,6 +38,7 @@ const STARTUP_STEPS: StartupStep[] = [
   loadSession,
   startSharing,
   loadWalks,
+  endOrphanedShare,
   startAchievements,
   startPetAdvisories,
   startPromptActions,
@@ -41,6 +46,7 @@ const STARTUP_STEPS: StartupStep[] = [
   startDailyNotice,
   startNoticeNavigation,
   startDeepLinks,
+  startBackgroundRefresh,
 ];
 
 export type StartupStatus = 'idle' | 'starting' | 'ready' | 'failed';

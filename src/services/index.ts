@@ -1,3 +1,7 @@
+export {
+  startBackgroundRefresh,
+  subscribeToBackgroundRefresh,
+} from './backgroundRefresh';
 export { memoizePerServices } from './memoizePerServices';
 export { getQueryClient } from './queryClient';
 export { createApiServices, type ApiServices, type Services } from './services';

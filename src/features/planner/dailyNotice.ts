@@ -6,7 +6,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { HourPlan } from '../../api';
 import { t } from '../../i18n';
 import { formatHourRange, type Units } from '../../lib/format';
-import type { Services } from '../../services';
+import { subscribeToBackgroundRefresh, type Services } from '../../services';
 import { getProfile, getProfileStore } from '../profile';
 import {
   findFavouriteRoute,
@@ -181,7 +181,6 @@ export function startDailyNotice(services: Services): void {
   services.appVisibility.subscribe(
     () => getProfile(services).isDailyNoticeOn && reschedule(),
   );
-  // The user can turn background refresh off; the notices then rely on the forecast of the last launch.
-  services.backgroundRefresh.register(reschedule).catch(() => {});
+  subscribeToBackgroundRefresh(services, reschedule);
   rescheduleIfChanged();
 }

@@ -6,4 +6,5 @@ export {
 export { ShareNotice } from './components/ShareNotice';
 export { ShareViewerScreen } from './screens/ShareViewerScreen';
 export { ShareWalkScreen } from './screens/ShareWalkScreen';
+export { endOrphanedShare } from './shareActions';
 export { startSharing } from './startSharing';

@@ -8,7 +8,7 @@ import { deliverWrites } from './delivery';
 import { dispatchShareAction, getShareState } from './shareStore';
 
 /**
- * Shares the walk in progress, or else the next walk, with `plannedPolyline` as its route until it starts.
+ * Shares the walk in progress, or else the next walk if it follows `plannedPolyline`.
  * Any earlier link is revoked. Rejects with an `ApiError`.
  */
 export async function createShare(
@@ -28,7 +28,14 @@ export async function createShare(
       polyline,
     }),
   );
-  dispatchShareAction(services, { type: 'created', id, url, audience, nowMs });
+  dispatchShareAction(services, {
+    type: 'created',
+    id,
+    url,
+    plannedPolyline: walk?.planned.route.polyline ?? plannedPolyline,
+    audience,
+    nowMs,
+  });
   // The walk finished during the request, and its share must not pass to the next walk.
   if (controller.getWalkId() !== walkId) {
     dispatchShareAction(services, { type: 'walkFinished', reason: 'ended' });
@@ -39,6 +46,14 @@ export async function createShare(
 export function stopSharing(services: Services): Promise<boolean> {
   dispatchShareAction(services, { type: 'stopped' });
   return deliverWrites(services);
+}
+
+/** Ends the share of a walk that `loadWalks` did not restore, as when the app was killed while the walk ended. */
+export function endOrphanedShare(services: Services): void {
+  const isAwaitingWalk = getShareState(services).share?.walkId === null;
+  if (!isAwaitingWalk && !getActiveWalk(services)) {
+    dispatchShareAction(services, { type: 'walkFinished', reason: 'ended' });
+  }
 }
 
 /** Opens the system share sheet with the current link. */

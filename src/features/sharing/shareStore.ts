@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
 import {
   memoizePerServices,
@@ -7,6 +8,7 @@ import {
 } from '../../services';
 import { getRecordStorage } from '../../storage';
 import { useSession } from '../auth';
+import { isSameRoute } from './core/isSameRoute';
 import { reduceShareState, type ShareAction } from './core/shareMachine';
 import {
   INITIAL_SHARE_STATE,
@@ -56,6 +58,20 @@ export function useShareState<Value>(
   select: (state: ShareState) => Value,
 ): Value {
   return useStore(getShareStore(useServices()), ({ state }) => select(state));
+}
+
+/** True when the open link awaits a walk on a route other than `plannedPolyline`. */
+export function useHasLinkForOtherRoute(plannedPolyline?: string): boolean {
+  const sharedPolyline = useShareState(({ share }) =>
+    share?.walkId === null ? share.plannedPolyline : undefined,
+  );
+  return useMemo(
+    () =>
+      sharedPolyline !== undefined &&
+      plannedPolyline !== undefined &&
+      !isSameRoute(sharedPolyline, plannedPolyline),
+    [sharedPolyline, plannedPolyline],
+  );
 }
 
 export function useShareStatus(): ShareStatus {

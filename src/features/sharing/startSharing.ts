@@ -1,7 +1,7 @@
 import { t } from '../../i18n';
 import { formatTime } from '../../lib/format';
 import type { Unsubscribe } from '../../platform';
-import type { Services } from '../../services';
+import { subscribeToBackgroundRefresh, type Services } from '../../services';
 import { subscribeToLocalDataDeletion } from '../../storage';
 import { getSessionStore, subscribeToAccount } from '../auth';
 import {
@@ -36,7 +36,11 @@ function followWalk(services: Services): void {
     if (!walk) {
       return;
     }
-    dispatchShareAction(services, { type: 'walkUpdated', walk });
+    dispatchShareAction(services, {
+      type: 'walkUpdated',
+      walk,
+      plannedPolyline: walk.planned.route.polyline,
+    });
     const { share } = getShareState(services);
     if (!share) {
       return;
@@ -70,16 +74,16 @@ function followWalk(services: Services): void {
   });
 }
 
-/** Delivers each write at once, and retries on a timer, on reconnection and after a sign-in. */
+/** Delivers each write at once, and retries on a timer, on reconnection, after a sign-in and in a background refresh. */
 function scheduleDelivery(services: Services): void {
   let cancelTimer: Unsubscribe | null = null;
 
-  function retryDelivery() {
+  async function retryDelivery() {
     dispatchShareAction(services, {
       type: 'timePassed',
       nowMs: services.clock.now(),
     });
-    deliverWrites(services);
+    await deliverWrites(services);
   }
 
   function updateTimer() {
@@ -106,6 +110,7 @@ function scheduleDelivery(services: Services): void {
   getSessionStore(services).subscribe(
     ({ session }) => session && retryDelivery(),
   );
+  subscribeToBackgroundRefresh(services, retryDelivery);
   updateTimer();
   retryDelivery();
 }

@@ -12,6 +12,8 @@ export const sharing = {
     watchersHint: 'A reminder for you. You send the link in the next step.',
     name: 'Your name (optional)',
     nameHint: 'Shown to the people watching.',
+    replacesLink:
+      'You have a link for another route. Sharing this one stops that link.',
     confirm: 'Start sharing',
     signIn: 'Sign in to share',
     errors: {
@@ -55,6 +57,8 @@ export const sharing = {
     stopped: 'Sharing stopped',
     stoppedOffline:
       'Sharing stopped. The link closes as soon as Dapple can be reached.',
+    stoppedSignedOut:
+      'Sharing stopped. Sign in to close the link, which still shows your last position.',
     hint: 'Opens sharing',
   },
   invitation: 'Follow my walk live on Dapple: {{url}}',
@@ -66,8 +70,11 @@ export const sharing = {
     expiringMessage: 'A link lasts 6 hours. Send a new one to keep sharing.',
     expiringSpoken:
       'Your sharing link ends soon. Open Dapple to send a new one.',
-    lapsedTitle: 'Sharing has stopped',
-    lapsedMessage: 'Your link no longer works. Send a new one to keep sharing.',
+    linkClosedTitle: 'Sharing has stopped',
+    linkClosedMessage:
+      'Your link no longer works. Send a new one to keep sharing.',
+    otherRouteTitle: 'This walk isn’t shared',
+    otherRouteMessage: 'Your link was for another route, so it has stopped.',
     renew: 'Send a new link',
     dismiss: 'Not now',
   },

@@ -5,6 +5,7 @@ import {
   type TestServices,
 } from '../../../../test/services';
 import { ApiError } from '../../../api';
+import { startBackgroundRefresh } from '../../../services';
 import { updateProfile } from '../../profile';
 import { getSavedRouteStore } from '../../routes';
 import { listNoticeTimes, startDailyNotice } from '../dailyNotice';
@@ -27,6 +28,7 @@ async function startNotices(
     .save(buildPlannedRoute({ name: 'River loop' }), { favourite: true });
   prepareServices?.(services);
   startDailyNotice(services);
+  startBackgroundRefresh(services);
   await services.backgroundRefresh.runTask();
   return services;
 }

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { encodePolyline } from '../../../lib/geo';
 import type { WalkSample } from '../core/pings';
 import {
   getNextWrite,
@@ -13,6 +14,10 @@ import {
 } from '../core/shareState';
 
 const PARAMETERS = { seed: 7, numRuns: 150 };
+const PLANNED_POLYLINE = encodePolyline([
+  { lat: 0, lng: 0 },
+  { lat: 0.01, lng: 0 },
+]);
 const HOUR_MS = 3_600_000;
 
 const stepArbitrary = fc.record({
@@ -83,13 +88,18 @@ function runSteps(steps: Step[]): Transition[] {
         type: 'created',
         id: `share-${stepIndex}`,
         url: '',
+        plannedPolyline: PLANNED_POLYLINE,
         audience: state.audience,
         nowMs,
       });
     } else if (type === 'walk') {
       for (let index = 0; index < count; index++) {
         nowMs += 15_000;
-        dispatch({ type: 'walkUpdated', walk: buildSample(walkIndex, nowMs) });
+        dispatch({
+          type: 'walkUpdated',
+          walk: buildSample(walkIndex, nowMs),
+          plannedPolyline: PLANNED_POLYLINE,
+        });
       }
     } else if (type === 'reroute') {
       dispatch({ type: 'routeChanged', polyline: `route-${stepIndex}` });

@@ -12,12 +12,13 @@ import {
   walkGrid,
 } from '../../../../test/walking';
 import { ApiError } from '../../../api';
-import { decodePolyline, getDistanceM } from '../../../lib/geo';
+import { decodePolyline, encodePolyline, getDistanceM } from '../../../lib/geo';
+import { startBackgroundRefresh } from '../../../services';
 import { deleteLocalData } from '../../../storage';
 import { getSession, loadSession, setSession } from '../../auth';
 import { signOut } from '../../auth/account';
 import { getActiveWalk, getWalkController, loadWalks } from '../../walk';
-import { createShare, stopSharing } from '../shareActions';
+import { createShare, endOrphanedShare, stopSharing } from '../shareActions';
 import { getShareState } from '../shareStore';
 import { startSharing } from '../startSharing';
 
@@ -54,6 +55,7 @@ async function restartApp({
   await loadSession(services);
   await startSharing(services);
   await loadWalks(services);
+  endOrphanedShare(services);
   await services.clock.advance(0);
   return services;
 }
@@ -87,6 +89,41 @@ test('a share made before Start sends no position until the walk starts', async 
     id: record.walkId,
     shareId: 'share-1',
   });
+});
+
+test('a walk on another route revokes the share, which receives neither its route nor a position', async () => {
+  const services = await startSignedIn();
+  const polyline = encodePolyline([
+    getGridPoint(0, 0),
+    getGridPoint(400, 0),
+    getGridPoint(400, 600),
+  ]);
+  await createShare(services, AUDIENCE, polyline);
+
+  await startGridWalk(services);
+  await walkGrid(services, [0, 0], [0, 20]);
+
+  expect(services.shares.records[0]).toMatchObject({
+    polyline,
+    pings: [],
+    endReason: 'revoked',
+  });
+  expect(getShareState(services).lapseReason).toBe('otherRoute');
+});
+
+test('the same route with other vertices keeps the share', async () => {
+  const services = await startSignedIn();
+  const polyline = encodePolyline([
+    getGridPoint(0, 0),
+    getGridPoint(0, 123),
+    getGridPoint(0, 600),
+    getGridPoint(400, 600),
+  ]);
+  await createShare(services, AUDIENCE, polyline);
+
+  await startGridWalk(services);
+
+  expect(getActiveWalk(services)?.shareId).toBe('share-1');
 });
 
 test('a moving walker pings every 15 s', async () => {
@@ -203,6 +240,42 @@ test('a restored walk keeps its share', async () => {
   });
 });
 
+test('a background refresh delivers the end of a walk that ended offline', async () => {
+  const { services, controller, record } = await startSharedWalk();
+  startBackgroundRefresh(services);
+  services.shares.error = new ApiError();
+  controller.end();
+  await services.clock.advance(0);
+  services.shares.error = null;
+
+  await services.backgroundRefresh.runTask();
+
+  expect(record.endReason).toBe('ended');
+});
+
+test('a share ends at start-up when its walk is not restored', async () => {
+  const { services, record } = await startSharedWalk();
+  const keys = await services.storage.getAllKeys();
+  for (const key of keys.filter(name => name.includes(record.walkId))) {
+    await services.storage.removeItem(key);
+  }
+
+  const restarted = await restartApp(services);
+
+  expect(getActiveWalk(restarted)).toBeNull();
+  expect(record.endReason).toBe('ended');
+});
+
+test('a share made before Start survives a restart', async () => {
+  const services = await startSignedIn();
+  await createShare(services, AUDIENCE, GRID_ROUTE.polyline);
+  await services.clock.advance(0);
+
+  const restarted = await restartApp(services);
+
+  expect(getShareState(restarted).share?.id).toBe('share-1');
+});
+
 test('a walk that ends while its link is being created leaves no share', async () => {
   const services = await startSignedIn();
   await startGridWalk(services);
@@ -227,7 +300,7 @@ test.each(['not_found', 'share_ended'] as const)('%s is final', async code => {
   expect(getShareState(services)).toMatchObject({
     share: null,
     queuedEnds: [],
-    hasLapsed: true,
+    lapseReason: 'linkClosed',
   });
 });
 

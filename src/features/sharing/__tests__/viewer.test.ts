@@ -4,6 +4,7 @@ import {
   createFakeClock,
   DEFAULT_START_TIME_MS,
 } from '../../../../dev/fakes/platform/clock';
+import { createFakeAppVisibility } from '../../../../dev/fakes/platform/device';
 import {
   buildLiveShare,
   buildPing,
@@ -16,13 +17,17 @@ import { followShare, type ViewerState } from '../viewer/followShare';
 function openViewer() {
   const shares = createFakeShares();
   const clock = createFakeClock();
+  const appVisibility = createFakeAppVisibility();
   const states: ViewerState[] = [];
-  const stopFollowing = followShare({ shares, clock }, 'share-1', state =>
-    states.push(state),
+  const stopFollowing = followShare(
+    { shares, clock, appVisibility },
+    'share-1',
+    state => states.push(state),
   );
   return {
     shares,
     clock,
+    appVisibility,
     stopFollowing,
     getState: () => states.at(-1),
     emitEvent: (event: ShareEvent) =>
@@ -56,7 +61,7 @@ test('a repeated snapshot does not make a ping from a fast clock look new', asyn
     lastPing: buildPing({ ts: '2030-01-01T00:00:00Z' }),
   });
   viewer.emitEvent({ type: 'snapshot', share });
-  await viewer.clock.advance(70_000);
+  await viewer.clock.advance(30_000);
 
   viewer.emitEvent({ type: 'snapshot', share });
 
@@ -80,6 +85,43 @@ test('a lost connection keeps the map and reconnects', async () => {
 
   expect(viewer.getState()).toMatchObject({ phase: 'live', isConnected: true });
 });
+
+test('a dead connection is detected before "No signal" is due', async () => {
+  const viewer = openViewer();
+  viewer.emitEvent({ type: 'snapshot', share: buildLiveShare() });
+  viewer.shares.error = new ApiError();
+
+  await viewer.clock.advance(55_000);
+
+  expect(viewer.getState()).toMatchObject({ isConnected: false });
+});
+
+test('a viewer that wakes from sleep is disconnected until it has fetched the share', async () => {
+  const viewer = openViewer();
+  viewer.emitEvent({ type: 'snapshot', share: buildLiveShare() });
+  jest.spyOn(viewer.shares, 'getShare').mockResolvedValue(buildLiveShare());
+  viewer.appVisibility.setVisible(false);
+  jest
+    .spyOn(viewer.clock, 'now')
+    .mockReturnValue(DEFAULT_START_TIME_MS + 600_000);
+
+  viewer.appVisibility.setVisible(true);
+
+  expect(viewer.getState()).toMatchObject({ isConnected: false });
+  await viewer.clock.advance(0);
+  expect(viewer.getState()).toMatchObject({ isConnected: true });
+});
+
+test.each(['<b>Mum</b>', '$t(sharing:title)', '{{name}}', '$& $1'])(
+  'the display name %s stays text',
+  displayName => {
+    const state = buildViewerState({ displayName });
+
+    expect(describeLiveWalk(state, DEFAULT_START_TIME_MS).title).toBe(
+      `${displayName}’s walk`,
+    );
+  },
+);
 
 test('a handshake that hangs falls back to a plain request', async () => {
   const viewer = openViewer();

@@ -26,8 +26,9 @@ type Story = StoryObj<typeof meta>;
 
 export const Expiring: Story = {};
 export const SignedOut: Story = { args: { notice: { type: 'signedOut' } } };
+export const OtherRoute: Story = { args: { notice: { type: 'otherRoute' } } };
 export const RenewalFailed: Story = {
-  args: { notice: { type: 'lapsed' }, failure: 'unreachable' },
+  args: { notice: { type: 'linkClosed' }, failure: 'unreachable' },
 };
 export const Controls: Story = {
   render: () => (

@@ -6,7 +6,7 @@ import { useShareState, useShareStatus, type ShareStatus } from '../shareStore';
 import { ShareNoticeView, type ShareNoticeViewProps } from './ShareNotice.view';
 
 function getNotice(
-  { share, hasLapsed }: ShareState,
+  { share, lapseReason }: ShareState,
   status: ShareStatus,
 ): ShareNoticeViewProps['notice'] | null {
   if (status === 'signedOut') {
@@ -15,7 +15,7 @@ function getNotice(
   if (share?.isExpiring) {
     return { type: 'expiring', expiresAtMs: share.expiresAtMs };
   }
-  return hasLapsed ? { type: 'lapsed' } : null;
+  return lapseReason && { type: lapseReason };
 }
 
 function DismissibleNotice({ notice }: Pick<ShareNoticeViewProps, 'notice'>) {

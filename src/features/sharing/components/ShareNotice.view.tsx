@@ -4,11 +4,12 @@ import { Banner, Button, Text } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatTime } from '../../../lib/format';
 import { shadows, spacing } from '../../../theme';
+import type { LapseReason } from '../core/shareState';
 import type { ShareFailure } from '../hooks/useCreateShare';
 
 export interface ShareNoticeViewProps {
   notice:
-    | { type: 'signedOut' | 'lapsed' }
+    | { type: 'signedOut' | LapseReason }
     | { type: 'expiring'; expiresAtMs: number };
   isCreating: boolean;
   failure: ShareFailure | null;
@@ -31,7 +32,7 @@ export function ShareNoticeView({
   return (
     <Banner
       tone="warning"
-      icon={isSignedOut ? undefined : Timer}
+      icon={notice.type === 'expiring' ? Timer : undefined}
       title={title}
       message={t(`notices.${notice.type}Message`)}
       style={styles.banner}

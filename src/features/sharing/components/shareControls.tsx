@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useShareStatus } from '../shareStore';
+import { useHasLinkForOtherRoute, useShareStatus } from '../shareStore';
 import {
   OpenShareRowView,
   ShareButtonView,
@@ -9,8 +9,10 @@ import {
 
 function useShareControl(plannedPolyline?: string): ShareControlProps {
   const navigation = useNavigation();
+  const status = useShareStatus();
+  const hasLinkForOtherRoute = useHasLinkForOtherRoute(plannedPolyline);
   return {
-    status: useShareStatus(),
+    status: hasLinkForOtherRoute ? 'off' : status,
     onPress: () => navigation.navigate('ShareWalk', { plannedPolyline }),
   };
 }

@@ -1,4 +1,5 @@
 import type { LocationPing, WalkEndReason } from '../../../api';
+import { isSameRoute } from './isSameRoute';
 import { getDuePing, type WalkSample } from './pings';
 import type {
   ActiveShare,
@@ -23,10 +24,11 @@ export type ShareAction =
       type: 'created';
       id: string;
       url: string;
+      plannedPolyline: string;
       audience: Audience;
       nowMs: number;
     }
-  | { type: 'walkUpdated'; walk: WalkSample }
+  | { type: 'walkUpdated'; walk: WalkSample; plannedPolyline: string }
   | { type: 'routeChanged'; polyline: string }
   | { type: 'walkFinished'; reason: WalkEndReason }
   | { type: 'stopped' }
@@ -47,21 +49,25 @@ function updateShare(
 
 /** Drops the queued pings with the share: no position leaves the device after the end. */
 function endShare(state: ShareState, reason: QueuedEnd['reason']): ShareState {
-  const { share, queuedEnds, hasLapsed } = state;
+  const { share, queuedEnds, lapseReason } = state;
   if (!share) {
-    return hasLapsed ? { ...state, hasLapsed: false } : state;
+    return lapseReason ? { ...state, lapseReason: null } : state;
   }
   const end = { shareId: share.id, reason, expiresAtMs: share.expiresAtMs };
   return {
     ...state,
     share: null,
-    hasLapsed: false,
+    lapseReason: null,
     queuedEnds: [...queuedEnds, end],
   };
 }
 
 function dropShare(state: ShareState, share: ActiveShare): ShareState {
-  return { ...state, share: null, hasLapsed: share.walkId !== null };
+  return {
+    ...state,
+    share: null,
+    lapseReason: share.walkId === null ? null : 'linkClosed',
+  };
 }
 
 function removeEnds(
@@ -85,13 +91,25 @@ function applyExpiry(state: ShareState, nowMs: number): ShareState {
     : state;
 }
 
+/** Binds a share that has no walk yet to `walkId`, or revokes it if that walk takes another route. */
+function bindWalk(
+  state: ShareState,
+  walkId: string,
+  plannedPolyline: string,
+): ShareState {
+  const { share } = state;
+  if (!share || share.walkId !== null) {
+    return state;
+  }
+  return isSameRoute(share.plannedPolyline, plannedPolyline)
+    ? updateShare(state, { walkId })
+    : { ...endShare(state, 'revoked'), lapseReason: 'otherRoute' };
+}
+
 function applyWalk(state: ShareState, walk: WalkSample): ShareState {
   const { share } = state;
   if (!share) {
     return state;
-  }
-  if (share.walkId === null) {
-    return applyWalk(updateShare(state, { walkId: walk.id }), walk);
   }
   if (share.walkId !== walk.id) {
     return endShare(state, 'ended');
@@ -137,6 +155,7 @@ export function reduceShareState(
         share: {
           id: action.id,
           url: action.url,
+          plannedPolyline: action.plannedPolyline,
           walkId: null,
           expiresAtMs: action.nowMs + SHARE_LIFETIME_MS,
           isExpiring: false,
@@ -147,7 +166,11 @@ export function reduceShareState(
       };
     case 'walkUpdated':
       return applyWalk(
-        applyExpiry(state, action.walk.updatedAtMs),
+        bindWalk(
+          applyExpiry(state, action.walk.updatedAtMs),
+          action.walk.id,
+          action.plannedPolyline,
+        ),
         action.walk,
       );
     case 'routeChanged':

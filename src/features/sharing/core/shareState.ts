@@ -11,6 +11,8 @@ const pingSchema = z.object({
 const activeShareSchema = z.object({
   id: z.string(),
   url: z.string(),
+  /** The route that the user agreed to share. A walk on another route is not shared. */
+  plannedPolyline: z.string(),
   /** Null until a walk starts. The share then belongs to that walk only. */
   walkId: z.string().nullable(),
   /** On the device's clock, which can differ from the server's. */
@@ -34,26 +36,29 @@ const audienceSchema = z.object({
   watcherLabels: z.array(z.string()),
 });
 
+const lapseReasonSchema = z.enum(['linkClosed', 'otherRoute']);
+
 const shareStateSchema = z.object({
   share: activeShareSchema.nullable(),
   /** Shares that are over on the device, but not yet on the server. */
   queuedEnds: z.array(queuedEndSchema),
   /** Of the current share, or else of the last one, as the form's defaults. */
   audience: audienceSchema,
-  /** The share of the walk in progress ended without the user asking. */
-  hasLapsed: z.boolean(),
+  /** Why the walk in progress is not shared, although the user made a link and did not stop it. */
+  lapseReason: lapseReasonSchema.nullable(),
 });
 
 export type ActiveShare = z.infer<typeof activeShareSchema>;
 export type QueuedEnd = z.infer<typeof queuedEndSchema>;
 export type Audience = z.infer<typeof audienceSchema>;
+export type LapseReason = z.infer<typeof lapseReasonSchema>;
 export type ShareState = z.infer<typeof shareStateSchema>;
 
 export const INITIAL_SHARE_STATE: ShareState = {
   share: null,
   queuedEnds: [],
   audience: { displayName: '', watcherLabels: [] },
-  hasLapsed: false,
+  lapseReason: null,
 };
 
 export const SHARE_STATE_FORMAT: RecordFormat<ShareState> = {

@@ -8,6 +8,7 @@ const meta = {
     fields: { watchers: 'Anna, Ben', displayName: 'Mum' },
     errors: {},
     isSignedIn: true,
+    hasLinkForOtherRoute: false,
     isCreating: false,
     failure: null,
     onFieldsChange: () => {},
@@ -22,6 +23,7 @@ export const Filled: Story = {};
 export const SignedOut: Story = {
   args: { isSignedIn: false, fields: { watchers: '', displayName: '' } },
 };
+export const OtherRoute: Story = { args: { hasLinkForOtherRoute: true } };
 export const Creating: Story = { args: { isCreating: true } };
 export const Offline: Story = { args: { failure: 'unreachable' } };
 export const Invalid: Story = {

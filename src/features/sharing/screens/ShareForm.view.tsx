@@ -28,6 +28,7 @@ export interface ShareFormViewProps {
   fields: AudienceFields;
   errors: AudienceErrors;
   isSignedIn: boolean;
+  hasLinkForOtherRoute: boolean;
   isCreating: boolean;
   failure: ShareFailure | null;
   onFieldsChange: (changes: Partial<AudienceFields>) => void;
@@ -60,7 +61,11 @@ export function ShareFormView({
         </>
       }
     >
-      <ShareIllustration isLive />
+      {props.hasLinkForOtherRoute ? (
+        <Banner tone="warning" message={t('form.replacesLink')} />
+      ) : (
+        <ShareIllustration isLive />
+      )}
       <Card style={styles.terms}>
         <Text role="heading" variant="bodyStrong">
           {t('form.title')}

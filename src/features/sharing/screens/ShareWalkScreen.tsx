@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { showToast } from '../../../components/ui';
 import { t } from '../../../i18n';
 import { useServices } from '../../../services';
-import { useRequestSignIn, useSession } from '../../auth';
+import { getSession, useRequestSignIn, useSession } from '../../auth';
 import { getActiveWalk } from '../../walk';
 import {
   formatWatcherLabels,
@@ -13,7 +13,11 @@ import {
 } from '../core/audienceForm';
 import { useCreateShare } from '../hooks/useCreateShare';
 import { sendShareLink, stopSharing } from '../shareActions';
-import { useShareState, useShareStatus } from '../shareStore';
+import {
+  useHasLinkForOtherRoute,
+  useShareState,
+  useShareStatus,
+} from '../shareStore';
 import { ShareDetailsView } from './ShareDetails.view';
 import { ShareFormView } from './ShareForm.view';
 
@@ -28,6 +32,7 @@ export function ShareWalkScreen({
   const requestSignIn = useRequestSignIn();
   const isSignedIn = useSession() !== null;
   const status = useShareStatus();
+  const hasLinkForOtherRoute = useHasLinkForOtherRoute(plannedPolyline);
   const share = useShareState(state => state.share);
   const audience = useShareState(state => state.audience);
   const { createLink, isCreating, failure } = useCreateShare(plannedPolyline);
@@ -54,17 +59,16 @@ export function ShareWalkScreen({
     setIsConfirmingStop(false);
     navigation.goBack();
     const isRevoked = await stopSharing(services);
+    const queuedMessage = getSession(services)
+      ? t('sharing:details.stoppedOffline')
+      : t('sharing:details.stoppedSignedOut');
     showToast({
-      message: t(
-        isRevoked
-          ? 'sharing:details.stopped'
-          : 'sharing:details.stoppedOffline',
-      ),
+      message: isRevoked ? t('sharing:details.stopped') : queuedMessage,
       isLong: !isRevoked,
     });
   }
 
-  return share && status !== 'off' ? (
+  return share && status !== 'off' && !hasLinkForOtherRoute ? (
     <ShareDetailsView
       status={status}
       url={share.url}
@@ -82,6 +86,7 @@ export function ShareWalkScreen({
       fields={fields}
       errors={errors}
       isSignedIn={isSignedIn}
+      hasLinkForOtherRoute={hasLinkForOtherRoute}
       isCreating={isCreating}
       failure={failure}
       onFieldsChange={changes => {

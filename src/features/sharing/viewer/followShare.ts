@@ -6,15 +6,16 @@ import {
   type ShareEvent,
   type Shares,
 } from '../../../api';
-import type { Clock, Unsubscribe } from '../../../platform';
+import type { AppVisibility, Clock, Unsubscribe } from '../../../platform';
 
 // This directory imports no React Native module: the browser page in web/ uses it too.
 
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 15_000;
 const HANDSHAKE_TIMEOUT_MS = 8_000;
-/** A dead connection looks like a silent one, so it is replaced after more than the longest ping interval. */
-const IDLE_TIMEOUT_MS = 75_000;
+/** A dead connection looks like an idle one, so it is replaced after a missed ping and before "No signal" is due. */
+const MOVING_IDLE_TIMEOUT_MS = 40_000;
+const STATIONARY_IDLE_TIMEOUT_MS = 75_000;
 
 export interface LiveViewerState {
   phase: 'live';
@@ -28,6 +29,12 @@ export type ViewerState =
   | { phase: 'loading' | 'unreachable' | 'unknown' }
   | { phase: 'ended'; reason: ShareEndReason }
   | LiveViewerState;
+
+interface ViewerServices {
+  shares: Shares;
+  clock: Clock;
+  appVisibility: Pick<AppVisibility, 'subscribe'>;
+}
 
 export const INITIAL_VIEWER_STATE: ViewerState = { phase: 'loading' };
 
@@ -87,18 +94,25 @@ function applyError(state: ViewerState, error: unknown): ViewerState {
     : { phase: 'unreachable' };
 }
 
+function getIdleTimeoutMs(state: ViewerState): number {
+  return state.phase === 'live' && state.share.lastPing?.status === 'moving'
+    ? MOVING_IDLE_TIMEOUT_MS
+    : STATIONARY_IDLE_TIMEOUT_MS;
+}
+
 /**
  * Reports each state of a share until it ends. When the WebSocket fails, a plain request gives the cause or
  * the current state before the next attempt, so a network that blocks WebSockets still gets updates.
  */
 export function followShare(
-  { shares, clock }: { shares: Shares; clock: Clock },
+  { shares, clock, appVisibility }: ViewerServices,
   shareId: string,
   onChange: (state: ViewerState) => void,
 ): Unsubscribe {
   let state = INITIAL_VIEWER_STATE;
   let isStopped = false;
   let retryDelayMs = FIRST_RETRY_DELAY_MS;
+  let lastEventAtMs = clock.now();
   let closeStream: Unsubscribe | undefined;
   let cancelTimer: Unsubscribe | undefined;
 
@@ -109,6 +123,7 @@ export function followShare(
 
   function stopFollowing() {
     isStopped = true;
+    unsubscribeFromVisibility();
     disconnect();
   }
 
@@ -138,18 +153,37 @@ export function followShare(
     }
   }
 
+  /** A sleeping phone runs no timers and loses its socket, which says nothing about the walker's signal. */
+  function handleVisibilityChange(isVisible: boolean) {
+    const idleMs = clock.now() - lastEventAtMs;
+    if (
+      isVisible &&
+      state.phase === 'live' &&
+      idleMs > getIdleTimeoutMs(state)
+    ) {
+      publishState({ ...state, isConnected: false });
+      recoverConnection();
+    }
+  }
+
   function openStream() {
+    disconnect();
     startTimer(recoverConnection, HANDSHAKE_TIMEOUT_MS);
     closeStream = shares.streamShare(shareId, {
       onEvent(event) {
         retryDelayMs = FIRST_RETRY_DELAY_MS;
-        startTimer(recoverConnection, IDLE_TIMEOUT_MS);
-        publishState(applyEvent(state, event, clock.now()));
+        lastEventAtMs = clock.now();
+        const nextState = applyEvent(state, event, lastEventAtMs);
+        startTimer(recoverConnection, getIdleTimeoutMs(nextState));
+        publishState(nextState);
       },
       onClose: recoverConnection,
     });
   }
 
+  const unsubscribeFromVisibility = appVisibility.subscribe(
+    handleVisibilityChange,
+  );
   openStream();
   return stopFollowing;
 }
