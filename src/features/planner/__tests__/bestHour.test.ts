@@ -53,6 +53,14 @@ describe('findBetterHour', () => {
     ).toBe(later);
   });
 
+  test("suggests tomorrow once today's best hour is chosen", () => {
+    const chosen = buildRankedHour(5, { rank: 2, score: 0.6 });
+    const tomorrow = buildRankedHour(15, { score: 0.9 });
+    expect(
+      findBetterHour([chosen, tomorrow], Date.parse(chosen.time), NOW_MS),
+    ).toBe(tomorrow);
+  });
+
   test('does not suggest waiting for a small gain', () => {
     expect(
       findBetterHour(

@@ -1,4 +1,5 @@
 import type { Meta, StoryObj } from '@storybook/react-native';
+import { HISTORY_NOW_MS } from '../../../../test/fixtures/history';
 import { buildHourPlan } from '../../../../test/fixtures/hourPlan';
 import {
   buildPlannedRoute,
@@ -9,9 +10,13 @@ import { PetAdvisories } from '../../pets';
 import { getBuilderStore } from '../../routes';
 import { BetterHourButton, BetterHourHint } from './BetterHour';
 
+const departureAt = new Date(HISTORY_NOW_MS).toISOString();
 const planned = buildPlannedRoute({
+  departureAt,
   persona: 'pet',
-  weatherHours: [buildWeatherHour({ tempC: 32, feelsC: 33 })],
+  weatherHours: [
+    buildWeatherHour({ time: departureAt, tempC: 32, feelsC: 33 }),
+  ],
 });
 
 function servePlan(plan = buildHourPlan()) {

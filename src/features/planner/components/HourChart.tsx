@@ -51,6 +51,12 @@ export function HourChart({
     return (isOtherDay && barColors.otherDay) || barColors.daylight;
   }
 
+  function getLabel(time: string, index: number): string {
+    if (index === 0) return t('now');
+    const hasRoom = hours.length - index >= labelInterval / 2;
+    return hasRoom ? formatHour(Date.parse(time)) : '';
+  }
+
   function getBarStyle(hour: RankedHour) {
     if (!hour.isDaylight)
       return { height: MIN_BAR_HEIGHT / 2, backgroundColor: barColors.dark };
@@ -80,7 +86,7 @@ export function HourChart({
                 style={{ flex: Math.min(labelInterval, hours.length - index) }}
                 numberOfLines={1}
               >
-                {index === 0 ? t('now') : formatHour(Date.parse(time))}
+                {getLabel(time, index)}
               </Text>
             ),
         )}
