@@ -8,7 +8,7 @@ import {
   type AddedStop,
 } from '../walk';
 import type { StopRequest } from './request/parseStopRequest';
-import { getSpokenName, wordOutcome } from './stopText';
+import { describeOutcome, getSpokenName } from './stopText';
 
 // Each attempt can cost two requests to the server while the walker waits.
 const MAX_ATTEMPT_COUNT = 3;
@@ -141,7 +141,7 @@ async function returnToStart(services: Services): Promise<StopOutcome> {
 
 function announceOutcome(services: Services, outcome: StopOutcome) {
   if (outcome.type !== 'cancelled') {
-    const text = wordOutcome(outcome, getProfile(services).units);
+    const text = describeOutcome(outcome, getProfile(services).units);
     getWalkController(services).speak(text, 'high');
   }
   return outcome;

@@ -38,7 +38,7 @@ export function describeFailure(failure: Failure) {
 }
 
 /** Returns the sentence to speak for `outcome`. */
-export function wordOutcome(
+export function describeOutcome(
   outcome: Exclude<StopOutcome, { type: 'cancelled' }>,
   units: Units,
 ): string {

@@ -1,4 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  listPendingStopNames,
+  NEAR_CAFE,
+  startLoop,
+} from '../../../../test/fixtures/stops';
 import { pressByRole } from '../../../../test/interactions';
 import { renderWithServices } from '../../../../test/render';
 import type { TestServices } from '../../../../test/services';
@@ -8,7 +13,6 @@ import { getActiveWalk, getWalkController } from '../../walk';
 import { getAddStopStore } from '../addStopStore';
 import { AddStopButton } from '../components/AddStopButton';
 import { AddStopSheet } from '../screens/AddStopSheet';
-import { listPendingStopNames, NEAR_CAFE, startLoop } from './stopFixtures';
 
 async function openSheet(places?: Place[]) {
   const loop = await startLoop(places);

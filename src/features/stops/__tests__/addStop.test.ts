@@ -1,17 +1,17 @@
 import { getGridPoint } from '../../../../test/fixtures/corridor';
-import { createTestServices } from '../../../../test/services';
-import { walkCurrentLeg } from '../../../../test/walking';
-import { ApiError } from '../../../api';
-import { getDistanceM } from '../../../lib/geo';
-import { getActiveWalk, getWalkController } from '../../walk';
-import { requestStop } from '../addStop';
 import {
   buildCafe,
   FAR_CAFE,
   listPendingStopNames,
   NEAR_CAFE,
   startLoop,
-} from './stopFixtures';
+} from '../../../../test/fixtures/stops';
+import { createTestServices } from '../../../../test/services';
+import { walkCurrentLeg } from '../../../../test/walking';
+import { ApiError } from '../../../api';
+import { getDistanceM } from '../../../lib/geo';
+import { getActiveWalk, getWalkController } from '../../walk';
+import { requestStop } from '../addStop';
 
 const COFFEE = { type: 'category', category: 'coffee' } as const;
 

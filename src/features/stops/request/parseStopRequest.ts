@@ -5,9 +5,11 @@ import {
   ARTICLES,
   CLAUSE_CLOSERS,
   CLAUSE_OPENERS,
+  CONDITION_WORDS,
   CONVERSATION_WORDS,
   HESITATIONS,
   LEADING_PHRASES,
+  LOCATION_STATEMENTS,
   NAVIGATION_PHRASES,
   NEGATIONS,
   STREET_TYPES,
@@ -83,7 +85,10 @@ interface Remainder {
 function listTrimmedStarts(remainder: Remainder): Remainder[] {
   const text = remainder.words.join(' ');
   const prefix = findLongest(PREFIXES, phrase => text.startsWith(`${phrase} `));
-  if (prefix === undefined) {
+  const isStatement = LOCATION_STATEMENTS.some(phrase =>
+    `${text} `.startsWith(`${phrase} `),
+  );
+  if (prefix === undefined || isStatement) {
     return [remainder];
   }
   return [
@@ -181,6 +186,14 @@ function extractName(words: string[]): Remainder {
     : shortest;
 }
 
+/** False for a negation that leaves the request intact: "no, take me home" or "I don't feel well". */
+function hasNegation(words: string[]): boolean {
+  return words.some((word, index) => {
+    const exceptions = word === 'no' ? CLAUSE_OPENERS : CONDITION_WORDS;
+    return NEGATIONS.includes(word) && !exceptions.includes(words[index + 1]);
+  });
+}
+
 /** Returns null for speech that asks for no stop. It is strict, because the microphone also hears other people. */
 export function parseSpokenRequest(transcript: string): StopRequest | null {
   const allWords = splitWords(transcript);
@@ -188,7 +201,7 @@ export function parseSpokenRequest(transcript: string): StopRequest | null {
     (word, index) => index > 0 && CLAUSE_CLOSERS.includes(word),
   );
   const words = closerIndex < 0 ? allWords : allWords.slice(0, closerIndex);
-  if (words.some(word => NEGATIONS.includes(word))) {
+  if (hasNegation(words)) {
     return null;
   }
   const target = findTargetInAnyClause(words);

@@ -15,17 +15,18 @@ export const TARGET_PHRASES: Record<Target, string[]> = {
   water: parsePhrases(`water, drinking water, tap water, water fountain,
     drinking fountain, fountain, water tap, water point, bubbler, drink,
     thirsty, refill, refill my bottle, fill my bottle, fill my water bottle,
-    fill up my bottle, fill up my water bottle, my dog is thirsty,
-    dog is thirsty, my dog needs water, dog needs water`),
+    fill up my bottle, fill up my water bottle, top up my bottle, parched,
+    dehydrated, out of water, top up my water bottle`),
   toilets: parsePhrases(`toilet, restroom, rest room, bathroom, washroom, loo,
     wc, lavatory, ladies, gents, ladies room, mens room, pee, wee,
-    convenience, baby changing, change a nappy, change a diaper`),
+    convenience, baby changing, change a nappy, change a diaper, changing,
+    spend a penny, disabled toilet, accessible toilet`),
   bench: parsePhrases(`bench, park bench, seat, sit, sit down, rest, rest stop,
     break, breather, picnic table, tired, my feet hurt, my legs hurt,
-    catch my breath`),
+    catch my breath, exhausted, worn out, rest my legs, rest my feet`),
   food: parsePhrases(`food, eat, hungry, starving, snack, lunch, dinner,
     breakfast, bite, bite to eat, restaurant, bakery, bakeries, sandwich, pub,
-    ice cream, takeaway, takeout`),
+    ice cream, takeaway, takeout, peckish`),
   pharmacy: parsePhrases(`pharmacy, pharmacies, chemist, drugstore,
     drug store, medicine, plaster, band aid, sunscreen, sun cream`),
   grocery: parsePhrases(`grocery, groceries, grocer, grocery store,
@@ -38,7 +39,8 @@ export const TARGET_PHRASES: Record<Target, string[]> = {
     transit`),
   home: parsePhrases(`home, back, back home, start, back to the start,
     back to start, starting point, where i started, where we started,
-    back to where i started, back to where we started, turn back`),
+    back to where i started, back to where we started, turn back,
+    turn around, turn round`),
 };
 
 /** After one of these, any name is taken as a place to search for. */
@@ -47,7 +49,8 @@ export const NAVIGATION_PHRASES = parsePhrases(`route me to, route us to,
   lead me to, walk me to, bring me to, direct me to, navigate to,
   navigate me to, go to, head to, walk to, get to, stop at, stop by,
   stop off at, swing by, go via, go past, detour to, directions to, way to,
-  where is, wheres, find, find me, find us, search for, look for, looking for`);
+  where is, wheres, find, find me, find us, search for, look for, looking for,
+  nearest, closest`);
 
 /** These can come before the target, in any number and order. */
 export const LEADING_PHRASES = parsePhrases(`hey, hi, ok, okay, dapple, so,
@@ -61,9 +64,12 @@ export const LEADING_PHRASES = parsePhrases(`hey, hi, ok, okay, dapple, so,
   show me, tell me, help me, give me, get me, take me, take us, route me,
   guide me, lead me, bring me, navigate, go, head, get, grab, buy, have, take,
   use, catch, add, make, stop, to, for, at, somewhere, someplace, anywhere,
-  something, place, spot, a, an, the, some, any, another, nearest, closest,
+  something, place, spot, a, an, the, some, any, another,
   nearby, next, local, public, good, nice, cold, cup of, glass of, bottle of,
-  drink of, sip of, number`);
+  drink of, sip of, number, yeah, yes, excuse me, would love, kill for,
+  id kill for, feel like, any chance of, bursting for, which way is, run, ran,
+  needs, wants, he needs, she needs, my son, my daughter, baby, my baby, kids,
+  my kids, dog, dog is, my dog, my dog is, my legs are, my feet are, shady, shaded`);
 
 /** These can follow the target. */
 export const TRAILING_PHRASES = parsePhrases(`please, thanks, thank you, now,
@@ -72,7 +78,14 @@ export const TRAILING_PHRASES = parsePhrases(`please, thanks, thank you, now,
   close to me, on the way, on my way, along the way, on the route, en route,
   as a stop, for me, for us, for a bit, for a while, for a minute,
   for a moment, for the dog, for my dog, for the kids, if possible,
-  if you can, somewhere, anywhere, is, dapple`);
+  if you can, somewhere, anywhere, is, dapple, and, please love, mate, cheers,
+  very much, badly, really badly, in the shade, thats open, would be nice,
+  would be good, would be great`);
+
+/** These say where the speaker is. "I'm home" must not turn the walk around. */
+export const LOCATION_STATEMENTS = ['im', 'i am', 'we are'].flatMap(subject =>
+  ['at', 'home', 'back'].map(word => `${subject} ${word}`),
+);
 
 export const ARTICLES = parsePhrases('a, an, the, to');
 
@@ -88,10 +101,14 @@ export const CLAUSE_CLOSERS = parsePhrases('because, cause, before, then');
 export const NEGATIONS = parsePhrases(`no, not, dont, didnt, doesnt, never,
   wont, cancel`);
 
+/** A negation before one of these describes the speaker: "I don't feel well". */
+export const CONDITION_WORDS = parsePhrases('feel, feeling, well');
+
 /** A place name has none of these, so they mark conversation. */
 export const CONVERSATION_WORDS = parsePhrases(`i, im, me, my, you, your, he,
   him, his, she, her, we, us, they, them, it, its, is, are, was, were, this,
-  that, what, out, today, tomorrow, yesterday, sleep, bed, lovely, nice`);
+  that, what, out, today, tomorrow, yesterday, sleep, bed, lovely, nice,
+  which, busy, minute, minutes`);
 
 /** A name that ends in one of these is an address even without "take me to". */
 export const STREET_TYPES = parsePhrases(`street, st, road, rd, avenue, ave,
