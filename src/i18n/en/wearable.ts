@@ -36,6 +36,12 @@ export const wearable = {
     confirm: 'End walk',
     cancel: 'Keep going',
   },
+  homeConfirmation: {
+    title: 'Head home?',
+    message: 'Back to where you started.',
+    confirm: 'Head back',
+    cancel: 'Keep going',
+  },
   stops: {
     coffee: 'Coffee',
     water: 'Water',

@@ -1,34 +1,20 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { createFakeWearablePlatform } from '../../../../dev/fakes/platform/wearablePlatform';
+import { screen } from '@testing-library/react-native';
 import { buildPlannedRoute } from '../../../../test/fixtures/routes';
 import { createTestServices } from '../../../../test/services';
 import { getHeartRateStore, startGuardian } from '../../guardian';
 import { getBuilderStore, getSavedRouteStore } from '../../routes';
 import { getActiveWalk, getWalkController } from '../../walk';
-import { startWearableSync } from '../phone/startWearableSync';
-import { startWristController, WristApp } from '../wrist';
+import { connectWearable } from './connectWearable';
 
 const FAVOURITE = buildPlannedRoute({ id: 'favourite', name: 'River walk' });
 
-/** The real phone features and the real watch app, joined by the fake transport. */
 async function startDevices() {
   const phone = createTestServices();
-  const wearable = createFakeWearablePlatform(phone);
   await startGuardian(phone);
   await getSavedRouteStore(phone)
     .getState()
     .save(FAVOURITE, { favourite: true });
-  startWearableSync(phone);
-  render(<WristApp controller={startWristController(wearable)} />);
-
-  const advanceTime = (durationS: number) =>
-    act(() => phone.clock.advance(durationS * 1000));
-  async function pressButton(name: string) {
-    fireEvent.press(screen.getByRole('button', { name }));
-    await advanceTime(1);
-  }
-  await advanceTime(0);
-  return { phone, wearable, advanceTime, pressButton };
+  return connectWearable(phone);
 }
 
 async function startWalking() {

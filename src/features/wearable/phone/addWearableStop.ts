@@ -1,6 +1,10 @@
 import { capitalize } from '../../../lib/guide';
 import type { Services } from '../../../services';
-import { requestStop, type StopRequest } from '../../stops';
+import {
+  MIN_NOTABLE_DETOUR_S,
+  requestStop,
+  type StopRequest,
+} from '../../stops';
 import type { CommandResult, StopChoice } from '../protocol/messages';
 
 const STOP_REQUESTS: Record<StopChoice, StopRequest> = {
@@ -20,7 +24,10 @@ export async function addWearableStop(
       return {
         status: 'stop_added',
         name: capitalize(outcome.stop.name),
-        addedDurationS: outcome.addedDurationS,
+        addedDurationS:
+          outcome.addedDurationS >= MIN_NOTABLE_DETOUR_S
+            ? outcome.addedDurationS
+            : 0,
       };
     // The next state shows these: the walk is heading back, or has ended.
     case 'returning':

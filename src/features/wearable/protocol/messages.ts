@@ -60,6 +60,7 @@ const resultSchema = z.discriminatedUnion('status', [
   z.object({
     status: z.literal('stop_added'),
     name: z.string(),
+    /** 0 for a stop that is on the way. */
     addedDurationS: z.number(),
   }),
 ]);

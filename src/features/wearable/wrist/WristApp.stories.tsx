@@ -129,6 +129,11 @@ export const StopAdded: Story = {
     notice: { status: 'stop_added', name: 'Café Linden', addedDurationS: 240 },
   },
 };
+export const StopOnTheWay: Story = {
+  args: {
+    notice: { status: 'stop_added', name: 'The toilets', addedDurationS: 0 },
+  },
+};
 export const StopOffline: Story = { args: { notice: { status: 'offline' } } };
 export const NothingNearby: Story = {
   args: { notice: { status: 'nothing_nearby' } },
@@ -138,6 +143,7 @@ export const NeedsPhone: Story = {
 };
 export const Failed: Story = { args: { notice: { status: 'failed' } } };
 export const EndConfirmation: Story = { args: { page: 'endConfirmation' } };
+export const HomeConfirmation: Story = { args: { page: 'homeConfirmation' } };
 export const WalkEnded: Story = {
   args: { notice: { status: 'walk_ended', walk: buildWalk() } },
 };

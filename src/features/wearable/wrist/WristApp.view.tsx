@@ -6,7 +6,7 @@ import { t } from '../../../i18n';
 import type { Action } from '../protocol/messages';
 import { WristDialog } from './components/WristPage';
 import {
-  EndConfirmation,
+  Confirmation,
   NoticeScreen,
   ProgressScreen,
   ReturnPrompt,
@@ -16,7 +16,8 @@ import { StopList } from './screens/StopList';
 import { WalkFace } from './screens/WalkFace';
 import type { WristState } from './wristController';
 
-export type WalkPage = 'figures' | 'stops' | 'endConfirmation';
+export type WalkPage =
+  'figures' | 'stops' | 'endConfirmation' | 'homeConfirmation';
 
 export interface WristAppViewProps extends WristState {
   page: WalkPage;
@@ -109,14 +110,27 @@ function CurrentScreen(props: WristAppViewProps) {
     case 'stops':
       return (
         <StopList
-          onChoose={choice => onAction({ type: 'addStop', choice })}
+          onChoose={choice =>
+            choice === 'home'
+              ? onPageChange('homeConfirmation')
+              : onAction({ type: 'addStop', choice })
+          }
           onBack={showFigures}
         />
       );
     case 'endConfirmation':
       return (
-        <EndConfirmation
+        <Confirmation
+          type={page}
           onConfirm={() => onAction({ type: 'end' })}
+          onCancel={showFigures}
+        />
+      );
+    case 'homeConfirmation':
+      return (
+        <Confirmation
+          type={page}
+          onConfirm={() => onAction({ type: 'addStop', choice: 'home' })}
           onCancel={showFigures}
         />
       );

@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Flag from 'lucide-react-native/icons/flag';
+import House from 'lucide-react-native/icons/house';
 import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -57,19 +58,30 @@ export function ReturnPrompt({ onConfirm, onCancel }: QuestionProps) {
   );
 }
 
-export function EndConfirmation({ onConfirm, onCancel }: QuestionProps) {
-  const texts = t('wearable:endConfirmation', { returnObjects: true });
-  // The End button was on the right, so a double tap there lands on Keep going.
+const CONFIRMATION_STYLES = {
+  endConfirmation: { icon: Flag, tone: 'danger' },
+  homeConfirmation: { icon: House, tone: 'primary' },
+} as const;
+
+interface ConfirmationProps extends QuestionProps {
+  type: keyof typeof CONFIRMATION_STYLES;
+}
+
+/** Guards an action that cannot be undone. */
+export function Confirmation({ type, onConfirm, onCancel }: ConfirmationProps) {
+  const texts = t(`wearable:${type}`, { returnObjects: true });
+  const { icon, tone } = CONFIRMATION_STYLES[type];
+  // End and Home are on the right, so a double tap on either lands on Keep going.
   return (
     <WristDialog
-      icon={Flag}
-      iconColor="danger"
+      icon={icon}
+      iconColor={tone}
       title={texts.title}
       message={texts.message}
     >
       <RoundButton
         icon={Check}
-        variant="danger"
+        variant={tone}
         label={texts.confirm}
         onPress={onConfirm}
       />
@@ -95,9 +107,12 @@ function describeNotice(
         icon: MapPinCheck,
         iconColor: 'success',
         title: notice.name,
-        message: t('wearable:notices.stopAdded', {
-          duration: formatDuration(notice.addedDurationS),
-        }),
+        message:
+          notice.addedDurationS > 0
+            ? t('wearable:notices.stopAdded', {
+                duration: formatDuration(notice.addedDurationS),
+              })
+            : t('stops:result.onTheWay'),
       };
     case 'walk_ended':
       return {
