@@ -40,10 +40,8 @@ export interface MapMarker {
   /** The phone draws `content` once as a bitmap, so change `id` when its appearance changes. */
   id: string;
   position: LatLng;
-  /** A view with a fixed size. It handles no touches of its own. */
+  /** A view with a fixed size, centred on `position`. It handles no touches of its own. */
   content: ReactElement;
-  /** The part of `content` that sits on `position`. Defaults to `center`. */
-  anchor?: 'center' | 'bottom';
   /** Compass direction in which the top of `content` points. Without it, the marker stays upright. */
   rotationDeg?: number;
   accessibilityLabel?: string;

@@ -70,7 +70,6 @@ const Z_INDEX_STEP = 10_000;
 export function LeafletMarker({ map, marker, zIndex }: MarkerProps) {
   const {
     position,
-    anchor,
     rotationDeg = 0,
     accessibilityLabel,
     onPress,
@@ -98,10 +97,9 @@ export function LeafletMarker({ map, marker, zIndex }: MarkerProps) {
       .setZIndexOffset(zIndex * Z_INDEX_STEP);
   }, [layer, position.lat, position.lng, zIndex]);
 
-  const translateY = anchor === 'bottom' ? '-100%' : '-50%';
   const style = {
     width: 'max-content',
-    transform: `translate(-50%, ${translateY}) rotate(${rotationDeg}deg)`,
+    transform: `translate(-50%, -50%) rotate(${rotationDeg}deg)`,
   };
   return createPortal(
     <div

@@ -17,6 +17,7 @@ const MAX_FIX_AGE_MS = 30_000;
 const CURRENT_FIX_TIMEOUT_MS = 15_000;
 // Below this speed the bearing is noise, and Android reports a missing bearing as 0.
 const MIN_HEADING_SPEED_MPS = 0.4;
+const RESTART_DELAY_MS = 10_000;
 const PERMISSION_DENIED_CODE = 1;
 
 const WATCH_OPTIONS = {
@@ -72,6 +73,28 @@ export function createLocationProvider(clock: Clock): LocationProvider {
   const fixes = createEmitter<LocationFix>();
   const errors = createEmitter<LocationError>();
   let watchId: number | null = null;
+  let cancelRestart: (() => void) | null = null;
+
+  function cancelScheduledRestart() {
+    cancelRestart?.();
+    cancelRestart = null;
+  }
+
+  function stopWatch() {
+    cancelScheduledRestart();
+    if (watchId !== null) {
+      Geolocation.clearWatch(watchId);
+      watchId = null;
+    }
+  }
+
+  // On Android, a watch that starts while location is switched off stays dead after it is switched on.
+  function scheduleRestart() {
+    cancelRestart ??= clock.setTimeout(() => {
+      stopWatch();
+      startWatchIfPermitted();
+    }, RESTART_DELAY_MS);
+  }
 
   // Android throws a SecurityException on its main thread when a watch starts without permission.
   async function startWatchIfPermitted() {
@@ -79,8 +102,16 @@ export function createLocationProvider(clock: Clock): LocationProvider {
       errors.emit(new LocationError('permission_denied'));
     } else if (watchId === null && fixes.getListenerCount() > 0) {
       watchId = Geolocation.watchPosition(
-        position => fixes.emit(convertPosition(position)),
-        error => errors.emit(convertError(error)),
+        position => {
+          cancelScheduledRestart();
+          fixes.emit(convertPosition(position));
+        },
+        error => {
+          if (Platform.OS === 'android') {
+            scheduleRestart();
+          }
+          errors.emit(convertError(error));
+        },
         WATCH_OPTIONS,
       );
     }
@@ -94,9 +125,8 @@ export function createLocationProvider(clock: Clock): LocationProvider {
     startWatchIfPermitted();
     return () => {
       subscriptions.forEach(unsubscribe => unsubscribe());
-      if (watchId !== null && fixes.getListenerCount() === 0) {
-        Geolocation.clearWatch(watchId);
-        watchId = null;
+      if (fixes.getListenerCount() === 0) {
+        stopWatch();
       }
     };
   };

@@ -93,16 +93,10 @@ test('recentres after the camera was free', () => {
   expect(mockAnimateCamera).toHaveBeenCalledTimes(2);
 });
 
-test('raises a bottom-anchored marker by half its height for Apple Maps', () => {
-  const content = <View testID="pin" />;
+test('rotates the content of a marker for Apple Maps', () => {
+  const content = <View />;
   renderMap({
-    markers: [{ id: 'pin', position: CENTER, anchor: 'bottom', content }],
+    markers: [{ id: 'arrow', position: CENTER, rotationDeg: 90, content }],
   });
-  fireEvent(screen.getByTestId('pin'), 'layout', {
-    nativeEvent: { layout: { height: 40 } },
-  });
-  expect(screen.getByTestId('marker').props.centerOffset).toEqual({
-    x: 0,
-    y: -20,
-  });
+  expect(JSON.stringify(screen.toJSON())).toContain('"rotate":"90deg"');
 });

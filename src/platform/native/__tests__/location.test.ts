@@ -1,6 +1,8 @@
 import Geolocation, {
+  type GeolocationError,
   type GeolocationResponse,
 } from '@react-native-community/geolocation';
+import { Platform } from 'react-native';
 import { checkMultiple } from 'react-native-permissions';
 import { createFakeClock } from '../../../../dev/fakes/platform';
 import { createLocationProvider } from '../location';
@@ -116,4 +118,30 @@ test('getCurrentFix times out after 15 s and releases the receiver', async () =>
   await clock.advance(15_000);
   expect(await failure).toMatchObject({ code: 'timeout' });
   expect(Geolocation.clearWatch).toHaveBeenCalled();
+});
+
+describe('after an error on Android', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  async function startFailingWatch() {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const { clock, provider } = createProvider();
+    provider.watchFixes(jest.fn());
+    await clock.advance(0);
+    watchPosition.mock.calls[0][1]?.({ code: 2 } as GeolocationError);
+    return clock;
+  }
+
+  test('restarts a watch that delivers no fix for 10 s', async () => {
+    const clock = await startFailingWatch();
+    await clock.advance(10_000);
+    expect(watchPosition).toHaveBeenCalledTimes(2);
+  });
+
+  test('keeps a watch that recovers', async () => {
+    const clock = await startFailingWatch();
+    emitPosition({});
+    await clock.advance(10_000);
+    expect(watchPosition).toHaveBeenCalledTimes(1);
+  });
 });

@@ -71,7 +71,7 @@ interface MarkerLayerProps {
   mapHeadingDeg: number;
 }
 
-/** Google Maps places and turns a marker with `anchor` and `rotation`; Apple Maps has neither. */
+/** Google Maps rotates a marker with `rotation`. Apple Maps ignores it, so there the content is rotated. */
 export function MarkerLayer({
   marker,
   zIndex,
@@ -79,7 +79,6 @@ export function MarkerLayer({
 }: MarkerLayerProps) {
   const { rotationDeg } = marker;
   const [isTrackingView, setIsTrackingView] = useState(true);
-  const [height, setHeight] = useState(0);
   useEffect(() => {
     const timer = setTimeout(
       () => setIsTrackingView(false),
@@ -88,7 +87,6 @@ export function MarkerLayer({
     return () => clearTimeout(timer);
   }, []);
 
-  const isBottomAnchored = marker.anchor === 'bottom';
   const contentStyle = Platform.OS === 'ios' &&
     rotationDeg !== undefined && {
       transform: [{ rotate: `${rotationDeg - mapHeadingDeg}deg` }],
@@ -96,8 +94,7 @@ export function MarkerLayer({
   return (
     <Marker
       coordinate={toNativeLatLng(marker.position)}
-      anchor={{ x: 0.5, y: isBottomAnchored ? 1 : 0.5 }}
-      centerOffset={{ x: 0, y: isBottomAnchored ? -height / 2 : 0 }}
+      anchor={{ x: 0.5, y: 0.5 }}
       flat={rotationDeg !== undefined}
       rotation={rotationDeg}
       tracksViewChanges={isTrackingView}
@@ -106,10 +103,7 @@ export function MarkerLayer({
       onPress={marker.onPress}
       stopPropagation
     >
-      <View
-        collapsable={false}
-        onLayout={event => setHeight(event.nativeEvent.layout.height)}
-      >
+      <View collapsable={false}>
         <View style={contentStyle}>{marker.content}</View>
       </View>
     </Marker>
