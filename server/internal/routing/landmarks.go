@@ -24,7 +24,7 @@ type landmarks struct {
 	nodeCosts [][landmarkCount]float32
 }
 
-// newLandmarks places the landmarks around the rim of the largest component, and runs Dijkstra's algorithm from each.
+// newLandmarks selects landmarks on the boundary of the largest component, and runs Dijkstra's algorithm from each.
 // getCost returns infiniteCost for an edge that is not part of the graph.
 func newLandmarks(r *region.Region, c *components, getCost func(wholeEdge span) float32) *landmarks {
 	l := &landmarks{region: r, edgeCosts: make([]float32, len(r.Edges)), nodeCosts: make([][landmarkCount]float32, len(r.Nodes))}
@@ -35,7 +35,7 @@ func newLandmarks(r *region.Region, c *components, getCost func(wholeEdge span) 
 	group.SetLimit(runtime.GOMAXPROCS(0))
 	for index := range landmarkCount {
 		group.Go(func() error {
-			for node, cost := range l.measureCostsFrom(findRimNode(r, c, 2*math.Pi*float64(index)/landmarkCount)) {
+			for node, cost := range l.measureCostsFrom(findExtremeNode(r, c, 2*math.Pi*float64(index)/landmarkCount)) {
 				if cost < infiniteCost {
 					l.nodeCosts[node][index] = cost
 				}
@@ -47,17 +47,17 @@ func newLandmarks(r *region.Region, c *components, getCost func(wholeEdge span) 
 	return l
 }
 
-// findRimNode returns the node of the largest component that lies furthest in the direction of angle, in radians.
-func findRimNode(r *region.Region, c *components, angle float64) uint32 {
+// findExtremeNode returns the node of the largest component that lies furthest in the direction of angle, in radians.
+func findExtremeNode(r *region.Region, c *components, angle float64) uint32 {
 	sin, cos := math.Sincos(angle)
-	rimNode, maxExtentM := 0, math.Inf(-1)
+	extremeNode, maxExtentM := 0, math.Inf(-1)
 	for node, id := range c.ids {
 		position := r.Nodes[node].Position
 		if extentM := cos*float64(position.X) + sin*float64(position.Y); id == c.largestID && extentM > maxExtentM {
-			rimNode, maxExtentM = node, extentM
+			extremeNode, maxExtentM = node, extentM
 		}
 	}
-	return uint32(rimNode)
+	return uint32(extremeNode)
 }
 
 func (l *landmarks) measureCostsFrom(origin uint32) []float32 {

@@ -38,7 +38,7 @@ type loopBuilder struct {
 	origin anchor
 	// target is what the request asks for. aim differs from it only after the target has been missed.
 	target, aim LoopTarget
-	goal        objective
+	objective   objective
 	// outboundTree holds the comfortable ways from the origin to all waypoints.
 	outboundTree, legTree *tree
 	waypoints             []waypoint
@@ -57,9 +57,9 @@ type waypoint struct {
 
 // buildLoops returns the loops of every attempt, whether or not they meet the target.
 func (b *loopBuilder) buildLoops(ctx context.Context, maxTier tier, aim LoopTarget) ([]*loop, error) {
-	b.aim, b.goal = aim, objective{maxTier: maxTier, penaltyScale: 1}
+	b.aim, b.objective = aim, objective{maxTier: maxTier, penaltyScale: 1}
 	outbound := search{
-		costModel: b.costModel, objective: b.goal, sources: b.origin.listExits(b.region),
+		costModel: b.costModel, objective: b.objective, sources: b.origin.listExits(b.region),
 		maxLengthM: maxRadiusShare * float32(b.aim.DistanceM),
 	}
 	if _, _, err := outbound.run(ctx, b.outboundTree); err != nil {
@@ -182,7 +182,7 @@ func (b *loopBuilder) buildLoop(ctx context.Context, first, second waypoint) (*l
 // appendLeg extends p to one of targets, avoiding the streets that p has used. It returns nil if none is reachable.
 func (b *loopBuilder) appendLeg(ctx context.Context, p path, targets []span, estimate func(node uint32) float32) (path, error) {
 	leg := search{
-		costModel: b.costModel, objective: b.goal, estimate: estimate,
+		costModel: b.costModel, objective: b.objective, estimate: estimate,
 		sources: []span{newNodeSource(b.region, getHeadNode(b.region, p[len(p)-1].edge))}, targets: targets,
 		maxLengthM: float32(b.aim.DistanceM), originS: b.measurePath(p).durationS,
 		avoided: footprints{b.newPathFootprint(p)}, avoidancePenalty: retracePenalty,

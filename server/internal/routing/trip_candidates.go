@@ -15,7 +15,7 @@ const (
 	alternativePenaltyScale = 0.25
 	// Alternatives need not be optimal, and an estimate this much too high halves their search.
 	alternativeEstimateFactor = 1.5
-	// The last part of a route is not avoided: every alternative needs it, and the search would flood the area looking for a way round.
+	// The last part of a route is not avoided: every alternative needs it, and the search would settle the whole area before accepting it.
 	avoidedShare = 0.88
 	// An alternative that would rank first by its score may cost this much more than the best route.
 	maxOutrankingCostFactor = 1.06
