@@ -23,4 +23,6 @@ export interface SharedFile {
 export interface ShareSheet {
   shareText(message: string): Promise<void>;
   shareFile(file: SharedFile): Promise<void>;
+  /** Deletes the copy that `shareFile` left on the device. */
+  removeSharedFiles(): Promise<void>;
 }

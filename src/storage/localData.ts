@@ -15,14 +15,15 @@ export function subscribeToLocalDataDeletion(
   getDeletionListeners(services).add(listener);
 }
 
-/** Deletes every record, file and cached tile. Resolves to false when something could not be deleted. */
+/** Deletes every record, file, export and cached tile. Resolves to false when something could not be deleted. */
 export async function deleteLocalData(services: Services): Promise<boolean> {
-  const { files, tileCache } = services;
+  const { files, shareSheet, tileCache } = services;
   const records = getRecordStorage(services);
   try {
     const fileNames = await files.listNames('');
     await Promise.all([
       tileCache.clear(),
+      shareSheet.removeSharedFiles(),
       ...fileNames.map(name => files.remove(name)),
     ]);
     const keys = await records.listKeys('');

@@ -48,6 +48,9 @@ export function createFakeShareSheet(): FakeShareSheet {
     async shareFile(file) {
       shareSheet.sharedFiles.push(file);
     },
+    async removeSharedFiles() {
+      shareSheet.sharedFiles.length = 0;
+    },
   };
   return shareSheet;
 }

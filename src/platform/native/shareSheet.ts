@@ -27,4 +27,5 @@ export const systemShareSheet: ShareSheet = {
       failOnCancel: false,
     });
   },
+  removeSharedFiles: () => removePath(EXPORT_DIRECTORY),
 };

@@ -40,3 +40,9 @@ test('removes the previous export', async () => {
   await systemShareSheet.shareFile({ ...FILE, fileName: 'data.json' });
   expect([...storedFiles.keys()]).toEqual(['/caches/exports/data.json']);
 });
+
+test('removeSharedFiles deletes the last export', async () => {
+  await systemShareSheet.shareFile(FILE);
+  await systemShareSheet.removeSharedFiles();
+  expect([...storedFiles.keys()]).toEqual([]);
+});
