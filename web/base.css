@@ -59,6 +59,7 @@ p {
   border-radius: 14px;
   background: var(--color-card);
   box-shadow: var(--shadow-floating);
+  font-size: 16px;
   font-weight: 700;
 }
 

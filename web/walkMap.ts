@@ -1,12 +1,13 @@
 import 'leaflet/dist/leaflet.css';
 
 import * as L from 'leaflet';
+import { Scan } from 'lucide';
 import { getBaseTiles, type LiveShare } from '../src/api';
 import { getFramedPoints } from '../src/features/sharing/viewer/framing';
 import { t } from '../src/i18n';
 import { decodePolyline, type LatLng } from '../src/lib/geo';
 import { mapColors } from '../src/theme/tokens';
-import { getElement, setText } from './dom';
+import { getElement, setIcon } from './dom';
 
 const MAP_MARGIN_PX = 56;
 const BRAND_HEIGHT_PX = 40;
@@ -66,6 +67,9 @@ export function createWalkMap(): WalkMap {
   const container = getElement('map');
   const recentreButton = getElement('recentre');
   container.setAttribute('aria-label', t('sharing:viewer.map'));
+  recentreButton.title = t('sharing:viewer.recentre');
+  recentreButton.setAttribute('aria-label', t('sharing:viewer.recentre'));
+  setIcon('recentre', Scan);
 
   const map = L.map(container, {
     zoomControl: false,
@@ -109,10 +113,11 @@ export function createWalkMap(): WalkMap {
     }
   }
 
-  map.on(
-    'movestart',
-    () => isFraming || setText('recentre', t('sharing:viewer.recentre')),
-  );
+  map.on('movestart', () => {
+    if (!isFraming) {
+      recentreButton.hidden = false;
+    }
+  });
   recentreButton.onclick = () => {
     recentreButton.hidden = true;
     frameWalk();

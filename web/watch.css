@@ -18,6 +18,7 @@
 #map .leaflet-control-attribution {
   background: var(--map-creditBackground);
   color: var(--map-creditText);
+  font-size: 12px;
 }
 #map .leaflet-control-zoom {
   display: none;
@@ -39,23 +40,21 @@
   position: absolute;
   top: max(16px, env(safe-area-inset-top));
   right: 16px;
-  max-width: 55%;
-  min-height: 48px;
-  padding: 0 14px;
+  width: 48px;
+  height: 48px;
+  padding: 12px;
   border: 0;
   border-radius: 14px;
   background: var(--color-card);
   box-shadow: var(--shadow-floating);
   color: var(--color-primary);
-  font: inherit;
-  font-size: 0.875rem;
-  font-weight: 700;
   cursor: pointer;
 }
 
 #panel {
   position: relative;
   display: grid;
+  grid-auto-rows: max-content;
   gap: 12px;
   max-height: 50%;
   padding: 20px 20px max(24px, env(safe-area-inset-bottom));
@@ -63,6 +62,15 @@
   border-radius: 24px 24px 0 0;
   background: var(--color-card);
   box-shadow: var(--shadow-sheet);
+}
+
+/* A long name or large text must not push the status out of the panel. */
+#title {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+  overflow: hidden;
+  font-size: clamp(1rem, 24px, 1.5rem);
 }
 
 #status {

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Banner, Button, Screen, TextField } from '../../../components/ui';
+import { Button, TextField } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { fonts, spacing, typography } from '../../../theme';
-import { StepIntro } from './StepIntro';
+import { FormStep } from './FormStep';
 import type { StepProps } from './stepProps';
 
 export function CodeStep({
@@ -16,10 +16,26 @@ export function CodeStep({
   const isFieldFailure =
     failure === 'codeInvalid' || failure === 'codeIncomplete';
   return (
-    <Screen
-      testID="sign-in-screen"
+    <FormStep
       header={header}
-      footer={
+      isSent
+      title={t('code.title')}
+      message={t('code.message', { email: form.email.trim() })}
+      field={
+        <TextField
+          label={t('code.label')}
+          hint={t('code.hint')}
+          error={isFieldFailure ? failureText : undefined}
+          value={form.code}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          onChangeText={form.onCodeChange}
+          onSubmitEditing={form.onSubmitCode}
+          style={styles.code}
+        />
+      }
+      failureText={isFieldFailure ? undefined : failureText}
+      submitButton={
         <Button
           label={t('code.submit')}
           isLoading={pendingMethod === 'code'}
@@ -27,25 +43,6 @@ export function CodeStep({
         />
       }
     >
-      <StepIntro
-        isSent
-        title={t('code.title')}
-        message={t('code.message', { email: form.email.trim() })}
-      />
-      <TextField
-        label={t('code.label')}
-        hint={t('code.hint')}
-        error={isFieldFailure ? failureText : undefined}
-        value={form.code}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        onChangeText={form.onCodeChange}
-        onSubmitEditing={form.onSubmitCode}
-        style={styles.code}
-      />
-      {failure && !isFieldFailure && (
-        <Banner tone="danger" message={failureText} />
-      )}
       <View>
         <Button
           variant="plain"
@@ -59,7 +56,7 @@ export function CodeStep({
           onPress={form.onRestart}
         />
       </View>
-    </Screen>
+    </FormStep>
   );
 }
 

@@ -1,8 +1,8 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Mail from 'lucide-react-native/icons/mail';
-import { Banner, Button, Screen, TextField } from '../../../components/ui';
+import { Button, TextField } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
-import { StepIntro } from './StepIntro';
+import { FormStep } from './FormStep';
 import type { StepProps } from './stepProps';
 
 export function EmailStep({
@@ -16,10 +16,29 @@ export function EmailStep({
   const failureText = failure ? t(`failures.${failure}`) : undefined;
   const isFieldFailure = failure === 'emailInvalid';
   return (
-    <Screen
-      testID="sign-in-screen"
+    <FormStep
       header={header}
-      footer={
+      title={t(`purposes.${purpose}.title`)}
+      message={t(`purposes.${purpose}.message`)}
+      field={
+        <TextField
+          label={t('email.label')}
+          placeholder={t('email.placeholder')}
+          hint={t('email.hint')}
+          error={isFieldFailure ? failureText : undefined}
+          icon={Mail}
+          value={form.email}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onChangeText={form.onEmailChange}
+          onSubmitEditing={form.onSendMail}
+        />
+      }
+      failureText={isFieldFailure ? undefined : failureText}
+      submitButton={
         <Button
           label={t('email.send')}
           isLoading={pendingMethod === 'mail'}
@@ -27,28 +46,6 @@ export function EmailStep({
         />
       }
     >
-      <StepIntro
-        title={t(`purposes.${purpose}.title`)}
-        message={t(`purposes.${purpose}.message`)}
-      />
-      <TextField
-        label={t('email.label')}
-        placeholder={t('email.placeholder')}
-        hint={t('email.hint')}
-        error={isFieldFailure ? failureText : undefined}
-        icon={Mail}
-        value={form.email}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-        onChangeText={form.onEmailChange}
-        onSubmitEditing={form.onSendMail}
-      />
-      {failure && !isFieldFailure && (
-        <Banner tone="danger" message={failureText} />
-      )}
       {form.canUsePasskey && (
         <Button
           variant="secondary"
@@ -58,6 +55,6 @@ export function EmailStep({
           onPress={form.onUsePasskey}
         />
       )}
-    </Screen>
+    </FormStep>
   );
 }

@@ -133,12 +133,13 @@ test('a handshake that hangs falls back to a plain request', async () => {
 });
 
 test.each([
-  [createApiError('not_found'), { phase: 'unknown' }],
+  ['not_found', createApiError('not_found'), { phase: 'unknown' }],
   [
+    'share_ended',
     createApiError('share_ended', { endReason: 'expired' }),
     { phase: 'ended', reason: 'expired' },
   ],
-])('a failed handshake with %s is final', async (error, expected) => {
+])('a failed handshake with %s is final', async (_code, error, expected) => {
   const viewer = openViewer();
   viewer.shares.error = error;
 

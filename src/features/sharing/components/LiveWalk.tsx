@@ -29,6 +29,7 @@ import {
   spacing,
   tones,
   TOUCH_TARGET,
+  useIsLargeText,
 } from '../../../theme';
 import {
   buildEndpointMarkers,
@@ -66,6 +67,7 @@ export function LiveWalk({
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
+  const isLargeText = useIsLargeText();
   const [isFramed, setIsFramed] = useState(true);
   const { polyline, lastPing } = state.share;
   const walk = describeLiveWalk(state, nowMs);
@@ -143,7 +145,11 @@ export function LiveWalk({
         style={styles.panel}
         contentContainerStyle={[styles.panelContent, { paddingBottom }]}
       >
-        <Text role="heading" variant="title">
+        <Text
+          role="heading"
+          variant={isLargeText ? 'bodyStrong' : 'title'}
+          numberOfLines={2}
+        >
           {walk.title}
         </Text>
         <View style={styles.status}>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { mapColors, radius, useIsLargeText, useTheme } from '../../../theme';
+import { mapColors, radius, useIsSpaceLimited, useTheme } from '../../../theme';
 
 const ROUTE_PATH = 'M52 88C96 88 92 40 140 44S196 84 236 66 280 36 308 36';
 
@@ -8,7 +8,7 @@ const ROUTE_PATH = 'M52 88C96 88 92 40 140 44S196 84 236 66 280 36 308 36';
 export function ShareIllustration({ isLive }: { isLive: boolean }) {
   const { colors } = useTheme();
   const dotColor = isLive ? mapColors.shaded : mapColors.alternative;
-  return useIsLargeText() ? null : (
+  return useIsSpaceLimited() ? null : (
     <View aria-hidden style={[styles.frame, { borderColor: colors.border }]}>
       <Svg
         width="100%"

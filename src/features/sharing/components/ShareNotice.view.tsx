@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner, Button, Text } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatTime } from '../../../lib/format';
-import { shadows, spacing } from '../../../theme';
+import { shadows, spacing, useIsLargeText } from '../../../theme';
 import type { LapseReason } from '../core/shareState';
 import type { ShareFailure } from '../hooks/useCreateShare';
 
@@ -24,6 +24,8 @@ export function ShareNoticeView({
   ...props
 }: ShareNoticeViewProps) {
   const { t } = useTranslation('sharing');
+  // Under large text the message would cover the map that the walker is following.
+  const isLargeText = useIsLargeText();
   const isSignedOut = notice.type === 'signedOut';
   const title =
     notice.type === 'expiring'
@@ -34,7 +36,7 @@ export function ShareNoticeView({
       tone="warning"
       icon={notice.type === 'expiring' ? Timer : undefined}
       title={title}
-      message={t(`notices.${notice.type}Message`)}
+      message={isLargeText ? undefined : t(`notices.${notice.type}Message`)}
       style={styles.banner}
     >
       {failure && (

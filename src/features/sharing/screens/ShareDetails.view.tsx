@@ -61,6 +61,17 @@ export function ShareDetailsView({
             : undefined
         }
       />
+      <Button
+        variant="secondary"
+        icon={Share2}
+        label={t('details.send')}
+        onPress={props.onSendLink}
+      />
+      <Button
+        variant="dangerOutlined"
+        label={t('details.stop')}
+        onPress={() => props.onConfirmingStopChange(true)}
+      />
       <ListCard>
         {watchers !== '' && (
           <ListRow
@@ -78,17 +89,6 @@ export function ShareDetailsView({
         />
         <ListRow icon={Link} title={t('details.link')} subtitle={props.url} />
       </ListCard>
-      <Button
-        variant="secondary"
-        icon={Share2}
-        label={t('details.send')}
-        onPress={props.onSendLink}
-      />
-      <Button
-        variant="dangerOutlined"
-        label={t('details.stop')}
-        onPress={() => props.onConfirmingStopChange(true)}
-      />
       <ConfirmDialog
         isVisible={props.isConfirmingStop}
         title={t('details.stopTitle')}

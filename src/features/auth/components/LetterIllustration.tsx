@@ -1,9 +1,7 @@
-import { StyleSheet } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { EmptyState } from '../../../components/ui';
-import { spacing, useIsLargeText, useTheme } from '../../../theme';
+import { useTheme } from '../../../theme';
 
-function LetterIllustration({ isSent }: { isSent: boolean }) {
+export function LetterIllustration({ isSent }: { isSent: boolean }) {
   const { colors } = useTheme();
   return (
     <Svg width={168} height={128} viewBox="0 0 168 128">
@@ -63,31 +61,3 @@ function LetterIllustration({ isSent }: { isSent: boolean }) {
     </Svg>
   );
 }
-
-export function StepIntro({
-  title,
-  message,
-  isSent = false,
-}: {
-  title: string;
-  message: string;
-  isSent?: boolean;
-}) {
-  const isLargeText = useIsLargeText();
-  return (
-    <EmptyState
-      illustration={!isLargeText && <LetterIllustration isSent={isSent} />}
-      title={title}
-      message={message}
-      style={styles.intro}
-    />
-  );
-}
-
-const styles = StyleSheet.create({
-  intro: {
-    flexGrow: 0,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.sm,
-  },
-});
