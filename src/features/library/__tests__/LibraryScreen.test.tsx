@@ -4,7 +4,7 @@ import {
   buildFinishedWalk,
 } from '../../../../test/fixtures/history';
 import { buildSavedRoute } from '../../../../test/fixtures/routes';
-import { pressByRole } from '../../../../test/interactions';
+import { pressByRole, waitForQueries } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
 import { createTestServices } from '../../../../test/services';
 import type { ProfileChanges } from '../../profile';
@@ -34,6 +34,7 @@ async function openLibrary({
   );
   await renderApp(services);
   await pressByRole('tab', 'Library');
+  await waitForQueries(services);
   return services;
 }
 
@@ -82,6 +83,7 @@ describe.each([
     const evaluateRoute = jest.spyOn(services.router, 'evaluateRoute');
 
     await pressByRole('button', 'Repeat To Linden Park');
+    await waitForQueries(services);
 
     expect(evaluateRoute.mock.calls[0][0]).toMatchObject({
       polyline: buildSavedRoute().route.polyline,

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildFinishedWalk } from '../../../../test/fixtures/history';
-import { pressByRole } from '../../../../test/interactions';
+import { pressByRole, waitForQueries } from '../../../../test/interactions';
 import { renderWithServices } from '../../../../test/render';
 import { createTestServices } from '../../../../test/services';
 import { getProfile } from '../../profile';
@@ -9,7 +9,7 @@ import { SettingsScreen } from '../screens/SettingsScreen';
 
 async function renderSettings(services = createTestServices()) {
   renderWithServices(<SettingsScreen />, services);
-  await act(async () => {});
+  await waitForQueries(services);
   return services;
 }
 
@@ -46,6 +46,7 @@ test.each([
   const services = await renderSettings();
 
   await pressByRole('switch', name);
+  await waitForQueries(services);
 
   expect(getProfile(services)).toMatchObject(expectedChanges);
 });
