@@ -106,6 +106,13 @@ test('Accept heads back with no signal', async () => {
   });
 });
 
+test('Accept at the start finishes the walk', async () => {
+  const services = await startWalk();
+  await acceptReturnPrompt(services);
+  await services.clock.advance(0);
+  expect(getActiveWalk(services)).toBeNull();
+});
+
 test('there is no further prompt while returning', async () => {
   const services = await startWalk();
   await walkForMinutes(services, 18);
