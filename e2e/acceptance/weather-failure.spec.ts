@@ -15,7 +15,9 @@ test('with a failing weather service and no cache, routes come with a "shade geo
   await expect(
     page.getByText(`${Math.round(routes[0].shadePct)}% shade`).first(),
   ).toBeInViewport();
-  await expect(page.getByText('Shade geometry only')).toBeInViewport();
+  await expect(
+    page.getByTestId('route-preview').getByText('Shade geometry only'),
+  ).toBeInViewport();
 });
 
 test('with a failing weather service and a recent cache, the forecast is labelled stale', async ({
@@ -27,5 +29,7 @@ test('with a failing weather service and a recent cache, the forecast is labelle
   await generateRoute(app, { to: 'Linden Park' });
 
   await expect(page.getByText('The forecast is stale')).toBeInViewport();
-  await expect(page.getByText('Shade geometry only')).toBeHidden();
+  await expect(
+    page.getByTestId('route-preview').getByText('Shade geometry only'),
+  ).toBeHidden();
 });
