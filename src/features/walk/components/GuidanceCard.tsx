@@ -40,7 +40,6 @@ export function GuidanceCard({ guidance, action }: GuidanceCardProps) {
             <Text
               variant={isTurn ? 'display' : 'title'}
               color={foreground}
-
               maxFontSizeMultiplier={MAX_TITLE_SCALE}
               style={styles.title}
             >

@@ -39,6 +39,8 @@ const MIN_MAP_HEIGHT = TOUCH_TARGET + spacing.xl;
 
 // On a narrower screen, the three actions fit in one row only without the Pause icon.
 const MIN_ICON_WIDTH = 370;
+// On a shorter screen with large text, the pills would cover the map, so they move into the sheet.
+const MIN_LARGE_TEXT_HEIGHT = 750;
 const BUTTON_COLUMN_HEIGHT = 2 * TOUCH_TARGET + spacing.xl;
 
 /** Components of later features. */
@@ -93,7 +95,10 @@ export function NavigationView(props: NavigationViewProps) {
 
   const isPaused = walk.state === 'paused';
   const pauseIcon = isPaused ? Play : Pause;
+  const isCompact = isLargeText && height < MIN_LARGE_TEXT_HEIGHT;
   const guidance = getGuidance(walk, units);
+  const note = props.isSheetExpanded ? null : guidance.note;
+  const side = isCompact && note ? null : guidance.side;
   const repeatAction = {
     hint: t('card.repeatHint'),
     onPress: props.onRepeatCue,
@@ -114,6 +119,17 @@ export function NavigationView(props: NavigationViewProps) {
       units={units}
       heartRateStat={props.heartRateStat}
     />
+  );
+  const pills = (
+    <View
+      style={[
+        styles.pills,
+        props.isSheetExpanded && !isCompact && styles.hidden,
+      ]}
+    >
+      {props.statusChips}
+      <StatusPills walk={walk} connectionStatus={props.connectionStatus} />
+    </View>
   );
   const isRestProminent = needsGentleRoute(walk.persona) && !isLargeText;
   const isEarlyReturn = earlyReturn === 'asking';
@@ -146,15 +162,10 @@ export function NavigationView(props: NavigationViewProps) {
         ]}
       >
         <GuidanceCard
-          guidance={
-            props.isSheetExpanded ? { ...guidance, note: null } : guidance
-          }
+          guidance={{ ...guidance, note, side }}
           action={guidance.kind === 'status' ? undefined : cardAction}
         />
-        <View style={[styles.pills, props.isSheetExpanded && styles.hidden]}>
-          {props.statusChips}
-          <StatusPills walk={walk} connectionStatus={props.connectionStatus} />
-        </View>
+        {!isCompact && pills}
         {props.banners}
       </ScrollView>
       <View
@@ -216,8 +227,9 @@ export function NavigationView(props: NavigationViewProps) {
           </View>
         }
       >
-        {isLargeText && progressSummary}
         {!isRestProminent && restStopRow}
+        {isCompact && pills}
+        {isLargeText && progressSummary}
         {props.details}
         <WayAhead walk={walk} units={units} onRemoveStop={props.onRemoveStop} />
       </MapSheet>
