@@ -13,7 +13,7 @@ import {
 } from '../../../storage';
 import { getProfile, getProfileStore } from '../../profile';
 import type { PlannedRoute } from '../../routes';
-import { getCurrentCue } from '../core/cues';
+import { listRepeatedCues } from '../core/cues';
 import type { Ending } from '../core/types';
 import { buildWalkRecord } from '../history/buildWalkRecord';
 import { getHistoryStore } from '../history/historyStore';
@@ -177,9 +177,10 @@ function createWalkController(services: Services): WalkController {
       running?.session.dispatch({ type: 'dismissEarlyReturn' }),
     repeatCue() {
       speechQueue.dropGuidance();
-      running?.session.speakCue(
-        getCurrentCue(running.session.getData().navigation),
-      );
+      if (running) {
+        const { getData, speakCue } = running.session;
+        listRepeatedCues(getData().navigation).forEach(speakCue);
+      }
     },
     speak(text, priority = 'normal') {
       if (getProfile(services).voiceOn) {

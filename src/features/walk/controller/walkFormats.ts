@@ -50,6 +50,7 @@ export const trackingSchema: z.ZodType<Tracking> = z.object({
       anchor: latLngSchema,
       anchorAtMs: number,
       slowSinceMs: optionalNumber,
+      isSpeedIgnored: z.boolean(),
     })
     .nullable(),
   match: z.object({
@@ -57,6 +58,7 @@ export const trackingSchema: z.ZodType<Tracking> = z.object({
     furthestM: number,
     offsetM: number,
     unmatchedM: number,
+    suspectM: number,
   }),
   deviation: z.object({
     isOffRoute: z.boolean(),

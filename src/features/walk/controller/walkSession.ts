@@ -46,6 +46,14 @@ export interface WalkSession {
   speakCue(cue: Cue): void;
 }
 
+/** A warning has no topic, so that one hazard never replaces another in the speech queue. */
+function getTopic(cue: Cue): string | undefined {
+  if (cue.type === 'maneuver') {
+    return cue.maneuver.type === 'depart' ? 'depart' : 'turn';
+  }
+  return cue.type === 'hazard' ? undefined : cue.type;
+}
+
 function getNoticeBody({ state, isOffRoute, navigation }: ActiveWalk): string {
   if (state === 'paused' || isOffRoute) {
     return t(
@@ -80,12 +88,7 @@ export function createWalkSession(
     speechQueue.enqueue({
       text: wordCue(cue, getConditions(getWalk(), getProfile(services).units)),
       priority: STATUS_CUE_TYPES.includes(cue.type) ? 'normal' : 'guidance',
-      topic:
-        cue.type === 'maneuver'
-          ? cue.maneuver.type === 'depart'
-            ? 'depart'
-            : 'turn'
-          : cue.type,
+      topic: getTopic(cue),
     });
   }
 

@@ -6,11 +6,11 @@ import { getRemaining } from './progress';
 import { createTransition, runSteps } from './transition';
 import type { EndReason, NavigationState, Transition } from './types';
 
-const ARRIVAL_RADIUS_M = 25;
+export const ARRIVAL_RADIUS_M = 25;
 // With the radius alone, a loop would finish as it starts.
 const MIN_ARRIVAL_PROGRESS = 0.9;
 const STOP_RADIUS_M = 15;
-// A walker this near the end of a leg has reached it, whatever the sideways error of the fix.
+// A walker this near the end of a leg has reached it, despite a sideways error of the fix.
 const LEG_END_M = 3;
 // Near its end, a rejoin leg gives way as soon as the planned route matches better.
 const REJOIN_HANDOVER_M = 40;
@@ -43,7 +43,8 @@ function getLegRemainingM({ legs, match }: NavigationState): number {
 
 function isNearLegEnd(state: NavigationState, radiusM: number): boolean {
   const isAtEnd =
-    getLegRemainingM(state) <= LEG_END_M && state.deviation.farSinceMs === null;
+    getLegRemainingM(state) <= LEG_END_M &&
+    state.match.offsetM <= ARRIVAL_RADIUS_M;
   return (
     isAtEnd ||
     getDistanceM(getPosition(state), getEndPoint(state.legs[0].course)) <=

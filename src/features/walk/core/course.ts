@@ -16,6 +16,8 @@ import {
 
 // Long enough to look past a kerb when measuring the turn back onto the planned route.
 const REJOIN_CHORD_M = 20;
+// A hazard this soon after a detour is announced during it, or the warning would come too late.
+const REJOIN_HAZARD_RANGE_M = 25;
 
 /** Steps, or a slope over the persona's cap. */
 export interface Hazard extends Span {
@@ -92,7 +94,21 @@ export function buildRejoinCourse(
     endM: lengthM,
     way: getWay(planned, { startM: rejoinM, endM: planned.line.lengthM }),
   };
-  return { ...course, maneuvers: [...course.maneuvers.slice(0, -1), rejoin] };
+  const hazardsAfterRejoin = planned.hazards
+    .filter(
+      ({ startM, endM }) =>
+        endM > rejoinM && startM < rejoinM + REJOIN_HAZARD_RANGE_M,
+    )
+    .map(hazard => ({
+      ...hazard,
+      startM: lengthM + Math.max(0, hazard.startM - rejoinM),
+      endM: lengthM + hazard.endM - rejoinM,
+    }));
+  return {
+    ...course,
+    maneuvers: [...course.maneuvers.slice(0, -1), rejoin],
+    hazards: [...course.hazards, ...hazardsAfterRejoin],
+  };
 }
 
 export function getSegmentAt(course: Course, alongM: number): MeasuredSegment {

@@ -1,3 +1,4 @@
+import { clamp } from '../../../lib/clamp';
 import { findFirstIndex } from '../../../lib/findFirstIndex';
 import { getChordBearingDeg, getCompassDirection } from '../../../lib/geo';
 import { getWay, type Maneuver } from '../../../lib/guide';
@@ -45,7 +46,7 @@ function createManeuverCue(state: NavigationState, isDue: boolean): Cue {
   };
 }
 
-/** The cue that describes the present situation, for a user who asks to hear it again. */
+/** The next instruction, or the way back when the walker is away from the route. */
 export function getCurrentCue(state: NavigationState): Cue {
   if (isAwayFromLeg(state)) {
     const { direction, distanceM } = getWayBack(state);
@@ -68,7 +69,7 @@ function announceDeparture(state: NavigationState): Transition {
   const bearingDeg = getChordBearingDeg(
     leg.course.line,
     span.startM,
-    Math.min(span.endM, span.startM + DEPARTURE_CHORD_M),
+    span.startM + clamp(span.endM - span.startM, 1, DEPARTURE_CHORD_M),
   );
   const maneuver: Maneuver = {
     type: 'depart',
@@ -137,27 +138,42 @@ function announceManeuver(state: NavigationState): Transition {
   );
 }
 
-function announceHazard(state: NavigationState): Transition {
-  const { announced, match } = state;
+/** The first hazard after `afterM` that the walker has not left behind, if it is near enough for a warning. */
+function findDueHazard(
+  state: NavigationState,
+  afterM: number,
+): Extract<Cue, { type: 'hazard' }> | null {
+  const { furthestM } = state.match;
   const { hazards } = state.legs[0].course;
   const hazard =
     hazards[
       findFirstIndex(
         hazards,
-        ({ startM, endM }) =>
-          startM > announced.hazardM && endM > match.furthestM,
+        ({ startM, endM }) => startM > afterM && endM > furthestM,
       )
     ];
-  if (
-    !hazard ||
-    hazard.startM - match.furthestM > getLeadM(state, HAZARD_LEAD)
-  ) {
+  const distanceM = Math.max(0, (hazard?.startM ?? Infinity) - furthestM);
+  return distanceM <= getLeadM(state, HAZARD_LEAD)
+    ? { type: 'hazard', hazard, distanceM }
+    : null;
+}
+
+/** The cues that describe the present situation, for a user who asks to hear them again. */
+export function listRepeatedCues(state: NavigationState): Cue[] {
+  const hazardCue = isAwayFromLeg(state) ? null : findDueHazard(state, -1);
+  return [getCurrentCue(state), ...(hazardCue ? [hazardCue] : [])];
+}
+
+function announceHazard(state: NavigationState): Transition {
+  const { announced } = state;
+  const cue = findDueHazard(state, announced.hazardM);
+  if (cue === null) {
     return createTransition(state);
   }
-  const distanceM = Math.max(0, hazard.startM - match.furthestM);
   return createTransition(
-    { ...state, announced: { ...announced, hazardM: hazard.startM } },
-    { type: 'speak', cue: { type: 'hazard', hazard, distanceM } },
+    { ...state, announced: { ...announced, hazardM: cue.hazard.startM } },
+    { type: 'speak', cue },
+    { type: 'vibrate', pattern: 'alert' },
   );
 }
 

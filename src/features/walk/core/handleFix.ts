@@ -4,6 +4,7 @@ import { getSegmentAt } from './course';
 import { announceDueCues } from './cues';
 import { ON_ROUTE_M, updateDeviation } from './deviation';
 import { judgeFix } from './fixFilter';
+import { forgetDroppedCues } from './legs';
 import { updateMatch } from './matching';
 import { createMotion, updateMotion, type Motion } from './motion';
 import { countOffRoute, countOnRoute, detachOdometer } from './odometer';
@@ -32,13 +33,12 @@ function followRoute(
   const [leg] = state.legs;
   // With nothing counted yet, the first fix places the walker even though no movement is known.
   const isPlacing = state.odometer.countedPosition === null;
-  const matched = updateMatch(
-    state.match,
-    leg.course,
-    fix,
-    isPlacing ? { ...motion, isMoving: true } : motion,
+  const matched = updateMatch(state.match, leg.course, {
+    position: fix,
+    motion: isPlacing ? { ...motion, isMoving: true } : motion,
     elapsedS,
-  );
+    isContinuous: state.odometer.countedAlongM !== null,
+  });
   const isClose = matched.offsetM < ON_ROUTE_M;
   const approachM =
     isClose && matched.furthestM > leg.startM + MIN_FOLLOWED_M
@@ -50,7 +50,9 @@ function followRoute(
     timestampMs: fix.timestampMs,
   });
   // Far from the route, the nearest point on it says nothing about progress.
-  const isFar = deviation.isOffRoute || deviation.farSinceMs !== null;
+  const isFar =
+    deviation.farSinceMs !== null ||
+    isAwayFromLeg({ ...state, match: matched, deviation, approachM });
   const match = isFar
     ? { ...matched, furthestM: state.match.furthestM }
     : matched;
@@ -65,7 +67,11 @@ function followRoute(
   }
   if (!deviation.isOffRoute && state.deviation.isOffRoute) {
     return createTransition(
-      { ...next, reroute: { ...state.reroute, status: 'idle' } },
+      {
+        ...next,
+        announced: forgetDroppedCues(state.announced),
+        reroute: { ...state.reroute, status: 'idle' },
+      },
       { type: 'speak', cue: { type: 'backOnRoute' } },
     );
   }

@@ -21,6 +21,11 @@ export const NOTHING_ANNOUNCED: Announced = {
   hazardM: -1,
 };
 
+/** Makes the current turn and hazard due again, after a break in guidance that may have cut them off. */
+export function forgetDroppedCues({ hasDeparted }: Announced): Announced {
+  return { ...NOTHING_ANNOUNCED, hasDeparted };
+}
+
 export function buildLeg(plan: LegPlan, planned: Course): Leg {
   switch (plan.kind) {
     case 'planned':

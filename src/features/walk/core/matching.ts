@@ -1,3 +1,4 @@
+import { clamp } from '../../../lib/clamp';
 import {
   getDistanceM,
   getPointAt,
@@ -15,6 +16,10 @@ const WINDOW_BEHIND_M = 30;
 const WINDOW_AHEAD_M = 40;
 // Bounds the work per fix after a long gap. A greater jump is handled as a reroute.
 const MAX_WINDOW_AHEAD_M = 1_500;
+// A walker may be this much faster than the persona.
+const SPEED_MARGIN = 1.5;
+// Noise can carry a match this far across a hairpin, with the walker still on the route behind it.
+const MAX_SUSPECT_M = 100;
 // A candidate's score is its offset in metres, plus these terms.
 const OPPOSITE_HEADING_PENALTY_M = 20;
 const JUMP_PENALTY_PER_M = 0.25;
@@ -27,10 +32,21 @@ export interface Match {
   offsetM: number;
   /** Distance that the walker may have covered since the last close match. */
   unmatchedM: number;
+  /** Recent progress that the elapsed time does not explain. The window reaches this much further back. */
+  suspectM: number;
+}
+
+interface MatchSample {
+  position: LatLng;
+  motion: Pick<Motion, 'isMoving' | 'headingDeg'>;
+  /** Time since the previous fix. */
+  elapsedS: number;
+  /** False at the start of a leg, after a pause and off the route. */
+  isContinuous: boolean;
 }
 
 export function createMatch(alongM: number): Match {
-  return { alongM, furthestM: alongM, offsetM: 0, unmatchedM: 0 };
+  return { alongM, furthestM: alongM, offsetM: 0, unmatchedM: 0, suspectM: 0 };
 }
 
 /**
@@ -40,20 +56,20 @@ export function createMatch(alongM: number): Match {
 export function updateMatch(
   match: Match,
   course: Course,
-  position: LatLng,
-  motion: Pick<Motion, 'isMoving' | 'headingDeg'>,
-  elapsedS: number,
+  { position, motion, elapsedS, isContinuous }: MatchSample,
 ): Match {
   const { line } = course;
-  const travelledM =
-    match.unmatchedM +
-    (motion.isMoving ? getExpectedSpeedMps(course) * elapsedS : 0);
+  const stepM = motion.isMoving ? getExpectedSpeedMps(course) * elapsedS : 0;
+  const travelledM = match.unmatchedM + stepM;
   const displacementM = getDistanceM(position, getPointAt(line, match.alongM));
-  const aheadM = WINDOW_AHEAD_M + 1.5 * Math.max(travelledM, displacementM);
   const expectedAdvanceM = Math.max(
     travelledM,
     Math.min(displacementM, travelledM * 2),
   );
+  // During continuous tracking, a displacement that the elapsed time cannot explain is noise.
+  const aheadM =
+    WINDOW_AHEAD_M +
+    SPEED_MARGIN * Math.max(expectedAdvanceM, isContinuous ? 0 : displacementM);
 
   const getScore = ({ alongM, offsetM, bearingDeg }: LineProjection) => {
     const jumpM = Math.max(
@@ -74,7 +90,7 @@ export function updateMatch(
   const candidates = listProjections(
     line,
     position,
-    match.furthestM - WINDOW_BEHIND_M,
+    match.furthestM - WINDOW_BEHIND_M - match.suspectM,
     match.furthestM + Math.min(aheadM, MAX_WINDOW_AHEAD_M),
   );
   const scores = candidates.map(getScore);
@@ -83,9 +99,14 @@ export function updateMatch(
 
   // A resting phone drifts along the route as well as across it, so progress waits for movement.
   const alongM = motion.isMoving ? best.alongM : match.alongM;
+  const furthestM = Math.max(match.furthestM, alongM);
+  const excessM = furthestM - match.furthestM - SPEED_MARGIN * stepM;
   return {
     alongM,
-    furthestM: Math.max(match.furthestM, alongM),
+    furthestM,
+    suspectM: isContinuous
+      ? clamp(match.suspectM + excessM, 0, MAX_SUSPECT_M)
+      : 0,
     offsetM,
     unmatchedM: offsetM < ON_ROUTE_M ? 0 : travelledM,
   };

@@ -31,6 +31,8 @@ export interface Motion {
   anchorAtMs: number;
   /** Since when every fix has reported a speed near 0. */
   slowSinceMs: number | null;
+  /** True once the walker has moved far at a reported speed near 0, as when Android has no speed. */
+  isSpeedIgnored: boolean;
 }
 
 export function createMotion({ lat, lng, timestampMs }: LocationFix): Motion {
@@ -42,10 +44,14 @@ export function createMotion({ lat, lng, timestampMs }: LocationFix): Motion {
     anchor: position,
     anchorAtMs: timestampMs,
     slowSinceMs: null,
+    isSpeedIgnored: false,
   };
 }
 
-function getResumeDistanceM({ speedMps, accuracyM }: LocationFix): number {
+function getResumeDistanceM(
+  speedMps: number | null,
+  accuracyM: number,
+): number {
   if (speedMps === null) {
     return Math.max(RESUME_WITHOUT_SPEED_M, 1.5 * accuracyM);
   }
@@ -65,23 +71,34 @@ export function updateMotion(
     fix,
     1 - Math.exp(-elapsedS / SMOOTHING_TIME_S),
   );
-  const isSlow = fix.speedMps !== null && fix.speedMps < MIN_MOVING_SPEED_MPS;
+  const isFast = (fix.speedMps ?? 0) >= MIN_MOVING_SPEED_MPS;
+  const isSpeedIgnored = motion.isSpeedIgnored && !isFast;
+  const speedMps = isSpeedIgnored ? null : fix.speedMps;
+  const isSlow = speedMps !== null && !isFast;
   const slowSinceMs = isSlow ? (motion.slowSinceMs ?? fix.timestampMs) : null;
-  const reportedHeadingDeg =
-    fix.speedMps !== null && !isSlow ? fix.headingDeg : null;
+  const reportedHeadingDeg = isFast ? fix.headingDeg : null;
   const next = {
     ...motion,
     position,
     slowSinceMs,
+    isSpeedIgnored,
     headingDeg: reportedHeadingDeg ?? motion.headingDeg,
   };
   const anchored = { anchor: position, anchorAtMs: fix.timestampMs };
 
-  const stepM = motion.isMoving ? STEP_M : getResumeDistanceM(fix);
+  const stepM = motion.isMoving
+    ? STEP_M
+    : getResumeDistanceM(speedMps, fix.accuracyM);
   if (getDistanceM(motion.anchor, position) >= stepM) {
     const headingDeg =
       reportedHeadingDeg ?? getBearingDeg(motion.anchor, position);
-    return { ...next, ...anchored, isMoving: true, headingDeg };
+    return {
+      ...next,
+      ...anchored,
+      isMoving: true,
+      headingDeg,
+      isSpeedIgnored: isSpeedIgnored || (isSlow && !motion.isMoving),
+    };
   }
   const hasStopped =
     fix.timestampMs - motion.anchorAtMs > MAX_STEP_INTERVAL_MS ||

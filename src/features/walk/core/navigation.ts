@@ -3,7 +3,12 @@ import type { Course } from './course';
 import { announceDueCues, getCurrentCue } from './cues';
 import { NO_DEVIATION } from './deviation';
 import { handleFix } from './handleFix';
-import { NOTHING_ANNOUNCED, buildLeg, enterLegs } from './legs';
+import {
+  NOTHING_ANNOUNCED,
+  buildLeg,
+  enterLegs,
+  forgetDroppedCues,
+} from './legs';
 import { createMatch } from './matching';
 import { ZERO_ODOMETER, detachOdometer } from './odometer';
 import { isAwayFromLeg } from './progress';
@@ -69,6 +74,7 @@ function resumeWalk(state: NavigationState, nowMs: number): Transition {
     pausedMs: state.pausedMs + nowMs - state.pausedAtMs,
     pausedAtMs: null,
     odometer: detachOdometer(state.odometer),
+    announced: forgetDroppedCues(state.announced),
     deviation: { ...NO_DEVIATION, isOffRoute: state.deviation.isOffRoute },
   };
   return createTransition(resumed, { type: 'speak', cue: { type: 'resumed' } });
@@ -112,6 +118,12 @@ function followItinerary(
 function failReroute(state: NavigationState): Transition {
   if (state.reroute.status !== 'pending') {
     return createTransition(state);
+  }
+  if (state.walkState === 'paused') {
+    return createTransition({
+      ...state,
+      reroute: { ...state.reroute, status: 'idle' },
+    });
   }
   return createTransition(
     { ...state, reroute: { ...state.reroute, status: 'failed' } },
@@ -164,7 +176,11 @@ export function reduceNavigation(
     case 'rerouteFailed':
       return failReroute(state);
     case 'dismissEarlyReturn':
-      return createTransition({ ...state, earlyReturn: 'near_start' });
+      return createTransition(
+        state.earlyReturn === 'asking'
+          ? { ...state, earlyReturn: 'near_start' }
+          : state,
+      );
     case 'start':
     case 'tick':
       return createTransition(state);

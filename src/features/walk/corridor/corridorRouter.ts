@@ -28,9 +28,13 @@ const MAX_REJOIN_TARGET_COUNT = 40;
 const AMENITY_CANDIDATE_COUNT = 20;
 // As on the server, comfort may lengthen a route by at most 30%.
 const MAX_COMFORT_DETOUR = 1.3;
-// Staying within the persona's limits is worth this multiple of the direct distance, plus a base.
+// Staying within the grade cap is worth this multiple of the direct distance, plus a base.
 const LIMIT_DETOUR_FACTOR = 3;
 const LIMIT_DETOUR_BASE_M = 1_500;
+// An exact search to a further point visits most of the corridor and blocks the screen.
+const MAX_EXACT_SEARCH_M = 2_000;
+// Greater weights are faster still, but give up much of the shade.
+const FAR_HEURISTIC_WEIGHTS = { comfort: 2, length: 1.5 };
 
 /** `route` is null when the walker is already there. */
 export interface Connection {
@@ -59,6 +63,8 @@ function search<Value>(
     ...query,
     origins: snapToEdges(graph, from, SNAP_TOLERANCE_M),
     departureMs,
+    heuristicWeight:
+      directM > MAX_EXACT_SEARCH_M ? FAR_HEURISTIC_WEIGHTS[query.metric] : 1,
     maxDetourLengthM: LIMIT_DETOUR_FACTOR * directM + LIMIT_DETOUR_BASE_M,
   });
 }

@@ -7,6 +7,7 @@ import {
   projectOntoLine,
   type LatLng,
 } from '../../../lib/geo';
+import { ARRIVAL_RADIUS_M } from '../core/arrival';
 import { getEndPoint, getPosition, getStartPoint, isLoop } from '../core/legs';
 import type {
   Itinerary,
@@ -23,7 +24,7 @@ import {
 import type { CorridorGraph } from './graph';
 import { sliceRoute } from './sliceRoute';
 
-// A way this short needs no guidance of its own.
+// A way this short needs no guidance of its own, unless it has a hazard.
 const MIN_LEG_M = 10;
 // A detour may rejoin this far beyond the distance that the walker has covered away from the route.
 const LOOKAHEAD_M = 400;
@@ -47,7 +48,13 @@ export interface RoutingContext {
 type ItineraryRequest = Pick<Itinerary, 'stops' | 'returnTarget'>;
 
 function dropShortRoute({ route }: Connection): Connection {
-  return { route: route && route.distanceM >= MIN_LEG_M ? route : null };
+  const needsGuidance =
+    route !== null &&
+    (route.distanceM >= MIN_LEG_M ||
+      route.segments.some(
+        ({ hasSteps, isOverGradeCap }) => hasSteps || isOverGradeCap,
+      ));
+  return { route: needsGuidance ? route : null };
 }
 
 /** Uses the corridor where it connects the points, else the server. Resolves to null when neither does. */
@@ -90,16 +97,42 @@ function retracePlannedRoute(
   return { route: sliceRoute(planned, fromM, toM) };
 }
 
+/** Resolves to null when neither the corridor nor the server has a way from `from` to `target`. */
+async function connectToReturnTarget(
+  state: NavigationState,
+  from: LatLng,
+  target: ReturnTarget,
+  context: RoutingContext,
+): Promise<Connection | null> {
+  const point = getReturnPoint(state, target);
+  const connection = await connectPoints(context, from, point);
+  if (
+    connection?.route !== null ||
+    getDistanceM(from, point) <= ARRIVAL_RADIUS_M
+  ) {
+    return connection;
+  }
+  // From open ground, the nearest mapped way can be at the target although the walker is not.
+  const { lengthM } = state.planned.line;
+  return {
+    route:
+      target === 'start'
+        ? sliceRoute(state.planned, MIN_LEG_M, 0)
+        : sliceRoute(state.planned, lengthM - MIN_LEG_M, lengthM),
+  };
+}
+
 /** The way from the walker to `target`. It never fails: the planned route is the last resort. */
 export async function planReturn(
   state: NavigationState,
   target: ReturnTarget,
   context: RoutingContext,
 ): Promise<Connection> {
-  const connection = await connectPoints(
-    context,
+  const connection = await connectToReturnTarget(
+    state,
     getPosition(state),
-    getReturnPoint(state, target),
+    target,
+    context,
   );
   return connection ?? retracePlannedRoute(state, target);
 }
@@ -216,10 +249,11 @@ export async function planItinerary(
       getRejoinWindow(state, from, detourM),
     );
   } else {
-    const connection = await connectPoints(
-      legContext,
+    const connection = await connectToReturnTarget(
+      state,
       from,
-      getReturnPoint(state, returnTarget),
+      returnTarget,
+      legContext,
     );
     finalLegs = connection && listReturnLegs(connection);
   }

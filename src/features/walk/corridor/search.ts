@@ -3,8 +3,7 @@ import { getDistanceM, type LatLng } from '../../../lib/geo';
 import { getSlot, type CorridorGraph } from './graph';
 import type { EdgePosition } from './snap';
 
-const FORBIDDEN_TIER = -1;
-const HIGHEST_TIER = 2;
+const TIERS = { forbidden: -1, compliant: 0, overGradeCap: 1, steps: 2 };
 // When a limit must be exceeded, this keeps the excess as short as possible.
 const TIER_COST_PER_M = 30;
 // Leaving the mapped ways costs this much more than walking on them.
@@ -30,9 +29,11 @@ export interface SearchRequest<Value> {
   targets: SearchTarget<Value>[];
   /** A point that no target's `remainingCost` underestimates the distance to. It steers the search. */
   goal: LatLng | null;
+  /** Multiplies the distance to `goal`. Above 1, the search is faster and its result may cost more. */
+  heuristicWeight: number;
   metric: 'comfort' | 'length';
   departureMs: number;
-  /** The longest way that is worth taking to stay within the persona's limits. */
+  /** The longest way that is worth taking to stay within the grade cap. Steps are avoided at any length. */
   maxDetourLengthM: number;
 }
 
@@ -100,7 +101,7 @@ function searchTier<Value>(
     const lengthM = Math.abs(toM - fromM);
     const tier = lengthM < NEGLIGIBLE_LENGTH_M ? 0 : direction.tier[edge];
     if (
-      tier === FORBIDDEN_TIER ||
+      tier === TIERS.forbidden ||
       tier > maxTier ||
       label.lengthM + lengthM > maxLengthM
     ) {
@@ -153,7 +154,7 @@ function searchTier<Value>(
       const estimate = request.goal
         ? getDistanceM(graph.nodes[node], request.goal)
         : 0;
-      queue.push(node, reached.cost + estimate);
+      queue.push(node, reached.cost + request.heuristicWeight * estimate);
     }
   }
 
@@ -214,16 +215,9 @@ export function searchCorridor<Value>(
   if (request.origins.length === 0 || request.targets.length === 0) {
     return null;
   }
-  for (let maxTier = 0; maxTier < HIGHEST_TIER; maxTier++) {
-    const result = searchTier(
-      graph,
-      request,
-      maxTier,
-      request.maxDetourLengthM,
-    );
-    if (result) {
-      return result;
-    }
-  }
-  return searchTier(graph, request, HIGHEST_TIER, Infinity);
+  return (
+    searchTier(graph, request, TIERS.compliant, request.maxDetourLengthM) ??
+    searchTier(graph, request, TIERS.overGradeCap, Infinity) ??
+    searchTier(graph, request, TIERS.steps, Infinity)
+  );
 }

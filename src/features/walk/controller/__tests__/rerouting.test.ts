@@ -267,6 +267,25 @@ describe('returning', () => {
     expect(record?.planned.shortest).toBeNull();
   });
 
+  it('does not arrive while the retraced route is still far away', async () => {
+    const controller = await startOffline({ corridor: null });
+    await walkGrid(services, [0, 200], [200, 200], [200, 0]);
+    await controller.returnTo('start');
+    await walkGrid(services, [200, 0], [150, 0]);
+    expect(getActiveWalk(services)?.state).toBe('returning');
+  });
+
+  it('does not arrive from open ground whose nearest way is at the start', async () => {
+    services = createTestServices();
+    const route = buildRoute([{ lengthM: 500 }], {
+      start: getGridPoint(0, -1200),
+    });
+    const controller = await startGridWalk(services, { route });
+    await emitFixes(services, listRestingFixes(getGridPoint(0, -1300), 1));
+    await controller.returnTo('start');
+    expect(getActiveWalk(services)?.state).toBe('returning');
+  });
+
   it('drops the pending stops', async () => {
     const controller = await startOffline();
     await controller.addStop(CAFE);

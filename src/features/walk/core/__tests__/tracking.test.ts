@@ -159,6 +159,34 @@ describe('progress', () => {
     expect(navigation.listCues()).not.toContainEqual({ type: 'earlyReturn' });
   });
 
+  it('does not skip a hairpin when one fix lands on its far side', () => {
+    const navigation = startNavigation(
+      buildRoute([
+        { lengthM: 200 },
+        { lengthM: 45, bearingDeg: 90 },
+        { lengthM: 200, bearingDeg: 180 },
+      ]),
+    );
+    navigation.walkPlanned(0, 175);
+    const [outlier] = listRestingFixes(getGridPoint(45, 175), 1);
+    navigation.emitFixes([{ ...outlier, accuracyM: 25, speedMps: null }]);
+    expect(navigation.state.match.furthestM).toBeLessThan(225);
+  });
+
+  it('stays on the route after a burst of fixes on the far side of a hairpin', () => {
+    const navigation = startNavigation(
+      buildRoute([
+        { lengthM: 200 },
+        { lengthM: 52, bearingDeg: 90 },
+        { lengthM: 200, bearingDeg: 180 },
+      ]),
+    );
+    navigation.walkPlanned(0, 170);
+    navigation.walkPlanned(210, 290, 10);
+    navigation.walkPlanned(175, 300);
+    expect(navigation.effects).not.toContainEqual({ type: 'reroute' });
+  });
+
   it('catches up after 5 minutes without a fix', () => {
     const navigation = startNavigation(ROUTE);
     navigation.walkPlanned(0, 100);

@@ -111,6 +111,16 @@ describe('routeToPoint', () => {
     expect(route?.segments.some(segment => segment.hasSteps)).toBe(false);
   });
 
+  it('avoids steps however long the step-free way is', () => {
+    const connection = routeToPoint(
+      buildGraph(buildBarrier(STEPS, { 1200: {} })),
+      getGridPoint(0, 500),
+      getGridPoint(0, 600),
+      NOW_MS,
+    );
+    expect(connection?.route?.distanceM).toBeCloseTo(2500, -1);
+  });
+
   it('takes steps as the last resort, and flags them', () => {
     expect(
       routeNorth(buildBarrier(STEPS))?.segments.some(
