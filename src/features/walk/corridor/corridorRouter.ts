@@ -1,4 +1,5 @@
 import type { CorridorAmenity, Route } from '../../../api/types';
+import { clamp } from '../../../lib/clamp';
 import { findFirstIndex } from '../../../lib/findFirstIndex';
 import {
   getDistanceM,
@@ -8,9 +9,10 @@ import {
 } from '../../../lib/geo';
 import type { Span } from '../../../lib/guide';
 import type { Course } from '../core/course';
+import { isLoop } from '../core/legs';
 import { listAmenitiesByDistance, type AmenityNeed } from './amenities';
 import { buildRoute } from './buildRoute';
-import type { CorridorGraph } from './graph';
+import { getSlot, type CorridorGraph } from './graph';
 import {
   searchCorridor,
   type SearchRequest,
@@ -24,6 +26,8 @@ const SNAP_TOLERANCE_M = 10;
 const ON_EDGE_RADIUS_M = 2;
 // Bounds the work of a reroute whatever the length of the rejoin window.
 const MAX_REJOIN_TARGET_COUNT = 40;
+const COST_SAMPLE_COUNT = 20;
+const MAX_COST_PER_M = 3;
 // The nearest amenity on foot is taken from this many nearest in a straight line.
 const AMENITY_CANDIDATE_COUNT = 20;
 // As on the server, comfort may lengthen a route by at most 30%.
@@ -44,8 +48,6 @@ export interface Connection {
 /** The part of the planned route that a detour may end on. */
 export interface RejoinWindow extends Span {
   course: Course;
-  /** What each metre of the window that is still to be walked costs. At least 1. */
-  costPerM: number;
 }
 
 type Query<Value> = Pick<
@@ -160,6 +162,23 @@ function trimOverlap(
   };
 }
 
+/** The mean cost of a metre of `window`, on the scale that a detour is costed on. */
+function estimateCostPerM(
+  graph: CorridorGraph,
+  { course, startM, endM }: RejoinWindow,
+  departureMs: number,
+): number {
+  const costs =
+    graph.corridor.edges.forward.costTenthsPerM[getSlot(graph, departureMs)];
+  const samples = Array.from({ length: COST_SAMPLE_COUNT }, (_, index) => {
+    const share = (index + 0.5) / COST_SAMPLE_COUNT;
+    const point = getPointAt(course.line, startM + share * (endM - startM));
+    const [position] = listEdgesNear(graph, point, ON_EDGE_RADIUS_M);
+    return clamp(position ? costs[position.edge] / 10 : 1, 1, MAX_COST_PER_M);
+  });
+  return samples.reduce((sum, cost) => sum + cost) / COST_SAMPLE_COUNT;
+}
+
 /** The most comfortable way back onto `window`. Returns null when the corridor has none. */
 export function routeToRejoin(
   graph: CorridorGraph,
@@ -168,13 +187,17 @@ export function routeToRejoin(
   departureMs: number,
 ): (Connection & { rejoinM: number }) | null {
   const { line } = window.course;
+  // On a loop, the lowest cost favours rejoining early.
+  const costPerM = isLoop(window.course)
+    ? 1
+    : estimateCostPerM(graph, window, departureMs);
   const targets = listRejoinDistancesM(window).flatMap(alongM =>
     listEdgesNear(graph, getPointAt(line, alongM), ON_EDGE_RADIUS_M)
       .slice(0, 1)
       .map(position => ({
         ...position,
         value: alongM,
-        remainingCost: (window.endM - alongM) * window.costPerM,
+        remainingCost: (window.endM - alongM) * costPerM,
       })),
   );
   const result = search(graph, from, departureMs, {

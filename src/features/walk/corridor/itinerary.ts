@@ -1,5 +1,4 @@
 import type { Route } from '../../../api/types';
-import { clamp } from '../../../lib/clamp';
 import {
   decodePolyline,
   getDistanceM,
@@ -31,7 +30,6 @@ const LOOKAHEAD_M = 400;
 // A loop is walked for its length, so a detour may skip little of it.
 const LOOP_LOOKAHEAD_M = 150;
 const MAX_LOOP_LOOKAHEAD_SHARE = 0.1;
-const MAX_COST_PER_M = 3;
 
 export interface RoutingContext {
   /** Null until the corridor has been downloaded. */
@@ -166,10 +164,6 @@ export function getRejoinWindow(
       lengthM,
       startM + (isLoopUntouched ? 0 : coveredM) + lookaheadM,
     ),
-    // The comfort score discounts penalties, so this cost is low, which favours rejoining early. A loop has the lowest.
-    costPerM: isLoop(planned)
-      ? 1
-      : clamp(100 / planned.route.comfortScore, 1, MAX_COST_PER_M),
   };
 }
 
