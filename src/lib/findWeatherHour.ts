@@ -1,4 +1,4 @@
-const HOUR_MS = 3_600_000;
+import { millisecondsInHour } from 'date-fns/constants';
 
 /** Returns the forecast hour that contains `timeMs`, or null when `hours` has none. */
 export function findWeatherHour<Hour extends { time: string }>(
@@ -7,7 +7,7 @@ export function findWeatherHour<Hour extends { time: string }>(
 ): Hour | null {
   const hour = hours.find(({ time }) => {
     const elapsedMs = timeMs - Date.parse(time);
-    return elapsedMs >= 0 && elapsedMs < HOUR_MS;
+    return elapsedMs >= 0 && elapsedMs < millisecondsInHour;
   });
   return hour ?? null;
 }

@@ -1,3 +1,4 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { Exposure, Persona, WeatherHour } from '../../../api/types';
 import { clamp } from '../../../lib/clamp';
 
@@ -22,9 +23,6 @@ const PERSONA_FACTORS: Record<Persona, number> = {
   stroller: 1.5,
   pet: 1.5,
 };
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 export interface ThermalStrain {
   heat: number;
@@ -66,7 +64,7 @@ export function advanceThermalStrain(
     const hourStartMs = Date.parse(time);
     if (hourStartMs >= interval.endMs) break;
     const overlapMs =
-      Math.min(interval.endMs, hourStartMs + HOUR_MS) -
+      Math.min(interval.endMs, hourStartMs + millisecondsInHour) -
       Math.max(interval.startMs, hourStartMs);
     if (overlapMs <= 0 || feelsC === null) continue;
 
@@ -98,7 +96,7 @@ function advancePart(
 ): number {
   const changePerMinute = gainPerMinute > 0 ? gainPerMinute : -DECAY_PER_MINUTE;
   return clamp(
-    value + (changePerMinute * durationMs) / MINUTE_MS,
+    value + (changePerMinute * durationMs) / millisecondsInMinute,
     0,
     MAX_STRAIN,
   );

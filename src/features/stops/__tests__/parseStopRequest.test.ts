@@ -169,6 +169,8 @@ const UNRELATED_SPEECH = [
   'which way',
   'busy road',
   'five minute walk',
+  'we have water',
+  'nice park',
 ];
 
 describe('parseSpokenRequest', () => {

@@ -12,6 +12,7 @@ import {
   LOCATION_STATEMENTS,
   NAVIGATION_PHRASES,
   NEGATIONS,
+  REMARK_PATTERN,
   STREET_TYPES,
   TARGET_PHRASES,
   TRAILING_PHRASES,
@@ -201,7 +202,7 @@ export function parseSpokenRequest(transcript: string): StopRequest | null {
     (word, index) => index > 0 && CLAUSE_CLOSERS.includes(word),
   );
   const words = closerIndex < 0 ? allWords : allWords.slice(0, closerIndex);
-  if (hasNegation(words)) {
+  if (hasNegation(words) || REMARK_PATTERN.test(words.join(' '))) {
     return null;
   }
   const target = findTargetInAnyClause(words);

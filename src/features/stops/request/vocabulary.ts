@@ -87,6 +87,10 @@ export const LOCATION_STATEMENTS = ['im', 'i am', 'we are'].flatMap(subject =>
   ['at', 'home', 'back'].map(word => `${subject} ${word}`),
 );
 
+/** These mention a target without asking for it: "we have water", "nice park". "I have to pee" asks. */
+export const REMARK_PATTERN =
+  /^((i|we) have (?!to |got to |run )|(nice|good) \w+$)/;
+
 export const ARTICLES = parsePhrases('a, an, the, to');
 
 export const HESITATIONS = parsePhrases('um, umm, uh, uhh, er, erm, hmm, ah');
