@@ -1,5 +1,10 @@
 package routing
 
+import (
+	"slices"
+	"sync"
+)
+
 const (
 	maxCandidateCount = 3
 	// Candidates share less than this much of their length.
@@ -14,10 +19,29 @@ type candidate struct {
 	path path
 	// footprint is nil until getFootprint is called.
 	footprint *footprint
+	// waitForRoute is nil until startDescribing is called.
+	waitForRoute func() Route
 }
 
 func (m *costModel) newCandidate(p path) *candidate {
 	return &candidate{pathTotals: m.measurePath(p), path: p}
+}
+
+// startDescribing builds the route of c on another goroutine, so that it overlaps the remaining searches.
+func (m *costModel) startDescribing(c *candidate) {
+	if c.waitForRoute != nil {
+		return
+	}
+	// Clipping makes the copy's appends reallocate, so the two models never write to the same array.
+	model := *m
+	model.suns = slices.Clip(m.suns)
+	waitForRoute := sync.OnceValue(func() Route { return model.describePath(c.path) })
+	c.waitForRoute = waitForRoute
+	go func() {
+		// OnceValue repeats a panic in every caller, so the request's goroutine reports it and the replica survives.
+		defer func() { _ = recover() }()
+		waitForRoute()
+	}()
 }
 
 func (r *Router) getFootprint(c *candidate) *footprint {

@@ -75,9 +75,12 @@ type ElevationSample struct {
 
 // describeCandidates orders the routes by their excess over the persona's limits, then by the comfort score as displayed, then by length.
 func (m *costModel) describeCandidates(candidates []*candidate) Plan {
+	for _, c := range candidates {
+		m.startDescribing(c)
+	}
 	routes := make([]Route, len(candidates))
 	for i, c := range candidates {
-		routes[i] = m.describePath(c.path)
+		routes[i] = c.waitForRoute()
 	}
 	leastExcess := slices.MinFunc(routes, func(a, b Route) int { return cmp.Compare(a.limitCost, b.limitCost) }).limitCost
 	// Routes over the same slope differ slightly by rounding, which must not decide their order.

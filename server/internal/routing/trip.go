@@ -24,13 +24,13 @@ func (r *Router) PlanTrip(ctx context.Context, start, end geo.LatLng, outing Out
 	if err := planner.findShortest(ctx); err != nil {
 		return Plan{}, err
 	}
+	planner.startDescribing(planner.shortest)
 	candidates, err := planner.findCandidates(ctx)
 	if err != nil {
 		return Plan{}, err
 	}
 	plan := planner.describeCandidates(candidates)
-	shortest := planner.describePath(planner.shortest.path)
-	plan.Shortest = &shortest
+	plan.Shortest = new(planner.shortest.waitForRoute())
 	return plan, nil
 }
 

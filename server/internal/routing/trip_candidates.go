@@ -37,6 +37,7 @@ func (t *tripPlanner) findCandidates(ctx context.Context) ([]*candidate, error) 
 	if err != nil {
 		return nil, err
 	}
+	t.startDescribing(best)
 	return t.addAlternatives(ctx, estimator, best, maxLengthM)
 }
 
@@ -102,6 +103,7 @@ func (t *tripPlanner) addAlternatives(
 			s.avoided = append(s.avoided, t.newAvoidedFootprint(next))
 			penaltyIndex++
 		default:
+			t.startDescribing(next)
 			candidates, s.avoided = append(candidates, next), append(s.avoided, t.newAvoidedFootprint(next))
 		}
 	}
