@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join, relative } from 'node:path';
 
 // Checks the phone builds as far as is possible without the Android and iOS SDKs.
@@ -53,6 +54,8 @@ function checkBundle({ name, platform, entryFile }: (typeof BUNDLES)[number]) {
     '--dev=false',
     // As in the native builds: Hermes compiles the bundle, so it is not minified.
     '--minify=false',
+    // Metro's default is one worker on a 2-core machine.
+    `--max-workers=${availableParallelism()}`,
     `--platform=${platform}`,
     `--entry-file=${entryFile}`,
     `--bundle-output=${bundlePath}`,

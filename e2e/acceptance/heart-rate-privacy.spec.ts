@@ -4,6 +4,7 @@ import {
   recordTraffic,
 } from '../support/heartRate';
 import { generateRoute } from '../support/planning';
+import { server } from '../support/processes';
 import { confirmShare, test } from '../support/sharing';
 import { expect } from '../support/test';
 import { followRoute, startWalk, walkToEnd } from '../support/walking';
@@ -50,10 +51,6 @@ const PLANTED_LEAKS: Record<string, (bpm: number) => void> = {
     fetch('/leak', { method: 'POST', body: JSON.stringify({ value: bpm }) }),
   'a query string': bpm => fetch(`/leak?value=${bpm}`),
   'a header': bpm => fetch('/leak', { headers: { 'X-Value': String(bpm) } }),
-  'a WebSocket frame': bpm => {
-    const socket = new WebSocket(`ws://${location.host}`, 'vite-hmr');
-    socket.onopen = () => socket.send(JSON.stringify({ value: bpm }));
-  },
 };
 
 for (const [channel, sendLeak] of Object.entries(PLANTED_LEAKS)) {
@@ -72,3 +69,28 @@ for (const [channel, sendLeak] of Object.entries(PLANTED_LEAKS)) {
       .toHaveLength(1);
   });
 }
+
+test('the inspection finds a heart rate planted in a WebSocket frame', async ({
+  app,
+  page,
+  context,
+}) => {
+  const traffic = recordTraffic(context);
+  await app.launch();
+  await generateRoute(app, { to: 'Linden Park' });
+  await app.pressButton('Share with watchers');
+  const shareId = (await confirmShare(app)).split('/').pop();
+  const socketUrl = `${server.url.replace('http', 'ws')}/shares/${shareId}/live`;
+
+  await page.evaluate(
+    ({ url, bpm }) => {
+      const socket = new WebSocket(url);
+      socket.onopen = () => socket.send(JSON.stringify({ value: bpm }));
+    },
+    { url: socketUrl, bpm: HEART_RATE_BPM },
+  );
+
+  await expect
+    .poll(() => findHeartRateLeaks(traffic, [HEART_RATE_BPM]))
+    .toEqual(['FRAME {"value":113}']);
+});
