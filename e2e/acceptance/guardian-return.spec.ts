@@ -41,6 +41,7 @@ test('at strain 72 the prompt appears once, and Accept leads back to the start o
   await context.setOffline(true);
   await app.pressButton('Accept');
 
+  await expect(prompt).toBeHidden();
   await expect(page.getByText('Heading back').first()).toBeVisible();
   await walkToEnd(app);
   expect(getDistanceM(await getPosition(app), start)).toBeLessThanOrEqual(

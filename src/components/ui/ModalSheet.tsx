@@ -5,7 +5,7 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
@@ -102,6 +102,12 @@ export function ModalSheet({ isVisible, ...props }: ModalSheetProps) {
   ) : null;
 }
 
+/** Keeps its last children while the sheet closes, because a change of height would reopen it. */
+const SheetContent = memo(
+  ({ children }: Pick<ModalSheetProps, 'isVisible' | 'children'>) => children,
+  (_previous, next) => !next.isVisible,
+);
+
 function PresentedSheet({
   isVisible,
   onClose,
@@ -124,12 +130,14 @@ function PresentedSheet({
 
   useBackHandler(isVisible, onClose);
   useEffect(() => {
-    if (isVisible) {
-      sheetRef.current?.present();
-    } else {
+    sheetRef.current?.present();
+  }, []);
+  // The library ignores a dismissal that comes before the sheet has opened, as when the phone is locked.
+  useEffect(() => {
+    if (!isVisible && hasOpened) {
       sheetRef.current?.dismiss();
     }
-  }, [isVisible]);
+  }, [isVisible, hasOpened]);
 
   function handleDismiss() {
     if (latestProps.current.isVisible) {
@@ -180,7 +188,7 @@ function PresentedSheet({
             </View>
           )}
           <SheetStateContext value={hasOpened ? 'open' : 'opening'}>
-            {children}
+            <SheetContent isVisible={isVisible}>{children}</SheetContent>
           </SheetStateContext>
         </View>
       </BottomSheetScrollView>
