@@ -47,7 +47,9 @@ export function ToastCard({ message, isError, onUndo, action }: ToastOptions) {
   const styles = useStyles();
   const button = onUndo ? { label: t('undo'), onPress: onUndo } : action;
   return (
-    <View style={[styles.toast, isError && styles.error]}>
+    <View
+      style={[styles.toast, isError && styles.error, !button && styles.inert]}
+    >
       {isError && <Icon icon={CircleAlert} color="onFill" />}
       <Text variant="label" color="onFill" style={styles.message}>
         {message}
@@ -100,6 +102,8 @@ const useStyles = createStyles(({ colors }) => ({
     boxShadow: shadows.floating,
   },
   error: { backgroundColor: colors.dangerFill },
+  // A toast slides in across the screen's main button, and must not take a tap that was meant for it.
+  inert: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: spacing.md },
   action: {
     minHeight: TOUCH_TARGET,
