@@ -40,7 +40,7 @@
                 <p style="margin: 28px 0 12px; font-size: 16px; line-height: 24px; color: #5f6876">
                   Reading this on another device? Type this code into the app instead.
                 </p>
-                <div style="background: #edf1ff; border-radius: 12px; padding: 16px 0 16px 8px; color: #14278f; font-size: 32px; line-height: 40px; font-weight: 700; letter-spacing: 8px; text-align: center">
+                <div style="background: #e0e7ff; border-radius: 12px; padding: 16px 0 16px 8px; color: #14278f; font-size: 32px; line-height: 40px; font-weight: 700; letter-spacing: 8px; text-align: center">
                   {{.Code}}
                 </div>
                 <p style="margin: 24px 0 0; font-size: 14px; line-height: 20px; color: #5f6876">
