@@ -14,8 +14,11 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dapple.app/server/internal/config"
+	"dapple.app/server/internal/importer"
+	"dapple.app/server/internal/osm"
 	"dapple.app/server/internal/postgres"
 	"dapple.app/server/internal/postgres/postgrestest"
+	"dapple.app/server/internal/regiontest"
 )
 
 // A test fails after this long without the expected state. Passing tests never wait for it.
@@ -161,6 +164,23 @@ func TestMetricsAreServedOnlyOnTheirOwnAddress(t *testing.T) {
 
 	require.Equal(t, http.StatusNotFound, publicStatus)
 	require.Contains(t, metrics, `dapple_http_request_duration_seconds_count{route="GET /healthz",status="200"} 1`)
+}
+
+func TestMetricsCountACorruptRegion(t *testing.T) {
+	app := newTestApp(t)
+	for _, name := range []string{"corrupt", "intact"} {
+		town := regiontest.NewBuilder()
+		town.Name = name
+		town.AddWay(osm.Tags{"highway": "residential"}, regiontest.XY{0, 0}, regiontest.XY{100, 0})
+		require.NoError(t, importer.Store(t.Context(), app.pool, town.BuildResult(t)))
+	}
+	_, err := app.pool.Exec(t.Context(), `DELETE FROM region_chunks USING regions WHERE region_id = id AND name = 'corrupt'`)
+	require.NoError(t, err)
+	startApp(t, app)
+
+	_, metrics := fetch(http.MethodGet, "http://"+app.settings.MetricsAddress+"/metrics", "")
+
+	require.Contains(t, metrics, "\ndapple_corrupt_regions 1\n")
 }
 
 func TestProductionHandlerHasNoTestLogin(t *testing.T) {

@@ -14,6 +14,7 @@ func (a *App) newMetricsRegistry() *prometheus.Registry {
 		collectors.NewGoCollector(),
 		collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}),
 		newGauge("dapple_regions", "Regions in memory.", func() int { return len(a.catalog.ListRegions()) }),
+		newGauge("dapple_corrupt_regions", "Regions whose stored revision is corrupt.", a.catalog.CountCorruptRegions),
 		newGauge("dapple_share_viewers", "Open share WebSockets.", a.relay.CountViewers),
 		newGauge("dapple_database_connections_in_use", "Pool connections in use.", func() int { return int(a.pool.Stat().AcquiredConns()) }),
 		newGauge("dapple_database_connections_max", "Pool size.", func() int { return int(a.pool.Stat().MaxConns()) }),

@@ -32,6 +32,10 @@ type Catalog struct {
 	preparers []func(*region.Region)
 
 	refreshMutex sync.Mutex
+	// corruptRevisions holds the revisions that failed with ErrCorrupt, which are not read again. refreshMutex guards it.
+	// No two regions share a revision.
+	corruptRevisions map[int64]bool
+	corruptCount     atomic.Int64
 	// regions is ordered by name, and is replaced as a whole.
 	regions atomic.Pointer[[]*region.Region]
 	isReady atomic.Bool
@@ -39,7 +43,7 @@ type Catalog struct {
 
 // NewCatalog returns an empty catalog for the regions with names, or for all regions when names is empty.
 func NewCatalog(pool *pgxpool.Pool, names []string) *Catalog {
-	catalog := &Catalog{pool: pool, names: names}
+	catalog := &Catalog{pool: pool, names: names, corruptRevisions: map[int64]bool{}}
 	catalog.regions.Store(&[]*region.Region{})
 	return catalog
 }
@@ -49,8 +53,12 @@ func (c *Catalog) AddPreparer(prepare func(*region.Region)) {
 	c.preparers = append(c.preparers, prepare)
 }
 
-// IsReady reports whether every region has been loaded once. A later failure leaves it true.
+// IsReady reports whether every region that is not corrupt has been loaded once. It stays false while all of them
+// are corrupt. A later failure leaves it true.
 func (c *Catalog) IsReady() bool { return c.isReady.Load() }
+
+// CountCorruptRegions returns the number of regions whose stored revision is corrupt.
+func (c *Catalog) CountCorruptRegions() int { return int(c.corruptCount.Load()) }
 
 // ListRegions returns the served regions, ordered by name. The caller must not modify the slice.
 func (c *Catalog) ListRegions() []*region.Region { return *c.regions.Load() }
@@ -104,6 +112,7 @@ func (c *Catalog) Run(ctx context.Context) error {
 }
 
 // Refresh loads new and re-imported regions and drops deleted ones. A region that fails to load keeps its previous revision.
+// A corrupt region is logged and skipped until it is imported again; that is no error.
 func (c *Catalog) Refresh(ctx context.Context) error {
 	c.refreshMutex.Lock()
 	defer c.refreshMutex.Unlock()
@@ -123,17 +132,37 @@ func (c *Catalog) Refresh(ctx context.Context) error {
 		names = storedNames
 	}
 	var failures []error
+	corruptCount := 0
 	for _, name := range names {
-		isCurrent := func(r *region.Region) bool { return r.Name == name && r.Revision == revisions[name] }
-		if !slices.ContainsFunc(c.ListRegions(), isCurrent) {
-			failures = append(failures, c.loadRegion(ctx, name))
+		failures = append(failures, c.refreshRegion(ctx, name, revisions[name]))
+		if c.corruptRevisions[revisions[name]] {
+			corruptCount++
 		}
 	}
+	c.corruptCount.Store(int64(corruptCount))
 	if err := errors.Join(failures...); err != nil {
 		return fmt.Errorf("refresh catalog: %w", err)
 	}
-	c.isReady.Store(true)
+	if corruptCount == 0 || len(c.ListRegions()) > 0 {
+		c.isReady.Store(true)
+	}
 	return nil
+}
+
+// refreshRegion loads the region name, unless storedRevision is already served or known to be corrupt.
+func (c *Catalog) refreshRegion(ctx context.Context, name string, storedRevision int64) error {
+	isCurrent := func(r *region.Region) bool { return r.Name == name && r.Revision == storedRevision }
+	if c.corruptRevisions[storedRevision] || slices.ContainsFunc(c.ListRegions(), isCurrent) {
+		return nil
+	}
+	err := c.loadRegion(ctx, name)
+	// storedRevision is 0 for a region that was first imported after the listing, and the next refresh reads it again.
+	if errors.Is(err, ErrCorrupt) && storedRevision != 0 {
+		c.corruptRevisions[storedRevision] = true
+		slog.ErrorContext(ctx, "region is corrupt", "name", name, "revision", storedRevision, "error", err)
+		return nil
+	}
+	return err
 }
 
 func (c *Catalog) loadRegion(ctx context.Context, name string) error {

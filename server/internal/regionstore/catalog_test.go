@@ -133,3 +133,61 @@ func TestPreparerRunsBeforeARegionIsServed(t *testing.T) {
 
 	assert.Equal(t, []int{0}, servedCounts)
 }
+
+// loadCatalogWithCorruptRegion stores intact and a corrupt region named "corrupt" before the first refresh.
+func loadCatalogWithCorruptRegion(t *testing.T, intact ...*region.Region) (*regionstore.Catalog, *pgxpool.Pool) {
+	t.Helper()
+	pool := postgrestest.NewPool(t)
+	catalog := regionstore.NewCatalog(pool, nil)
+	saveRegion(t, pool, buildStreet(t, "corrupt", 0, 100))
+	executeSQL(t, pool, `DELETE FROM region_chunks WHERE table_name = 'Edges'`)
+	for _, r := range intact {
+		saveRegion(t, pool, r)
+	}
+	require.NoError(t, catalog.Refresh(t.Context()))
+	return catalog, pool
+}
+
+func TestOtherRegionsAreServedBesideACorruptOne(t *testing.T) {
+	catalog, _ := loadCatalogWithCorruptRegion(t, buildStreet(t, "town", 0, 100))
+
+	assert.True(t, catalog.IsReady())
+	require.Len(t, catalog.ListRegions(), 1)
+	assert.Equal(t, "town", catalog.ListRegions()[0].Name)
+}
+
+func TestCatalogIsNotReadyWhileEveryRegionIsCorrupt(t *testing.T) {
+	catalog, _ := loadCatalogWithCorruptRegion(t)
+
+	assert.False(t, catalog.IsReady())
+}
+
+func TestCorruptRevisionIsNotReadAgain(t *testing.T) {
+	catalog, pool := loadCatalogWithCorruptRegion(t)
+	executeSQL(t, pool, `DROP TABLE region_chunks`)
+
+	require.NoError(t, catalog.Refresh(t.Context()))
+
+	assert.Equal(t, 1, catalog.CountCorruptRegions())
+}
+
+func TestReimportRepairsACorruptRegion(t *testing.T) {
+	catalog, pool := loadCatalogWithCorruptRegion(t)
+	saveRegion(t, pool, buildStreet(t, "corrupt", 0, 100))
+
+	require.NoError(t, catalog.Refresh(t.Context()))
+
+	assert.Len(t, catalog.ListRegions(), 1)
+	assert.Zero(t, catalog.CountCorruptRegions())
+}
+
+// During an upgrade, this keeps traffic on the replicas that can still serve the region.
+func TestCatalogIsNotReadyWhileARegionHasAnotherFormat(t *testing.T) {
+	_, pool := loadCatalog(t, buildStreet(t, "first", 0, 100), buildStreet(t, "second", 0, 100))
+	executeSQL(t, pool, `UPDATE regions SET format = '0-old' WHERE name = 'first'`)
+	catalog := regionstore.NewCatalog(pool, nil)
+
+	require.ErrorIs(t, catalog.Refresh(t.Context()), regionstore.ErrFormatMismatch)
+
+	assert.False(t, catalog.IsReady())
+}

@@ -44,9 +44,11 @@ func (t table) allocateRows(rowCount int) {
 	t.rows.Set(reflect.MakeSlice(t.rows.Type(), rowCount, rowCount))
 }
 
+func (t table) getRowBytes() int { return int(t.rows.Type().Elem().Size()) }
+
 // getBytes returns the memory of the rows, without copying.
 func (t table) getBytes() []byte {
-	return unsafe.Slice((*byte)(t.rows.UnsafePointer()), t.rows.Len()*int(t.rows.Type().Elem().Size()))
+	return unsafe.Slice((*byte)(t.rows.UnsafePointer()), t.rows.Len()*t.getRowBytes())
 }
 
 func describeFormat() string {

@@ -7,11 +7,13 @@ import (
 	"fmt"
 	"slices"
 
+	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/klauspost/compress/zstd"
 
+	"dapple.app/server/internal/postgres"
 	"dapple.app/server/internal/region"
 )
 
@@ -23,7 +25,7 @@ var (
 	ErrNotFound = errors.New("no such region")
 	// ErrFormatMismatch means that another version of the server imported the region.
 	ErrFormatMismatch = errors.New("region is stored in another format: import it again with this version")
-	// ErrCorrupt means that the stored chunks do not add up to the region.
+	// ErrCorrupt means that the stored rows are unreadable or do not add up to the region.
 	ErrCorrupt = errors.New("stored region is corrupt: import it again")
 )
 
@@ -97,6 +99,9 @@ func Load(ctx context.Context, pool *pgxpool.Pool, name string) (*region.Region,
 		loaded, err = readRegion(ctx, tx, name)
 		return err
 	})
+	if _, isScanError := errors.AsType[pgx.ScanArgError](err); isScanError || postgres.HasErrorCode(err, pgerrcode.DataCorrupted) {
+		err = fmt.Errorf("%w: %w", ErrCorrupt, err)
+	}
 	if err != nil {
 		return nil, fmt.Errorf("load region %q: %w", name, err)
 	}
@@ -109,9 +114,11 @@ func readRegion(ctx context.Context, tx pgx.Tx, name string) (*region.Region, er
 		format             string
 		metadata           region.Metadata
 		rowCounts          map[string]int
+		chunkCount         int
 	)
-	err := tx.QueryRow(ctx, `SELECT id, revision, format, metadata, row_counts FROM regions WHERE name = $1`, name).
-		Scan(&regionID, &revision, &format, &metadata, &rowCounts)
+	err := tx.QueryRow(ctx, `
+		SELECT id, revision, format, metadata, row_counts, (SELECT count(*) FROM region_chunks WHERE region_id = id)
+		FROM regions WHERE name = $1`, name).Scan(&regionID, &revision, &format, &metadata, &rowCounts, &chunkCount)
 	switch {
 	case errors.Is(err, pgx.ErrNoRows):
 		return nil, ErrNotFound
@@ -128,7 +135,12 @@ func readRegion(ctx context.Context, tx pgx.Tx, name string) (*region.Region, er
 	defer decoder.Close()
 	var tables region.Tables
 	for _, t := range listTables(&tables) {
-		t.allocateRows(rowCounts[t.name])
+		// Allocating an impossible number of rows would end the process.
+		rowCount := rowCounts[t.name]
+		if rowCount < 0 || rowCount > chunkCount*chunkBytes/t.getRowBytes() {
+			return nil, fmt.Errorf("table %s: %w: %d rows do not fit %d chunks", t.name, ErrCorrupt, rowCount, chunkCount)
+		}
+		t.allocateRows(rowCount)
 		if err := readChunks(ctx, tx, decoder, regionID, t); err != nil {
 			return nil, fmt.Errorf("table %s: %w", t.name, err)
 		}

@@ -84,6 +84,9 @@ func TestLoadReportsDamage(t *testing.T) {
 		`UPDATE regions SET format = '0-old'`:                                     regionstore.ErrFormatMismatch,
 		`DELETE FROM region_chunks WHERE table_name = 'Edges'`:                    regionstore.ErrCorrupt,
 		`UPDATE region_chunks SET data = set_byte(data, 14, ~get_byte(data, 14))`: regionstore.ErrCorrupt,
+		`UPDATE regions SET metadata = '[]'`:                                      regionstore.ErrCorrupt,
+		`UPDATE regions SET row_counts = '{"Nodes": -1}'`:                         regionstore.ErrCorrupt,
+		`UPDATE regions SET row_counts = '{"Nodes": 1000000000000000}'`:           regionstore.ErrCorrupt,
 	} {
 		t.Run(sql, func(t *testing.T) {
 			pool := postgrestest.NewPool(t)
