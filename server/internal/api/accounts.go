@@ -23,7 +23,7 @@ func (h accountHandlers) VerifyMagicLink(ctx context.Context, request VerifyMagi
 }
 
 func (h accountHandlers) VerifyMagicCode(ctx context.Context, request VerifyMagicCodeRequestObject) (VerifyMagicCodeResponseObject, error) {
-	session, err := h.accounts.VerifyCode(ctx, request.Body.Email, request.Body.Code)
+	session, err := h.accounts.VerifyCode(ctx, request.Body.Email, request.Body.Code, getClientKey(ctx))
 	if err != nil {
 		return nil, err
 	}

@@ -32,6 +32,8 @@ var (
 	clientMailRule  = ratelimit.Rule{Name: "daily_mail_per_address_and_client", Limit: 20, Window: 24 * time.Hour}
 	// Against five pending codes, a day of guessing succeeds with a probability of 1 in 10,000.
 	codeAttemptRule = ratelimit.Rule{Name: "daily_code_attempts_per_address", Limit: 20, Window: 24 * time.Hour}
+	// One client may use the attempts of two codes, which leaves the other half of codeAttemptRule to the owner.
+	clientCodeAttemptRule = ratelimit.Rule{Name: "daily_code_attempts_per_address_and_client", Limit: 2 * maxCodeAttempts, Window: 24 * time.Hour}
 )
 
 // Errors of the magic-link flow. None of them depends on whether the address has an account.
@@ -93,12 +95,15 @@ func (s *Service) VerifyToken(ctx context.Context, token string) (Session, error
 
 // VerifyCode exchanges a mail's code for a session, or returns ErrCodeInvalid. Each call uses one attempt
 // of every pending code of the address. A link still works after its code has run out of attempts.
-func (s *Service) VerifyCode(ctx context.Context, rawEmail, rawCode string) (Session, error) {
+func (s *Service) VerifyCode(ctx context.Context, rawEmail, rawCode, clientKey string) (Session, error) {
 	email, err := NormalizeEmail(rawEmail)
 	if err != nil {
 		return Session{}, err
 	}
-	if err := s.limiter.Take(ctx, codeAttemptRule, email, s.now()); err != nil {
+	err = s.limiter.RunLimited(ctx, clientCodeAttemptRule, email+" "+clientKey, s.now(), func() error {
+		return s.limiter.Take(ctx, codeAttemptRule, email, s.now())
+	})
+	if err != nil {
 		return Session{}, err
 	}
 	var tokenHash []byte

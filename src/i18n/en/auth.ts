@@ -53,7 +53,7 @@ export const auth = {
     mailUnavailable:
       'We couldn’t send the email just now. Try again in a few minutes.',
     rateLimited:
-      'That’s too many tries for now. Use an email we already sent, or try again later.',
+      'That’s too many tries for now. Open the link in an email we sent you, or try again later.',
     unreachable:
       'Dapple can’t be reached. Check your connection and try again.',
     passkeyMissing:

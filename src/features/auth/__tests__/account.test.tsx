@@ -106,6 +106,19 @@ test('a wrong code is explained beside the field', async () => {
   ).toBeOnTheScreen();
 });
 
+test('running out of code attempts points to the link', async () => {
+  const { services, codeField } = await openCodeStep();
+  jest
+    .spyOn(services.accounts, 'verifyCode')
+    .mockRejectedValue(createApiError('rate_limited'));
+
+  fireEvent.changeText(codeField, '246810');
+
+  expect(
+    await screen.findByText(/Open the link in an email/),
+  ).toBeOnTheScreen();
+});
+
 test('a passkey signs in without an address', async () => {
   const services = await openLink('dapple://sign-in');
 
