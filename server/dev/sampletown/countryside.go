@@ -18,21 +18,21 @@ func (t *town) addCountryside() {
 	river := vector{0, riverY}
 	for _, edge := range slices.Concat(listSegments(northRing), listSegments(southRing)) {
 		sector := polygon{edge.start, river.interpolate(edge.start, 2.2), river.interpolate(edge.end, 2.2), edge.end}
-		t.addFields(sector.clip(edge.locate(0, -14), edge.getDirection().rotateLeft().scale(-1)))
+		t.addFields(sector.clip(edge.locatePoint(0, -14), edge.getDirection().rotateLeft().scale(-1)))
 	}
 	t.addRailway()
 }
 
 func (t *town) addFields(area polygon) {
-	if area.measureArea() < t.getRandom(40_000, 130_000) {
+	if area.measureArea() < t.sampleUniform(40_000, 130_000) {
 		// The fields thin out with distance, so the map has no hard edge.
-		if field := area.inset(5); field.measureArea() > 0 && area.getCenter().measureLength() < t.getRandom(2200, 3200) {
+		if field := area.inset(5); field.measureArea() > 0 && area.getCenter().measureLength() < t.sampleUniform(2200, 3200) {
 			t.addArea(field, fieldTags[t.random.IntN(len(fieldTags))])
 		}
 		return
 	}
 	longest := area.findLongestEdge()
-	origin := longest.locate(longest.measureLength()*t.getRandom(0.35, 0.65), 0)
+	origin := longest.locatePoint(longest.measureLength()*t.sampleUniform(0.35, 0.65), 0)
 	t.addFields(area.clip(origin, longest.getDirection()))
 	t.addFields(area.clip(origin, longest.getDirection().scale(-1)))
 }

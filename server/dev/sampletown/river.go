@@ -45,8 +45,8 @@ func (t *town) addRiver() {
 
 // addBridge joins the two quays at x with a span between two approaches.
 func (t *town) addBridge(name, highway string, x float64) {
-	stations := []vector{{x, southBank[0].y}, {x, riverY - bridgeHalfLengthM}, {x, riverY + bridgeHalfLengthM}, {x, northBank[0].y}}
-	for index, part := range listSegments(stations) {
+	vertices := []vector{{x, southBank[0].y}, {x, riverY - bridgeHalfLengthM}, {x, riverY + bridgeHalfLengthM}, {x, northBank[0].y}}
+	for index, part := range listSegments(vertices) {
 		path := t.addPath(name, "asphalt", []vector{part.start, part.end})
 		path.tags["highway"] = highway
 		if highway != "footway" {

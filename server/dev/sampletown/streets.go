@@ -2,16 +2,9 @@ package sampletown
 
 import (
 	"math"
-	"slices"
 
 	"dapple.app/server/internal/osm"
 )
-
-// way is a line that people can travel along. Ways get a shared node wherever they touch or cross.
-type way struct {
-	line []vector
-	tags osm.Tags
-}
 
 // Junctions of the principal streets.
 var (
@@ -91,72 +84,11 @@ func (t *town) findStreet(point vector) *way {
 	var nearest *way
 	nearestM := math.Inf(1)
 	for _, street := range t.streets {
-		for index := range len(street.line) - 1 {
-			if distanceM := (segment{street.line[index], street.line[index+1]}).measureDistance(point); distanceM < nearestM {
-				nearest, nearestM = street, distanceM
-			}
+		if distanceM := street.measureDistance(point); distanceM < nearestM {
+			nearest, nearestM = street, distanceM
 		}
 	}
 	return nearest
-}
-
-// subdivide cuts area with side streets, recursively, and returns the resulting blocks.
-func (t *town) subdivide(area polygon) []polygon {
-	maxBlockAreaM2 := 13_000 + 9*area.getCenter().measureLength()
-	if area.measureArea() < maxBlockAreaM2*t.getRandom(0.8, 1.2) {
-		return []polygon{area}
-	}
-	longest := area.findLongestEdge()
-	start := t.snapToJunction(longest, longest.locate(longest.measureLength()*t.getRandom(0.4, 0.6), 0))
-	ray := segment{start, longest.locate(start.measureDistance(longest.start)+t.getRandom(-300, 300), 3000)}
-	for _, edge := range area.listEdges() {
-		if end, isHit := ray.intersect(edge); isHit && edge != longest {
-			cut := segment{start, t.snapToJunction(edge, end)}
-			t.addSideStreet(cut)
-			normal := cut.getDirection().rotateLeft()
-			return append(t.subdivide(area.clip(start, normal)), t.subdivide(area.clip(start, normal.scale(-1)))...)
-		}
-	}
-	return []polygon{area}
-}
-
-// snapToJunction moves point along edge to a nearby junction, which turns two T-junctions into a crossroads.
-func (t *town) snapToJunction(edge segment, point vector) vector {
-	const snapDistanceM = 30
-	for _, street := range t.streets {
-		for _, vertex := range street.line {
-			if vertex.measureDistance(point) < snapDistanceM && edge.measureDistance(vertex) < touchToleranceM {
-				return vertex
-			}
-		}
-	}
-	return point
-}
-
-// addSideStreet extends a residential street that ends in line with cut, or else starts a new street.
-func (t *town) addSideStreet(cut segment) {
-	const minAlignment = 0.93
-	for _, street := range t.streets {
-		if street.tags["highway"] != "residential" {
-			continue
-		}
-		segments := listSegments(street.line)
-		first, last := segments[0], segments[len(segments)-1]
-		for _, candidate := range []segment{cut, {cut.end, cut.start}} {
-			if last.end == candidate.start && last.getDirection().dot(candidate.getDirection()) > minAlignment {
-				street.line = append(street.line, candidate.end)
-				return
-			}
-			if first.start == candidate.end && first.getDirection().dot(candidate.getDirection()) > minAlignment {
-				street.line = slices.Insert(street.line, 0, candidate.start)
-				return
-			}
-		}
-	}
-	t.addStreet(getStreetName(len(t.streets)), "residential", cut.start, cut.end)
-	if cut.getMidpoint().measureLength() < 250 && cut.measureLength() < 130 {
-		t.streets[len(t.streets)-1].tags["surface"] = "sett"
-	}
 }
 
 func getSetbackM(street *way) float64 {
@@ -166,8 +98,8 @@ func getSetbackM(street *way) float64 {
 	return 12
 }
 
-// furnishStreets lines the avenues and some side streets with trees, and puts benches along the principal streets.
-func (t *town) furnishStreets() {
+// addStreetTreesAndBenches lines the avenues and some side streets with trees, and puts benches along the principal streets.
+func (t *town) addStreetTreesAndBenches() {
 	for _, street := range t.streets {
 		isPrincipal := street.tags["highway"] != "residential"
 		hasTrees := street.tags["highway"] == "tertiary" || !isPrincipal && t.random.Float64() < 0.38
@@ -181,26 +113,4 @@ func (t *town) furnishStreets() {
 			t.addBenches(street.line, 260, 9)
 		}
 	}
-}
-
-// addTreeRow plants a tree every spacingM, leftM to the left of line, and leaves the junctions clear.
-func (t *town) addTreeRow(line segment, leftM, spacingM float64) {
-	for alongM := spacingM; alongM < line.measureLength()-spacingM/2; alongM += spacingM {
-		point := line.locate(alongM, leftM)
-		if isClear(point, t.streets, 5.5) && isClear(point, t.paths, 2.5) {
-			t.addTree(point, t.getRandom(10, 15))
-		}
-	}
-}
-
-// isClear reports whether point is at least clearanceM from each of ways.
-func isClear(point vector, ways []*way, clearanceM float64) bool {
-	for _, candidate := range ways {
-		for index := range len(candidate.line) - 1 {
-			if (segment{candidate.line[index], candidate.line[index+1]}).measureDistance(point) < clearanceM {
-				return false
-			}
-		}
-	}
-	return true
 }

@@ -7,9 +7,6 @@ import (
 )
 
 const (
-	centerLat = 50.9
-	centerLng = -1.0
-
 	riverY = -330.0
 
 	// Beacon Hill is a 10% cone up to a level terrace, with an 18% knoll in the middle of the terrace.
@@ -30,12 +27,12 @@ var (
 // getDisplacement is the smooth warp that bends the straight lines of the plan. It makes the river meander, and it fades
 // out on Beacon Hill so that the grades designed there hold.
 func getDisplacement(point vector) vector {
-	sway := vector{
+	waveOffset := vector{
 		x: 34*math.Sin(point.y/210+0.3*math.Sin(point.x/400)) + 12*math.Sin((point.x+point.y)/170),
 		y: 26*math.Sin(point.x/240) + 11*math.Sin((point.x-point.y)/150),
 	}
 	meanderM := 170 * math.Sin(point.x/390) * getGaussian(point.y-riverY, 600)
-	return sway.add(vector{0, -meanderM}).scale(1 - getGaussian(point.measureDistance(beaconHill), 450))
+	return waveOffset.add(vector{0, -meanderM}).scale(1 - getGaussian(point.measureDistance(beaconHill), 450))
 }
 
 func getGaussian(distanceM, sigmaM float64) float64 {

@@ -16,7 +16,7 @@ import (
 const Name = "Alderford"
 
 // Center is on Market Square.
-var Center = geo.LatLng{Lat: centerLat, Lng: centerLng}
+var Center = geo.LatLng{Lat: 50.9, Lng: -1.0}
 
 // Elevation is the terrain of the town, reported as a 5 m raster.
 var Elevation elevation.Source = elevation.SourceFunc(func(position geo.LatLng) (elevation.Sample, bool) {
@@ -37,7 +37,7 @@ func Generate() *osm.Extract {
 	t.addPrincipalStreets()
 	var blocks []polygon
 	for _, district := range listDistricts() {
-		blocks = append(blocks, t.subdivide(district)...)
+		blocks = append(blocks, t.subdivideArea(district)...)
 	}
 	t.addRiver()
 	t.addLindenPark()
@@ -45,21 +45,18 @@ func Generate() *osm.Extract {
 	for _, block := range blocks {
 		t.fillBlock(block)
 	}
-	t.furnishStreets()
+	t.addStreetTreesAndBenches()
 	t.addCountryside()
 	t.assignAddresses()
 	t.addBusinesses()
-	t.addPoint(vector{}, osm.Tags{"place": "town", "name": Name})
-	for _, neighborhood := range neighborhoods {
-		t.addPoint(neighborhood.position, osm.Tags{"place": "suburb", "name": neighborhood.name})
-	}
-	for _, house := range t.buildings {
-		t.addArea(house.outline, house.tags)
+	t.addLocalities()
+	for _, current := range t.buildings {
+		t.addArea(current.outline, current.tags)
 	}
 	t.addNetwork()
 	return &t.extract
 }
 
-func (t *town) getRandom(minValue, maxValue float64) float64 {
+func (t *town) sampleUniform(minValue, maxValue float64) float64 {
 	return minValue + t.random.Float64()*(maxValue-minValue)
 }

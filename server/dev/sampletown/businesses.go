@@ -1,24 +1,11 @@
 package sampletown
 
-import "strings"
+import (
+	"cmp"
+	"slices"
 
-var streetStems = strings.Fields(`
-	Market Abbey Mercer Silver Guild Fountain Cloister Bell Wool Corn Crown Temple Chandler Cooper Glover Saddler Weaver
-	Tanner Mason Baker Vine Friar Priory Minster Angel Swan Lantern Clock Theatre Library Union Regent Albion Hanover
-	Wharf Ferry Anchor Barge Mill Brewery Granary Pottery Forge Dyer Fuller Canal Spring Brook Well Rose Lavender Jasmine
-	Primrose Violet Myrtle Laurel Holly Ivy Hazel Willow Rowan Maple Cedar Birch Beech Chestnut Walnut Mulberry Cherry
-	Quince Juniper Hawthorn Sycamore Poplar Aspen Larch Magnolia Acacia Clover Heather Bracken Foxglove Bramble Sorrel
-	Thyme Saffron Barley Harvest Heron Kestrel Linnet Skylark Wren Robin Finch Nightingale Curlew Plover Swallow Starling
-	Otter Badger Hart Warren Paddock Shepherd Windmill Manor Glebe Rectory Highfield Fairview Southdown Ashgrove Oakley
-	Elmhurst Woodside Lyndhurst Selborne Arundel Amberley Marlow Kingsley Belmont Clarence Grafton Hartley Langton`)
-
-var streetSuffixes = []string{"Street", "Lane", "Row", "Road", "Place", "Grove", "Terrace"}
-
-// getStreetName returns a different name for each index below len(streetStems) * len(streetSuffixes).
-func getStreetName(index int) string {
-	stemIndex, round := index%len(streetStems), index/len(streetStems)
-	return streetStems[stemIndex] + " " + streetSuffixes[(stemIndex%3+3*round)%len(streetSuffixes)]
-}
+	"dapple.app/server/internal/osm"
+)
 
 // business is a shop or amenity that occupies the building nearest to its position.
 type business struct {
@@ -56,15 +43,15 @@ var businesses = []business{
 	{"Town Hall", "amenity", "townhall", vector{-30, 130}},
 }
 
-var neighborhoods = []struct {
-	name     string
-	position vector
-}{
-	{"Old Town", vector{230, 330}},
-	{"Westgate", vector{-1100, 30}},
-	{"Chapel Hill", vector{-900, 1000}},
-	{"College Fields", vector{-200, 1050}},
-	{"Eastbrook", vector{1000, -30}},
-	{"Southbank", vector{220, -680}},
-	{"The Orchards", vector{-700, -1100}},
+func (t *town) addBusinesses() {
+	for _, current := range businesses {
+		nearest := slices.MinFunc(t.buildings, func(a, b building) int {
+			return cmp.Compare(a.outline[0].measureDistance(current.position), b.outline[0].measureDistance(current.position))
+		})
+		businessTags := osm.Tags{current.key: current.value, "name": current.name}
+		for _, key := range []string{"addr:street", "addr:housenumber", "addr:city"} {
+			businessTags[key] = nearest.tags[key]
+		}
+		t.addPoint(nearest.outline.getCenter(), businessTags)
+	}
 }
