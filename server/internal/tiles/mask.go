@@ -2,8 +2,8 @@ package tiles
 
 import "math"
 
-// maskStride has two extra columns for the edges on or beyond the right border.
-const maskStride = Size + 2
+// maskStride has an extra column for the edges in the last column of pixels.
+const maskStride = Size + 1
 
 // mask computes the anti-aliased coverage of a union of shapes by signed-area accumulation. Outlines that wind in
 // opposite directions cancel, so the shapes of one pass are either all polygons of a region or all strokes and ellipses.
@@ -50,39 +50,56 @@ func (m *mask) addRing(ring []vector) {
 }
 
 // addEdge adds an edge that runs down from top to bottom, one row at a time. sign is its direction in the outline.
+//
+// This and addRowCrossing are the inner loop of a tile. They compare with if, since min and max on floats also handle NaN and are slower.
 func (m *mask) addEdge(top, bottom vector, sign float64) {
 	y, endY := max(top.y, 0), min(bottom.y, Size)
 	slope := (bottom.x - top.x) / (bottom.y - top.y)
 	x := top.x + (y-top.y)*slope
 	for row := int(y); y < endY; row++ {
-		nextY := min(float64(row+1), endY)
+		nextY := float64(row + 1)
+		if nextY > endY {
+			nextY = endY
+		}
 		nextX := x + (nextY-y)*slope
-		m.addRowCrossing(row, min(x, nextX), max(x, nextX), sign*(nextY-y))
+		if x < nextX {
+			m.addRowCrossing(row, x, nextX, sign*(nextY-y))
+		} else {
+			m.addRowCrossing(row, nextX, x, sign*(nextY-y))
+		}
 		x, y = nextX, nextY
 	}
 }
 
 // addRowCrossing spreads the signed height of an edge over the columns from left to right that it passes through.
-// A part beyond the tile still changes the winding number of the row, so it counts as lying on the border.
+// A part left of the tile still changes the winding number of the row, so it counts as lying on the border.
 func (m *mask) addRowCrossing(row int, left, right, height float64) {
 	m.isRowDirty[row] = true
 	deltas := &m.deltas[row]
-	addPiece := func(middleX, pieceHeight float64) {
-		x := min(max(middleX, 0), Size)
-		column := int(x)
-		rightShare := pieceHeight * (x - float64(column))
-		deltas[column] += float32(pieceHeight - rightShare)
-		deltas[column+1] += float32(rightShare)
-	}
-	if right <= 0 || left >= Size || right <= math.Floor(left)+1 {
-		addPiece((left+right)/2, height)
+	if right <= 0 {
+		deltas[0] += float32(height)
 		return
 	}
+	if left < 0 {
+		outsideHeight := height * -left / (right - left)
+		deltas[0] += float32(outsideHeight)
+		left, height = 0, height-outsideHeight
+	}
+	// addPiece adds a piece whose middle is offset from the left border of column.
+	addPiece := func(column int, offset, pieceHeight float64) {
+		deltas[column] += float32(pieceHeight - pieceHeight*offset)
+		deltas[column+1] += float32(pieceHeight * offset)
+	}
 	heightPerColumn := height / (right - left)
-	for x := left; x < right && x < Size; {
-		nextX := min(max(math.Floor(x)+1, 0), right)
-		addPiece((x+nextX)/2, heightPerColumn*(nextX-x))
-		x = nextX
+	for column := int(left); column < Size; column++ {
+		columnX := float64(column)
+		if right <= columnX+1 {
+			addPiece(column, (left+right)/2-columnX, height)
+			return
+		}
+		pieceHeight := heightPerColumn * (columnX + 1 - left)
+		addPiece(column, (left-columnX+1)/2, pieceHeight)
+		left, height = columnX+1, height-pieceHeight
 	}
 }
 
