@@ -24,6 +24,7 @@ import (
 	"dapple.app/server/internal/regionstore"
 	"dapple.app/server/internal/routing"
 	"dapple.app/server/internal/share"
+	"dapple.app/server/internal/tiles"
 	"dapple.app/server/internal/weather"
 	"dapple.app/server/internal/weather/openmeteo"
 )
@@ -99,8 +100,9 @@ func New(ctx context.Context, settings config.Config, adapters Adapters, logger 
 			"delete_expired_forecasts":   weather.NewPostgresStore(pool).DeleteExpired,
 		},
 	}
-	// A region's router is built before the region is published, so no request pays for it.
+	// A region's router and labels are built before the region is published, so no request pays for them.
 	app.catalog.AddPreparer(func(loaded *region.Region) { routing.GetRouter(loaded) })
+	app.catalog.AddPreparer(tiles.PrepareRegion)
 
 	registry := app.newMetricsRegistry()
 	app.metricsHandler = newMetricsHandler(registry)

@@ -48,7 +48,8 @@ func NewCatalog(pool *pgxpool.Pool, names []string) *Catalog {
 	return catalog
 }
 
-// AddPreparer registers a function that runs on each loaded region before it is served. Call it before Refresh or Run.
+// AddPreparer registers a function that runs on each loaded region before it is served, concurrently with the other
+// preparers. Call it before Refresh or Run.
 func (c *Catalog) AddPreparer(prepare func(*region.Region)) {
 	c.preparers = append(c.preparers, prepare)
 }
@@ -171,9 +172,11 @@ func (c *Catalog) loadRegion(ctx context.Context, name string) error {
 	if err != nil {
 		return err
 	}
+	var preparations sync.WaitGroup
 	for _, prepare := range c.preparers {
-		prepare(loaded)
+		preparations.Go(func() { prepare(loaded) })
 	}
+	preparations.Wait()
 	c.replaceRegions(func(r *region.Region) bool { return r.Name == name }, loaded)
 	// Loading leaves temporary buffers and the previous revision behind, which can be as large as the region itself.
 	debug.FreeOSMemory()

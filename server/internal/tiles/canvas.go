@@ -41,10 +41,10 @@ func (c *canvas) addPolygon(r *region.Region, view viewport, rings region.Span) 
 	}
 }
 
-// fill paints the shapes added since the last fill.
-func (c *canvas) fill(top paint) { c.fillTranslucent(top, maxOpacity) }
+// fillShapes paints the shapes added since the last pass.
+func (c *canvas) fillShapes(top paint) { c.fillTranslucent(top, maxOpacity) }
 
-// fillTranslucent is fill at an opacity of 0 to maxOpacity.
+// fillTranslucent is fillShapes at an opacity of 0 to maxOpacity.
 func (c *canvas) fillTranslucent(top paint, opacity int) {
 	// Five levels of coverage look smooth at 2× and compress far better than more. Text needs them all.
 	opacityStep := 2
@@ -53,10 +53,10 @@ func (c *canvas) fillTranslucent(top paint, opacity int) {
 	}
 	table := getBlendTable()
 	var results [256]*[256]uint8
-	for amount := range results {
-		results[amount] = &table.results[top][(amount*opacity/opacityStep+128)/255*opacityStep]
+	for coverage := range results {
+		results[coverage] = &table.results[top][(coverage*opacity/opacityStep+128)/255*opacityStep]
 	}
-	c.resolve(c.pixels, &results)
+	c.resolveCoverage(c.pixels, &results)
 }
 
 // Get implements png.EncoderBufferPool.
@@ -66,13 +66,13 @@ func (c *canvas) Get() *png.EncoderBuffer { return c.encoderBuffer }
 func (c *canvas) Put(buffer *png.EncoderBuffer) { c.encoderBuffer = buffer }
 
 func (c *canvas) encodePNG(palette color.Palette, zoom int) ([]byte, error) {
-	picture := &image.Paletted{Pix: c.pixels, Stride: Size, Rect: image.Rect(0, 0, Size, Size), Palette: palette}
+	tileImage := &image.Paletted{Pix: c.pixels, Stride: Size, Rect: image.Rect(0, 0, Size, Size), Palette: palette}
 	var output bytes.Buffer
 	encoder := png.Encoder{BufferPool: c}
 	if zoom <= maxFastCompressionZoom {
 		encoder.CompressionLevel = png.BestSpeed
 	}
-	if err := encoder.Encode(&output, picture); err != nil {
+	if err := encoder.Encode(&output, tileImage); err != nil {
 		return nil, fmt.Errorf("encode tile: %w", err)
 	}
 	return bytes.Clone(output.Bytes()), nil

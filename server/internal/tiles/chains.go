@@ -17,18 +17,18 @@ func joinLines(r *region.Region, lines []*region.Line, isDirected bool) (chains 
 		}
 	}
 	isUsed := make([]bool, len(lines))
-	// extend appends unused lines to the end of chain. isBackward says that chain runs against its lines.
-	extend := func(chain []geo.Point, isBackward bool) []geo.Point {
+	// extendChain appends unused lines to the end of chain. isBackward says that chain runs against its lines.
+	extendChain := func(chain []geo.Point, isBackward bool) []geo.Point {
 		for {
 			end := chain[len(chain)-1]
-			position := slices.IndexFunc(linesByEnd[end], func(index int) bool {
+			matchIndex := slices.IndexFunc(linesByEnd[end], func(index int) bool {
 				startsAtEnd := r.GetFeaturePoints(lines[index].Points)[0] == end
 				return !isUsed[index] && (!isDirected || startsAtEnd != isBackward)
 			})
-			if position < 0 {
+			if matchIndex < 0 {
 				return chain
 			}
-			index := linesByEnd[end][position]
+			index := linesByEnd[end][matchIndex]
 			isUsed[index] = true
 			points := r.GetFeaturePoints(lines[index].Points)
 			chain = append(chain[:len(chain)-1], points...)
@@ -42,9 +42,9 @@ func joinLines(r *region.Region, lines []*region.Line, isDirected bool) (chains 
 			continue
 		}
 		isUsed[index] = true
-		chain := extend(slices.Clone(r.GetFeaturePoints(line.Points)), false)
+		chain := extendChain(slices.Clone(r.GetFeaturePoints(line.Points)), false)
 		slices.Reverse(chain)
-		chain = extend(chain, true)
+		chain = extendChain(chain, true)
 		slices.Reverse(chain)
 		chains = append(chains, chain)
 	}

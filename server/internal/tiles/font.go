@@ -90,15 +90,3 @@ func evaluateBezier(controls []vector, t float64) vector {
 	}
 	return evaluateBezier(controls[:len(controls)-1], t).scale(1 - t).add(evaluateBezier(controls[1:], t).scale(t))
 }
-
-// measureText returns the width of text in pixels, and false when the font lacks one of its characters.
-func measureText(text string, style *textStyle) (widthPx float64, isSupported bool) {
-	for _, character := range text {
-		current := getGlyph(character)
-		if current == nil {
-			return 0, false
-		}
-		widthPx += current.advance*style.sizePx + style.trackingPx
-	}
-	return widthPx, true
-}

@@ -26,8 +26,8 @@ type label struct {
 	isReversed bool
 }
 
-// locate returns the point of the path under the text, offsetPx after the middle of the text.
-func (l *label) locate(offsetPx, pixelsPerMeter float64) geo.Point {
+// locatePoint returns the point of the path under the text, offsetPx after the middle of the text.
+func (l *label) locatePoint(offsetPx, pixelsPerMeter float64) geo.Point {
 	if l.isReversed {
 		offsetPx = -offsetPx
 	}
@@ -42,7 +42,7 @@ type placedGlyph struct {
 }
 
 func (l *label) appendGlyphs(glyphs []placedGlyph, view viewport) []placedGlyph {
-	locate := func(offsetPx float64) vector { return view.project(l.locate(offsetPx, view.pixelsPerMeter)) }
+	locatePoint := func(offsetPx float64) vector { return view.project(l.locatePoint(offsetPx, view.pixelsPerMeter)) }
 	offsetPx := -l.widthPx / 2
 	for _, character := range l.text {
 		current := getGlyph(character)
@@ -50,9 +50,9 @@ func (l *label) appendGlyphs(glyphs []placedGlyph, view viewport) []placedGlyph 
 		middlePx := offsetPx + advancePx/2
 		offsetPx += advancePx + l.style.trackingPx
 
-		before, middle, after := locate(middlePx-smoothingPx), locate(middlePx), locate(middlePx+smoothingPx)
+		before, middle, after := locatePoint(middlePx-smoothingPx), locatePoint(middlePx), locatePoint(middlePx+smoothingPx)
 		center := before.add(after).add(middle).scale(1.0 / 3)
-		if margin := l.style.sizePx; min(center.x, center.y) > -margin && max(center.x, center.y) < Size+margin {
+		if center.isNearTile(l.style.sizePx) {
 			direction := after.subtract(before).normalize()
 			origin := center.add(vector{-advancePx / 2, halfCapHeightEm * l.style.sizePx}.rotate(direction))
 			glyphs = append(glyphs, placedGlyph{current, l.style, origin, direction})
@@ -72,7 +72,7 @@ func (c *canvas) drawLabels(r *region.Region, view viewport) {
 			c.addStroke(c.transformContour(current, contour), 2*haloRadiusPx, roundCap)
 		}
 	}
-	c.fill(paintWhite)
+	c.fillShapes(paintWhite)
 	for textPaint := paintStreetText; textPaint < paintCount; textPaint++ {
 		for _, current := range glyphs {
 			if current.style.paint != textPaint {
@@ -82,7 +82,7 @@ func (c *canvas) drawLabels(r *region.Region, view viewport) {
 				c.addRing(c.transformContour(current, contour))
 			}
 		}
-		c.fill(textPaint)
+		c.fillShapes(textPaint)
 	}
 }
 

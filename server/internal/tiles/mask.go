@@ -16,8 +16,8 @@ type mask struct {
 	outline    []vector
 }
 
-// resolve replaces each covered pixel with results[coverage][pixel], for a coverage of 1 to 255, and clears the mask.
-func (m *mask) resolve(pixels []uint8, results *[256]*[256]uint8) {
+// resolveCoverage replaces each covered pixel with results[coverage][pixel], for a coverage of 1 to 255, and clears the mask.
+func (m *mask) resolveCoverage(pixels []uint8, results *[256]*[256]uint8) {
 	for row := range Size {
 		if !m.isRowDirty[row] {
 			continue

@@ -15,8 +15,8 @@ import (
 func TestStrokeCoversExactlyThePixelsNearItsLine(t *testing.T) {
 	m := &mask{}
 	var storeCoverage [256]*[256]uint8
-	for amount := range storeCoverage {
-		storeCoverage[amount] = &[256]uint8{uint8(amount)}
+	for coverage := range storeCoverage {
+		storeCoverage[coverage] = &[256]uint8{uint8(coverage)}
 	}
 	rapid.Check(t, func(t *rapid.T) {
 		coordinate := rapid.IntRange(-40, 60)
@@ -32,13 +32,13 @@ func TestStrokeCoversExactlyThePixelsNearItsLine(t *testing.T) {
 
 		m.addStroke(line, 2*radius, roundCap)
 		coverage := make([]uint8, Size*Size)
-		m.resolve(coverage, &storeCoverage)
+		m.resolveCoverage(coverage, &storeCoverage)
 
 		for y := 0; y < Size; y += 5 {
 			for x := 0; x < Size; x += 5 {
 				_, distance := geo.LocateNearest(points, geo.NewPoint(float64(x)+0.5, float64(y)+0.5))
-				if amount := coverage[y*Size+x]; math.Abs(distance-radius) > 1.5 {
-					require.Equal(t, distance < radius, amount > 127, "pixel (%d, %d)", x, y)
+				if pixelCoverage := coverage[y*Size+x]; math.Abs(distance-radius) > 1.5 {
+					require.Equal(t, distance < radius, pixelCoverage > 127, "pixel (%d, %d)", x, y)
 				}
 			}
 		}

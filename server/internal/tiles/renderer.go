@@ -48,21 +48,29 @@ func NewRenderer() *Renderer {
 	return &Renderer{cache: cache, canvases: canvases, seed: maphash.MakeSeed()}
 }
 
+// PrepareRegion computes what the tiles of r share, which the first request would otherwise wait for.
+func PrepareRegion(r *region.Region) {
+	getBlendTable()
+	labelLayouts.Get(r)
+	overviewLines.Get(r)
+	seaRings.Get(r)
+}
+
 // RenderBase returns the base map at tile. Outside regions it is plain land, or the world map when zoomed out.
 // The caller must not modify the result.
 func (r *Renderer) RenderBase(ctx context.Context, regions []*region.Region, tile Coordinate) ([]byte, error) {
-	return r.render(ctx, regions, cacheKey{tile: tile}, getBlendTable().palette, (*canvas).drawBase)
+	return r.renderTile(ctx, regions, cacheKey{tile: tile}, getBlendTable().palette, (*canvas).drawBase)
 }
 
 // RenderShadow returns the shadows at tile for the given time, on a transparent background.
 func (r *Renderer) RenderShadow(ctx context.Context, regions []*region.Region, tile Coordinate, at time.Time) ([]byte, error) {
 	key := cacheKey{tile: tile, isShadow: true, unixTime: at.Unix()}
-	return r.render(ctx, regions, key, shadowPalette, func(c *canvas, source *region.Region, view viewport) {
+	return r.renderTile(ctx, regions, key, shadowPalette, func(c *canvas, source *region.Region, view viewport) {
 		c.drawShadows(source, view, at)
 	})
 }
 
-func (r *Renderer) render(
+func (r *Renderer) renderTile(
 	ctx context.Context, regions []*region.Region, key cacheKey, palette color.Palette, draw func(*canvas, *region.Region, viewport),
 ) ([]byte, error) {
 	tile := key.tile

@@ -42,9 +42,9 @@ func decodeTile(t *testing.T, encoded []byte, err error) *image.Paletted {
 	require.NoError(t, err)
 	decoded, err := png.Decode(bytes.NewReader(encoded))
 	require.NoError(t, err)
-	picture, isPaletted := decoded.(*image.Paletted)
+	tileImage, isPaletted := decoded.(*image.Paletted)
 	require.True(t, isPaletted)
-	return picture
+	return tileImage
 }
 
 func renderBase(t *testing.T, tile Coordinate, regions ...*region.Region) *image.Paletted {
@@ -53,9 +53,9 @@ func renderBase(t *testing.T, tile Coordinate, regions ...*region.Region) *image
 	return decodeTile(t, encoded, err)
 }
 
-func readPixel(picture image.Image, position geo.LatLng, zoom int) color.NRGBA {
+func readPixel(tileImage image.Image, position geo.LatLng, zoom int) color.NRGBA {
 	pixel := projectToWorld(position).scale(Size * math.Exp2(float64(zoom)))
-	converted, _ := color.NRGBAModel.Convert(picture.At(int(pixel.x)%Size, int(pixel.y)%Size)).(color.NRGBA)
+	converted, _ := color.NRGBAModel.Convert(tileImage.At(int(pixel.x)%Size, int(pixel.y)%Size)).(color.NRGBA)
 	return converted
 }
 

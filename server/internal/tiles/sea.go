@@ -28,14 +28,14 @@ func buildSeaRings(r *region.Region) (rings [][]geo.Point) {
 			pieces = append(pieces, chain)
 		}
 	}
-	horizon := circle{center: r.Bounds.Center(), radiusM: r.Bounds.Max.DistanceM(r.Bounds.Min)/2 + regionMarginM/2}
+	boundary := circle{center: r.Bounds.Center(), radiusM: r.Bounds.Max.DistanceM(r.Bounds.Min)/2 + regionMarginM/2}
 	isOnIsland := func(ring []geo.Point) bool { return geo.IsInsideRing(ring, geo.Point{}) }
 	if len(pieces) == 0 && slices.ContainsFunc(rings, isOnIsland) {
-		return append(rings, horizon.appendArc(nil, 0, 360))
+		return append(rings, boundary.appendArc(nil, 0, 360))
 	}
 	for len(pieces) > 0 {
 		var ring []geo.Point
-		ring, pieces = horizon.closeRing(pieces)
+		ring, pieces = boundary.closeRing(pieces)
 		rings = append(rings, ring)
 	}
 	return rings

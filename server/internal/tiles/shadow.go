@@ -72,7 +72,7 @@ func (c *canvas) drawShadows(r *region.Region, view viewport, at time.Time) {
 		building := &r.Buildings[index]
 		c.addPrismShadow(r, caster, building.Rings, building.HeightM, !building.IsRoofOnly)
 	}
-	c.darken(1)
+	c.darkenShapes(1)
 
 	// Roofs stay clear, so that the buildings appear to stand above their shadows.
 	for index := range r.BuildingIndex.Search(view.bounds) {
@@ -84,23 +84,29 @@ func (c *canvas) drawShadows(r *region.Region, view viewport, at time.Time) {
 }
 
 func (c *canvas) drawCanopyShadows(r *region.Region, caster shadowCaster, isEvergreen bool, strength float64) {
-	for index := range r.TreeIndex.Search(caster.sourceBounds) {
-		if tree := &r.Trees[index]; tree.IsEvergreen == isEvergreen && caster.view.zoom >= minTreeZoom {
-			// A crown is a sphere that reaches the top of the tree, so its shadow is an ellipse.
-			radiusM := float64(tree.CrownRadiusM)
-			center := caster.view.project(tree.Position).add(caster.getOffset(max(float64(tree.HeightM)-radiusM, radiusM)))
-			stretch := min(math.Hypot(1, caster.lengthPerHeight), maxShadowLengthM/float64(tree.HeightM))
-			radiusPx := radiusM * caster.view.pixelsPerMeter
-			c.addEllipse(center, caster.direction, radiusPx*stretch, radiusPx)
+	if caster.view.zoom >= minTreeZoom {
+		for index := range r.TreeIndex.Search(caster.sourceBounds) {
+			if tree := &r.Trees[index]; tree.IsEvergreen == isEvergreen {
+				c.addCrownShadow(caster, tree)
+			}
 		}
+		c.darkenShapes(strength)
 	}
-	c.darken(strength)
 	for index := range r.AreaIndex.Search(caster.sourceBounds) {
 		if area := &r.Areas[index]; area.Kind == region.AreaWood && area.IsEvergreen == isEvergreen {
 			c.addPrismShadow(r, caster, area.Rings, area.HeightM, true)
 		}
 	}
-	c.darken(strength)
+	c.darkenShapes(strength)
+}
+
+// addCrownShadow models a crown as a sphere that reaches the top of the tree, so its shadow is an ellipse.
+func (c *canvas) addCrownShadow(caster shadowCaster, tree *region.Tree) {
+	radiusM := float64(tree.CrownRadiusM)
+	center := caster.view.project(tree.Position).add(caster.getOffset(max(float64(tree.HeightM)-radiusM, radiusM)))
+	stretch := min(math.Hypot(1, caster.lengthPerHeight), maxShadowLengthM/float64(tree.HeightM))
+	radiusPx := radiusM * caster.view.pixelsPerMeter
+	c.addEllipse(center, caster.direction, radiusPx*stretch, radiusPx)
 }
 
 // lightenCanopy keeps crowns and woods green where they stand over their own shadows.
@@ -138,18 +144,18 @@ func (c *canvas) addPrismShadow(r *region.Region, caster shadowCaster, rings reg
 	}
 }
 
-// darken shades the shapes added since the last pass. Overlapping shadows are no darker than one.
-func (c *canvas) darken(strength float64) {
+// darkenShapes shades the shapes added since the last pass. Overlapping shadows are no darker than one.
+func (c *canvas) darkenShapes(strength float64) {
 	c.compositeShadow(func(level, coverage float64) float64 { return max(level, coverage*strength*maxShadowLevel) })
 }
 
 func (c *canvas) compositeShadow(combine func(level, coverage float64) float64) {
 	var results [256]*[256]uint8
-	for amount := range results {
-		results[amount] = &c.shadowResults[amount]
+	for coverage := range results {
+		results[coverage] = &c.shadowResults[coverage]
 		for level := range maxShadowLevel + 1 {
-			results[amount][level] = uint8(math.Round(combine(float64(level), float64(amount)/255)))
+			results[coverage][level] = uint8(math.Round(combine(float64(level), float64(coverage)/255)))
 		}
 	}
-	c.resolve(c.pixels, &results)
+	c.resolveCoverage(c.pixels, &results)
 }

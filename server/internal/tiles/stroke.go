@@ -73,7 +73,7 @@ func (m *mask) addDashes(line []vector, width, dashLength float64) {
 		length, direction := step.measureLength(), step.normalize()
 		for ; nextStart < length; nextStart += 2 * dashLength {
 			start := line[index].add(direction.scale(nextStart))
-			if margin := width + dashLength; min(start.x, start.y) > -margin && max(start.x, start.y) < Size+margin {
+			if start.isNearTile(width + dashLength) {
 				m.addStroke([]vector{start, start.add(direction.scale(dashLength))}, width, buttCap)
 			}
 		}

@@ -6,6 +6,8 @@ const (
 	minBuildingZoom        = 14
 	minBuildingOutlineZoom = 16
 	minTreeZoom            = 15
+	// minBridgeZoom is where bridges start to be drawn over the lines and trees that they cross.
+	minBridgeZoom = 15
 	// minStepTreadZoom is where steps change from a plain path to a row of treads.
 	minStepTreadZoom = 16
 	// minAreaSizePx hides the areas that would be specks.

@@ -22,3 +22,8 @@ func newUnitVector(angle float64) vector {
 	sin, cos := math.Sincos(angle)
 	return vector{cos, sin}
 }
+
+// isNearTile reports whether the position v is inside the tile or less than marginPx outside it.
+func (v vector) isNearTile(marginPx float64) bool {
+	return min(v.x, v.y) > -marginPx && max(v.x, v.y) < Size+marginPx
+}

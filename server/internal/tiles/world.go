@@ -36,7 +36,7 @@ var getLandRings = sync.OnceValue(func() (rings [][]vector) {
 // drawWorld paints the oceans and continents, so that a map zoomed out beyond the regions is not blank.
 func (c *canvas) drawWorld(tile Coordinate) {
 	c.addRing([]vector{{0, 0}, {Size, 0}, {Size, Size}, {0, Size}})
-	c.fill(paintWater)
+	c.fillShapes(paintWater)
 	corner := vector{float64(tile.X), float64(tile.Y)}
 	for _, ring := range getLandRings() {
 		c.points = c.points[:0]
@@ -45,5 +45,5 @@ func (c *canvas) drawWorld(tile Coordinate) {
 		}
 		c.addRing(c.points)
 	}
-	c.fill(paintLand)
+	c.fillShapes(paintLand)
 }

@@ -1,11 +1,8 @@
 package tiles
 
 import (
-	"cmp"
 	"math"
 	"slices"
-	"strings"
-	"sync"
 
 	"dapple.app/server/internal/geo"
 	"dapple.app/server/internal/region"
@@ -15,8 +12,6 @@ const (
 	// maxLayoutZoom bounds memory. Closer zooms reuse its labels, which then only have more room.
 	maxLayoutZoom   = 18
 	maxLabelWidthPx = 420
-	// maxRowWidthPx is the width above which the name of a place or an area wraps onto two rows.
-	maxRowWidthPx = 190
 
 	// A label occupies a row of points, which must be clearancePx from the points of other labels.
 	clearancePx = 44
@@ -37,17 +32,16 @@ type labelLayout struct {
 	index  *geo.Grid
 }
 
-// labelLayouts computes the layout of each zoom on first use.
-var labelLayouts = region.NewDerived(func(r *region.Region) (layouts [maxLayoutZoom + 1]func() *labelLayout) {
-	getSources := sync.OnceValue(func() labelSources { return collectLabelSources(r) })
+var labelLayouts = region.NewDerived(func(r *region.Region) (layouts [maxLayoutZoom + 1]*labelLayout) {
+	sources := collectLabelSources(r)
 	for zoom := range layouts {
-		layouts[zoom] = sync.OnceValue(func() *labelLayout { return layOutLabels(r, getSources(), zoom) })
+		layouts[zoom] = layOutLabels(r, sources, zoom)
 	}
 	return layouts
 })
 
 func getLabelLayout(r *region.Region, zoom int) *labelLayout {
-	return labelLayouts.Get(r)[min(zoom, maxLayoutZoom)]()
+	return labelLayouts.Get(r)[min(zoom, maxLayoutZoom)]
 }
 
 type labelPlacer struct {
@@ -78,12 +72,15 @@ func layOutLabels(r *region.Region, sources labelSources, zoom int) *labelLayout
 	}
 	labels := slices.Clip(placer.labels)
 	return &labelLayout{labels: labels, index: geo.NewGrid(len(labels), Size/pixelsPerMeter, func(index int) geo.Rect {
-		return geo.NewRectAround(labels[index].locate(0, pixelsPerMeter), 0)
+		return geo.NewRectAround(labels[index].locatePoint(0, pixelsPerMeter), 0)
 	})}
 }
 
 func (p *labelPlacer) placeAtPoint(text string, style *textStyle, center geo.Point) {
 	const lineHeightEm = 1.15
+	if p.isRepeat(text, center) {
+		return
+	}
 	rows := wrapText(text, style)
 	labels := make([]label, len(rows))
 	for index, row := range rows {
@@ -97,24 +94,7 @@ func (p *labelPlacer) placeAtPoint(text string, style *textStyle, center geo.Poi
 		path := []geo.Point{geo.NewPoint(x-halfLengthM, y), geo.NewPoint(x+halfLengthM, y)}
 		labels[index] = label{text: row, style: style, widthPx: widthPx, path: path, centerM: halfLengthM}
 	}
-	if !p.isRepeat(text, center) {
-		p.placeIfFree(text, center, labels...)
-	}
-}
-
-// wrapText breaks a long text at the space nearest to its middle.
-func wrapText(text string, style *textStyle) []string {
-	if widthPx, _ := measureText(text, style); widthPx <= maxRowWidthPx || !strings.Contains(text, " ") {
-		return []string{text}
-	}
-	var spaces []int
-	for index, character := range text {
-		if character == ' ' {
-			spaces = append(spaces, index)
-		}
-	}
-	space := slices.MinFunc(spaces, func(a, b int) int { return cmp.Compare(max(a, len(text)-a), max(b, len(text)-b)) })
-	return []string{text[:space], text[space+1:]}
+	p.placeIfFree(text, center, labels...)
 }
 
 // placeAlongLine tries positions from the middle of the line outwards.
@@ -139,7 +119,9 @@ func (p *labelPlacer) placeAlongLine(line namedLine) {
 				continue
 			}
 			path := geo.AppendSlice(nil, line.points, centerM-halfSpanM, centerM+halfSpanM)
-			p.placeIfFree(line.name, center, label{line.name, style, widthPx, path, halfSpanM, end.X < start.X})
+			p.placeIfFree(line.name, center, label{
+				text: line.name, style: style, widthPx: widthPx, path: path, centerM: halfSpanM, isReversed: end.X < start.X,
+			})
 		}
 	}
 }
@@ -156,7 +138,7 @@ func (p *labelPlacer) placeIfFree(text string, center geo.Point, rows ...label) 
 	for _, row := range rows {
 		stepCount := math.Ceil(row.widthPx / clearancePx)
 		for step := 0.0; step <= stepCount; step++ {
-			point := row.locate(row.widthPx*(step/stepCount-0.5), p.pixelsPerMeter)
+			point := row.locatePoint(row.widthPx*(step/stepCount-0.5), p.pixelsPerMeter)
 			if p.occupied.hasNeighbor(point) {
 				return
 			}
@@ -166,40 +148,4 @@ func (p *labelPlacer) placeIfFree(text string, center geo.Point, rows ...label) 
 	p.occupied.add(points)
 	p.labels = append(p.labels, rows...)
 	p.centersByText[text] = append(p.centersByText[text], center)
-}
-
-// pointSet finds points within radiusM of a position. Unlike geo.Grid, it grows between searches.
-type pointSet struct {
-	radiusM float64
-	cells   map[[2]int32][]geo.Point
-}
-
-func newPointSet(radiusM float64) pointSet {
-	return pointSet{radiusM: radiusM, cells: map[[2]int32][]geo.Point{}}
-}
-
-func (s pointSet) locateCell(point geo.Point) [2]int32 {
-	const cellSizeInRadii = 4
-	cellSizeM := cellSizeInRadii * s.radiusM
-	return [2]int32{int32(math.Floor(float64(point.X) / cellSizeM)), int32(math.Floor(float64(point.Y) / cellSizeM))}
-}
-
-func (s pointSet) add(points []geo.Point) {
-	for _, point := range points {
-		cell := s.locateCell(point)
-		s.cells[cell] = append(s.cells[cell], point)
-	}
-}
-
-func (s pointSet) hasNeighbor(point geo.Point) bool {
-	bounds := geo.NewRectAround(point, s.radiusM)
-	first, last := s.locateCell(bounds.Min), s.locateCell(bounds.Max)
-	for column := first[0]; column <= last[0]; column++ {
-		for row := first[1]; row <= last[1]; row++ {
-			if slices.ContainsFunc(s.cells[[2]int32{column, row}], func(other geo.Point) bool { return other.DistanceM(point) < s.radiusM }) {
-				return true
-			}
-		}
-	}
-	return false
 }

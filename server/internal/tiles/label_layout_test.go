@@ -24,8 +24,8 @@ func listLabelTexts(r *region.Region, zoom int) (texts []string) {
 	return texts
 }
 
-func countTextPixels(picture *image.Paletted) (count int) {
-	for _, index := range picture.Pix {
+func countTextPixels(tileImage *image.Paletted) (count int) {
+	for _, index := range tileImage.Pix {
 		if paint(index) == paintStreetText {
 			count++
 		}
@@ -79,7 +79,7 @@ func TestLabelReadsLeftToRightOnAWestwardWay(t *testing.T) {
 	addStreet(town, "Main Street", xy{200, 0}, xy{0, 0})
 	labels := getLabelLayout(town.Build(t), 16).labels
 	require.Len(t, labels, 1)
-	assert.Less(t, labels[0].locate(-10, 1).X, labels[0].locate(10, 1).X)
+	assert.Less(t, labels[0].locatePoint(-10, 1).X, labels[0].locatePoint(10, 1).X)
 }
 
 func TestMajorStreetWinsACollision(t *testing.T) {
@@ -99,4 +99,15 @@ func TestNameInAScriptThatTheFontLacksIsLeftOut(t *testing.T) {
 	town := regiontest.NewBuilder()
 	addStreet(town, "شارع النيل", xy{0, 0}, xy{300, 0})
 	assert.Empty(t, listLabelTexts(town.Build(t), 16))
+}
+
+func TestPreparedRegionHasItsLabelsLaidOut(t *testing.T) {
+	town := regiontest.NewBuilder()
+	addStreet(town, "Main Street", xy{0, 0}, xy{200, 0})
+	r := town.Build(t)
+
+	PrepareRegion(r)
+	r.Lines = nil // A layout on first use would now find no street.
+
+	assert.Equal(t, []string{"Main Street"}, listLabelTexts(r, 16))
 }

@@ -53,7 +53,11 @@ func collectNamedAreas(r *region.Region) (areas []namedArea) {
 		outline := r.GetFeaturePoints(slices.MaxFunc(r.GetRings(area.Rings), func(a, b region.Span) int {
 			return cmp.Compare(geo.MeasureSignedArea(r.GetFeaturePoints(a)), geo.MeasureSignedArea(r.GetFeaturePoints(b)))
 		}))
-		if center, isFound := findLabelPoint(outline, listPonds(r, area.Kind, outline)); isFound {
+		var ponds [][]geo.Point
+		if area.Kind != region.AreaWater {
+			ponds = listPonds(r, outline)
+		}
+		if center, isFound := findLabelPoint(outline, ponds); isFound {
 			areas = append(areas, namedArea{r.GetName(area.Name), style, center, geo.MeasureSignedArea(outline)})
 		}
 	}
@@ -62,11 +66,11 @@ func collectNamedAreas(r *region.Region) (areas []namedArea) {
 }
 
 // listPonds returns the outlines of the water inside a park, which the name of the park should not cover.
-func listPonds(r *region.Region, kind region.AreaKind, outline []geo.Point) (ponds [][]geo.Point) {
+func listPonds(r *region.Region, outline []geo.Point) (ponds [][]geo.Point) {
 	bounds := geo.ComputeBounds(outline)
 	for index := range r.AreaIndex.Search(bounds) {
 		isInside := bounds.Union(r.AreaIndex.Bounds(index)) == bounds
-		if area := &r.Areas[index]; kind != region.AreaWater && area.Kind == region.AreaWater && isInside {
+		if area := &r.Areas[index]; area.Kind == region.AreaWater && isInside {
 			ponds = append(ponds, r.GetFeaturePoints(r.GetRings(area.Rings)[0]))
 		}
 	}
