@@ -30,6 +30,9 @@ const ACTION_ICONS = {
 };
 
 export function getManeuverIcon(maneuver: Maneuver): LucideIcon {
+  if (maneuver.type === 'keep') {
+    return maneuver.side === 'left' ? ArrowUpLeft : ArrowUpRight;
+  }
   return maneuver.type === 'turn'
     ? TURN_ICONS[maneuver.direction]
     : ACTION_ICONS[maneuver.type];

@@ -39,8 +39,8 @@ const amenitySchema = z.object({
   isShaded: z.boolean(),
 });
 
-/** Validates a stored route. The annotation fails to compile when the API's `Route` gains a field. */
-export const routeSchema: z.ZodType<Route> = z.object({
+/** Validates a stored route. The constraint fails to compile when the API's `Route` gains a field. */
+export const routeSchema = z.object({
   polyline: z.string().min(1),
   distanceM: z.number(),
   durationS: z.number(),
@@ -56,7 +56,7 @@ export const routeSchema: z.ZodType<Route> = z.object({
   ),
   junctionIndexes: z.array(z.int()),
   segments: z.array(segmentSchema).min(1),
-});
+}) satisfies z.ZodType<Route>;
 
 export const weatherHourSchema: z.ZodType<WeatherHour> = z.object({
   time: z.string(),

@@ -3,11 +3,11 @@ import { t } from '../../i18n';
 import { sumLengthM } from './exposureRuns';
 import { roundGradePct } from './flaggedParts';
 
-export function hasSteps({ segments }: Route): boolean {
+export function hasSteps({ segments }: Pick<Route, 'segments'>): boolean {
   return segments.some(segment => segment.hasSteps);
 }
 
-export function hasSteepPart({ segments }: Route): boolean {
+export function hasSteepPart({ segments }: Pick<Route, 'segments'>): boolean {
   return segments.some(segment => segment.isOverGradeCap);
 }
 

@@ -15,6 +15,7 @@ export {
   type WalkEvent,
 } from './controller/walkController';
 export type { AddedStop, ReturnPreview } from './controller/walkRouting';
+export type { LegRoute } from './core/course';
 export type {
   EndReason,
   ReturnTarget,

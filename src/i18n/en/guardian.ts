@@ -60,6 +60,8 @@ export const guardian = {
     sun: '{{percent}}% sun',
     steps: 'This way has steps.',
     steep: 'This way has a steep part.',
+    oneWay:
+      'This way retraces your route. Walk your bike against one-way streets.',
     slopesUnknown: 'Slopes on this way are unknown.',
     atStart: 'You’re at the start already. Accept to finish your walk.',
     noRoute:

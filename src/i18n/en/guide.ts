@@ -40,6 +40,8 @@ export const guide = {
     turnAcross: 'cross, then {{turn}}',
     cross: 'cross {{crossed}} and continue on {{way}}',
     crossSideways: 'cross to the {{side}} and continue on {{way}}',
+    keep: 'keep {{side}} at the fork',
+    keepOnStreet: 'keep {{side}} at the fork, on {{way}}',
     changeSide: 'cross to the {{side}} side of {{way}}',
     continue: 'continue onto {{way}}',
   },

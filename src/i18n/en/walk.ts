@@ -8,6 +8,8 @@ export const walk = {
     offRoute: 'You’re off the route. It’s {{distance}} to the {{direction}}.',
     rerouted: 'Route updated.',
     turnAround: 'Turn around.',
+    oneWay:
+      'Take care. Walk your bike wherever a one-way street is against you.',
     backOnRoute: 'You’re back on the route.',
     stopReached:
       'You’ve reached {{name}}. The route continues when you’re ready.',
@@ -66,6 +68,7 @@ export const walk = {
     comfortNow: 'Next {{comfort}}',
     hazard: '{{hazard}} in {{distance}}',
     hazardNow: '{{hazard}} here',
+    oneWay: 'Walk your bike against one-way streets',
     repeatHint: 'Repeats the instruction aloud',
     settingsHint: 'Opens the phone’s settings',
   },

@@ -1,4 +1,3 @@
-import type { Segment } from '../../api/types';
 import { findFirstIndex } from '../findFirstIndex';
 import {
   getChordBearingDeg,
@@ -7,14 +6,8 @@ import {
   type CompassDirection,
 } from '../geo';
 import { findCrossing, listBends, type Bend } from './bends';
-import {
-  clipSpans,
-  findDominantSpan,
-  findSpanIndex,
-  joinSpans,
-  type MeasuredRoute,
-  type Span,
-} from './measuredRoute';
+import { joinSpans, type MeasuredRoute, type Span } from './measuredRoute';
+import { WAY_SAMPLE_M, getWay, type Way } from './way';
 
 // A walker follows a bend of the same street without being told, up to this angle.
 const MIN_SAME_STREET_TURN_DEG = 55;
@@ -25,8 +18,6 @@ const MIN_U_TURN_DEG = 160;
 const OPEN_WAY_KINDS: Way['wayKind'][] = ['sidewalk', 'plaza'];
 // A corner is a decision when another way leaves within this distance.
 const JUNCTION_RADIUS_M = 20;
-// The way that a maneuver names is the one that covers most of this distance.
-const WAY_SAMPLE_M = 60;
 // A shorter sidestep across a street is evident on the spot.
 const MIN_CROSSING_OFFSET_M = 15;
 const MIN_SIDE_CHANGE_GAIN_M = 100;
@@ -47,8 +38,6 @@ export type TurnDirection =
   | 'sharpRight'
   | 'uTurn';
 
-export type Way = Pick<Segment, 'streetName' | 'wayKind' | 'streetSide'>;
-
 export type ManeuverAction =
   | { type: 'depart'; heading: CompassDirection }
   | {
@@ -58,6 +47,7 @@ export type ManeuverAction =
       isSameStreet: boolean;
     }
   | { type: 'cross'; crossedStreetName: string; side: Bend['firstSide'] }
+  | { type: 'keep'; side: 'left' | 'right' }
   | { type: 'changeSide' }
   | { type: 'continue' }
   | { type: 'arrive' };
@@ -90,29 +80,6 @@ export function getEntryAction(angleDeg: number): ManeuverAction {
   return direction === 'straight'
     ? { type: 'continue' }
     : { type: 'turn', direction, isAcrossStreet: false, isSameStreet: false };
-}
-
-/** Returns the way that covers most of the start of `range`. Crossings count only as a last resort. */
-export function getWay(route: MeasuredRoute, { startM, endM }: Span): Way {
-  const segments = clipSpans(route.segments, {
-    startM,
-    endM: Math.min(endM, startM + WAY_SAMPLE_M),
-  }).filter(segment => segment.wayKind !== 'crossing');
-  const named = findDominantSpan(
-    segments,
-    segment => segment.streetName || segment.wayKind,
-  );
-  const { streetName, wayKind, streetSide } =
-    named?.span ?? route.segments[findSpanIndex(route.segments, startM)];
-  const sided = findDominantSpan(
-    segments.filter(segment => segment.streetName === streetName),
-    segment => segment.streetSide,
-  );
-  return {
-    streetName,
-    wayKind,
-    streetSide: sided?.span.streetSide ?? streetSide,
-  };
 }
 
 function hasJunction({ junctionsM }: MeasuredRoute, bend: Bend): boolean {

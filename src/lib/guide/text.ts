@@ -1,6 +1,7 @@
 import { t } from '../../i18n';
-import type { Maneuver, Way } from './maneuvers';
+import type { Maneuver } from './maneuvers';
 import type { Stretch } from './stretch';
+import type { Way } from './way';
 
 /** What an `arrive` maneuver arrives at. */
 export type Goal =
@@ -63,6 +64,11 @@ export function phraseManeuver(maneuver: Maneuver, goal: Goal): string {
             way,
             crossed: maneuver.crossedStreetName,
           });
+    case 'keep':
+      return t(`guide:maneuvers.${streetName ? 'keepOnStreet' : 'keep'}`, {
+        way,
+        side: t(`guide:sideNames.${maneuver.side}`),
+      });
     case 'changeSide':
       return streetSide === 'center'
         ? t('guide:maneuvers.continue', { way })
@@ -87,12 +93,13 @@ export function describeManeuver(
   return capitalize(phraseManeuver(maneuver, goal));
 }
 
-/** The side of the street to walk on after `maneuver`, unless its own text names it or there is none. */
+/** The side of the street to walk on after `maneuver`, unless its own text names a side or there is none. */
 export function getSideToName({
   type,
   way,
 }: Maneuver): 'left' | 'right' | null {
   return way.streetSide === 'center' ||
+    type === 'keep' ||
     type === 'changeSide' ||
     type === 'arrive'
     ? null

@@ -84,6 +84,16 @@ export const ColdWithSteepWayBack: Story = {
   },
 };
 
+export const CyclistRetracing: Story = {
+  args: {
+    persona: 'cyclist',
+    preview: {
+      ...emptyPreview,
+      toStart: { ...SHADY_ROUTE, mayOpposeOneWay: true },
+    },
+  },
+};
+
 export const AtTheStart: Story = { args: { preview: emptyPreview } };
 
 export const Planning: Story = { args: { preview: undefined } };

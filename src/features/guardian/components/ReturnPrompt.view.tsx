@@ -3,7 +3,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Flag from 'lucide-react-native/icons/flag';
 import Phone from 'lucide-react-native/icons/phone';
 import { StyleSheet, View } from 'react-native';
-import type { Persona, Route, Weighting } from '../../../api';
+import type { Persona, Weighting } from '../../../api';
 import {
   Banner,
   Button,
@@ -20,7 +20,12 @@ import {
 import { spacing, useIsSpaceLimited } from '../../../theme';
 import type { Profile } from '../../profile';
 import { hasSteepPart, hasSteps, needsGentleRoute } from '../../routes';
-import type { NearestAmenity, ReturnPreview, ReturnTarget } from '../../walk';
+import type {
+  LegRoute,
+  NearestAmenity,
+  ReturnPreview,
+  ReturnTarget,
+} from '../../walk';
 import type { Strain } from '../strain/strain';
 import { describeStrainParts, findMainCause } from '../strainParts';
 import { ReturnRouteCard } from './ReturnRouteCard';
@@ -129,7 +134,7 @@ function Alternatives({
   onCall,
 }: ReturnPromptViewProps) {
   const { t } = useTranslation('guardian');
-  const describeDestination = (route: Route) =>
+  const describeDestination = (route: LegRoute) =>
     [
       t('prompt.destination', { duration: formatDuration(route.durationS) }),
       hasSteps(route) && t('prompt.destinationSteps'),

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import type { Route, Weighting } from '../../../api';
+import type { Weighting } from '../../../api';
 import { Skeleton, Text } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatDuration } from '../../../lib/format';
@@ -10,10 +10,11 @@ import {
   hasSteepPart,
   hasSteps,
 } from '../../routes';
+import type { LegRoute } from '../../walk';
 
 interface ReturnRouteCardProps {
   /** Undefined while it is being planned; null when the walker is at the start. */
-  route: Route | null | undefined;
+  route: LegRoute | null | undefined;
   weighting: Weighting;
   isSunDown: boolean;
   /** True for a persona that must be told when slopes are unknown. */
@@ -41,6 +42,7 @@ export function ReturnRouteCard({
   const warnings = [
     hasSteps(route) && t('prompt.steps'),
     hasSteepPart(route) && t('prompt.steep'),
+    route.mayOpposeOneWay === true && t('prompt.oneWay'),
     needsSlopes && route.maxGradePct === null && t('prompt.slopesUnknown'),
   ].filter(warning => warning !== false);
   return (

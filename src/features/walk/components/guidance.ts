@@ -74,6 +74,12 @@ function getHazardNote(
   return { icon: TriangleAlert, color: 'danger', text };
 }
 
+function getOneWayNote({ navigation }: ActiveWalk): GuidanceNote | null {
+  return navigation.legs[0].course.route.mayOpposeOneWay
+    ? { icon: TriangleAlert, color: 'warning', text: t('walk:card.oneWay') }
+    : null;
+}
+
 function getComfortNote(walk: ActiveWalk, units: Units): GuidanceNote | null {
   const upcoming = getUpcomingManeuver(walk.navigation);
   const isAfterTurn =
@@ -146,6 +152,9 @@ export function getGuidance(walk: ActiveWalk, units: Units): Guidance {
       distanceM < NOW_M ? t('walk:card.now') : formatDistance(distanceM, units),
     body: describeManeuver(maneuver, getGoal(navigation)),
     side: describeSide(maneuver),
-    note: getHazardNote(walk, units) ?? getComfortNote(walk, units),
+    note:
+      getHazardNote(walk, units) ??
+      getOneWayNote(walk) ??
+      getComfortNote(walk, units),
   };
 }

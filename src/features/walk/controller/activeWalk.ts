@@ -62,7 +62,7 @@ export interface ActiveWalk extends Pick<WalkDetails, 'vitals' | 'shareId'> {
   /** The line of the current leg. The array changes only when the leg does. */
   legPoints: readonly LatLng[];
   legProgressM: number;
-  /** `navigation.legs` changes identity exactly when the way ahead changes. */
+  /** `navigation.legs` changes identity only when the way ahead or its guidance changes. */
   navigation: NavigationState;
 }
 

@@ -20,6 +20,7 @@ import { getHistoryStore } from '../history/historyStore';
 import type { WalkRecord } from '../history/walkRecord';
 import { getOfflineCache } from '../offline/offlineCache';
 import type { ActiveWalk } from './activeWalk';
+import { createForkFinder } from './forkFinder';
 import { createSpeechQueue } from './speechQueue';
 import type { WalkData, WalkDetails } from './walkData';
 import { createWalkRefresh, type WalkRefresh } from './walkRefresh';
@@ -119,6 +120,7 @@ function createWalkController(services: Services): WalkController {
     const session = createWalkSession(services, speechQueue, data, {
       onUpdate(walk) {
         refresh.refreshIfDue();
+        addMissingForks();
         store.setState({ walk });
       },
       onRerouteNeeded: () => reroute(),
@@ -126,6 +128,7 @@ function createWalkController(services: Services): WalkController {
     });
     const { routing, reroute } = createWalkRouting(services, session);
     const refresh = createWalkRefresh(services, session);
+    const addMissingForks = createForkFinder(services, session);
     running = { session, routing, refresh };
     walkId = data.id;
     session.start();
@@ -200,8 +203,6 @@ function createWalkController(services: Services): WalkController {
       running?.routing.addStop(target, options) ?? null,
     removeStop: async stopId => running?.routing.removeStop(stopId) ?? false,
     returnTo: async target => running?.routing.returnTo(target) ?? false,
-    previewRouteTo: async point =>
-      running?.routing.previewRouteTo(point) ?? null,
     previewReturn: async () =>
       running?.routing.previewReturn() ?? {
         toStart: null,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { RecordFormat } from '../../../storage';
 import { plannedRouteSchema, routeSchema } from '../../routes';
+import type { LegRoute } from '../core/course';
 import type { Itinerary, Tracking } from '../core/types';
 import { encodedTrackSchema } from '../history/track';
 import {
@@ -87,6 +88,19 @@ export const trackingSchema: z.ZodType<Tracking> = z.object({
   earlyReturn: z.enum(['near_start', 'away', 'asking']),
 });
 
+const legRouteSchema: z.ZodType<LegRoute> = routeSchema
+  .pick({
+    polyline: true,
+    distanceM: true,
+    durationS: true,
+    shadePct: true,
+    maxGradePct: true,
+    restStops: true,
+    junctionIndexes: true,
+    segments: true,
+  })
+  .extend({ mayOpposeOneWay: z.boolean().optional() });
+
 const itinerarySchema: z.ZodType<Itinerary> = z.object({
   legs: z
     .array(
@@ -94,15 +108,15 @@ const itinerarySchema: z.ZodType<Itinerary> = z.object({
         z.object({ kind: z.literal('planned'), startM: number }),
         z.object({
           kind: z.literal('rejoin'),
-          route: routeSchema,
+          route: legRouteSchema,
           rejoinM: number,
         }),
         z.object({
           kind: z.literal('stop'),
-          route: routeSchema,
+          route: legRouteSchema,
           stopId: z.string(),
         }),
-        z.object({ kind: z.literal('return'), route: routeSchema }),
+        z.object({ kind: z.literal('return'), route: legRouteSchema }),
       ]),
     )
     .min(1),

@@ -3,6 +3,7 @@ import { createId } from '../../../lib/createId';
 import type { LatLng } from '../../../lib/geo';
 import type { Services } from '../../../services';
 import { getProfile } from '../../profile';
+import type { LegRoute } from '../core/course';
 import { getPosition, isLoop } from '../core/legs';
 import { getRemaining } from '../core/progress';
 import type {
@@ -13,17 +14,13 @@ import type {
   StopTarget,
 } from '../core/types';
 import type { AmenityNeed } from '../corridor/amenities';
+import type { RoutingContext } from '../corridor/connectPoints';
 import {
   findNearestAmenity,
   type NearestAmenity,
 } from '../corridor/corridorRouter';
-import {
-  connectPoints,
-  listReturnLegs,
-  planItinerary,
-  planReturn,
-  type RoutingContext,
-} from '../corridor/itinerary';
+import { planItinerary } from '../corridor/itinerary';
+import { listReturnLegs, planReturn } from '../corridor/returnRoute';
 import { getOfflineCache } from '../offline/offlineCache';
 import type { WalkSession } from './walkSession';
 
@@ -37,9 +34,9 @@ export interface AddedStop {
 
 export interface ReturnPreview {
   /** Null when the walker is already there. */
-  toStart: Route | null;
+  toStart: LegRoute | null;
   /** Set only when the destination is nearer than the start. */
-  toDestination: Route | null;
+  toDestination: LegRoute | null;
   shadedBench: NearestAmenity | null;
   water: NearestAmenity | null;
 }
@@ -55,8 +52,6 @@ export interface WalkRouting {
   removeStop(stopId: string): Promise<boolean>;
   /** Drops the pending stops and moves the walk to `returning`. It works with no corridor and no network. */
   returnTo(target: ReturnTarget): Promise<boolean>;
-  /** Plans a way without following it. Null when there is none, or when the walker is already there. */
-  previewRouteTo(point: LatLng): Promise<Route | null>;
   previewReturn(): Promise<ReturnPreview>;
   /** The nearest by walking distance. Null when the corridor has none or is not downloaded. */
   findNearest(need: AmenityNeed): NearestAmenity | null;
@@ -97,9 +92,13 @@ export function createWalkRouting(services: Services, session: WalkSession) {
   }
 
   async function getContext(): Promise<RoutingContext> {
+    await offlineCache.waitForGraph();
+    const { graph, costFields } = offlineCache.store.getState();
     return {
-      graph: await offlineCache.getGraph(),
+      graph,
+      costFields,
       fetchRoute,
+      persona: session.getData().planned.persona,
       nowMs: clock.now(),
     };
   }
@@ -146,15 +145,6 @@ export function createWalkRouting(services: Services, session: WalkSession) {
 
   const routing: WalkRouting = {
     findNearest,
-
-    async previewRouteTo(point) {
-      const connection = await connectPoints(
-        await getContext(),
-        getPosition(getState()),
-        point,
-      );
-      return connection?.route ?? null;
-    },
 
     async addStop({ name, kind, lat, lng }, { replacedStopId } = {}) {
       const stop: Stop = {

@@ -6,8 +6,10 @@ import {
   findSpanIndex,
   getEntryAction,
   getWay,
+  insertForks,
   joinSpans,
   measureRoute,
+  type Fork,
   type Maneuver,
   type MeasuredRoute,
   type MeasuredSegment,
@@ -26,10 +28,28 @@ export interface Hazard extends Span {
   gradePct: number | null;
 }
 
+/** The part of a `Route` that guidance needs, and that the device can compute without the server's cost model. */
+export interface LegRoute extends Pick<
+  Route,
+  | 'polyline'
+  | 'distanceM'
+  | 'durationS'
+  | 'shadePct'
+  | 'maxGradePct'
+  | 'restStops'
+  | 'junctionIndexes'
+  | 'segments'
+> {
+  /** True when a cyclist retraces the planned route with no data on one-way streets. */
+  mayOpposeOneWay?: boolean;
+}
+
 /** A route with everything that guidance looks up, computed once. */
 export interface Course extends MeasuredRoute {
-  route: Route;
+  route: LegRoute;
   maneuvers: Maneuver[];
+  /** True once `maneuvers` has the forks that the corridor shows. */
+  includesForks: boolean;
   hazards: Hazard[];
   /** Expected time from the start of each segment to the end of the route. */
   remainingDurationsS: number[];
@@ -57,7 +77,7 @@ function listHazards(segments: MeasuredSegment[]): Hazard[] {
   });
 }
 
-export function buildCourse(route: Route): Course {
+export function buildCourse(route: LegRoute): Course {
   const measured = measureRoute(route);
   let remainingS = route.segments.reduce(
     (sum, segment) => sum + segment.durationS,
@@ -71,6 +91,7 @@ export function buildCourse(route: Route): Course {
     ...measured,
     route,
     maneuvers: buildManeuvers(measured),
+    includesForks: false,
     hazards: listHazards(measured.segments),
     remainingDurationsS,
   };
@@ -78,7 +99,7 @@ export function buildCourse(route: Route): Course {
 
 /** Builds a course that ends with the turn onto `planned` at `rejoinM`, in place of an arrival. */
 export function buildRejoinCourse(
-  route: Route,
+  route: LegRoute,
   planned: Course,
   rejoinM: number,
 ): Course {
@@ -109,6 +130,11 @@ export function buildRejoinCourse(
     maneuvers: [...course.maneuvers.slice(0, -1), rejoin],
     hazards: [...course.hazards, ...hazardsAfterRejoin],
   };
+}
+
+export function addForks(course: Course, forks: Fork[]): Course {
+  const maneuvers = insertForks(course, course.maneuvers, forks);
+  return { ...course, maneuvers, includesForks: true };
 }
 
 export function getSegmentAt(course: Course, alongM: number): MeasuredSegment {

@@ -57,6 +57,10 @@ export function getCurrentCue(state: NavigationState): Cue {
   return createManeuverCue(state, isDue);
 }
 
+function listOneWayCues({ legs: [leg] }: NavigationState): Cue[] {
+  return leg.course.route.mayOpposeOneWay ? [{ type: 'oneWay' }] : [];
+}
+
 function announceDeparture(state: NavigationState): Transition {
   if (state.announced.hasDeparted) {
     return createTransition(state);
@@ -85,9 +89,10 @@ function announceDeparture(state: NavigationState): Transition {
     stretch: getStretchAhead(leg, span.startM),
     following: null,
   };
-  const cues: Cue[] = mustTurnAround(state)
-    ? [{ type: 'turnAround' }, cue]
-    : [cue];
+  const turnAroundCues: Cue[] = mustTurnAround(state)
+    ? [{ type: 'turnAround' }]
+    : [];
+  const cues = [...listOneWayCues(state), ...turnAroundCues, cue];
   return createTransition(
     { ...state, announced: { ...state.announced, hasDeparted: true } },
     ...cues.map(dueCue => ({ type: 'speak' as const, cue: dueCue })),
@@ -161,7 +166,11 @@ function findDueHazard(
 /** The cues that describe the present situation, for a user who asks to hear them again. */
 export function listRepeatedCues(state: NavigationState): Cue[] {
   const hazardCue = isAwayFromLeg(state) ? null : findDueHazard(state, -1);
-  return [getCurrentCue(state), ...(hazardCue ? [hazardCue] : [])];
+  return [
+    getCurrentCue(state),
+    ...(hazardCue ? [hazardCue] : []),
+    ...listOneWayCues(state),
+  ];
 }
 
 function announceHazard(state: NavigationState): Transition {

@@ -50,15 +50,15 @@ export function getItinerary({
   return { legs: legs.map(leg => leg.plan), stops, returnTarget };
 }
 
-export function getStartPoint({ line }: Course): LatLng {
+export function getStartPoint({ line }: Pick<Course, 'line'>): LatLng {
   return line.points[0];
 }
 
-export function getEndPoint({ line }: Course): LatLng {
+export function getEndPoint({ line }: Pick<Course, 'line'>): LatLng {
   return line.points[line.points.length - 1];
 }
 
-export function isLoop(course: Course): boolean {
+export function isLoop(course: Pick<Course, 'line'>): boolean {
   return (
     getDistanceM(getStartPoint(course), getEndPoint(course)) <= MAX_LOOP_GAP_M
   );

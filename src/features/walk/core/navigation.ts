@@ -1,5 +1,5 @@
 import { arrive, endWalk } from './arrival';
-import type { Course } from './course';
+import { addForks, type Course } from './course';
 import { announceDueCues, getCurrentCue } from './cues';
 import { NO_DEVIATION } from './deviation';
 import { handleFix } from './handleFix';
@@ -115,6 +115,20 @@ function followItinerary(
   ]);
 }
 
+function replaceCourse(
+  state: NavigationState,
+  previous: Course,
+  course: Course,
+): NavigationState {
+  return {
+    ...state,
+    planned: state.planned === previous ? course : state.planned,
+    legs: state.legs.map(leg =>
+      leg.course === previous ? { ...leg, course } : leg,
+    ),
+  };
+}
+
 function failReroute(state: NavigationState): Transition {
   if (state.reroute.status !== 'pending') {
     return createTransition(state);
@@ -173,6 +187,10 @@ export function reduceNavigation(
         planned: event.planned,
         legs: state.legs.map(leg => buildLeg(leg.plan, event.planned)),
       });
+    case 'forks':
+      return createTransition(
+        replaceCourse(state, event.course, addForks(event.course, event.forks)),
+      );
     case 'rerouteFailed':
       return failReroute(state);
     case 'dismissEarlyReturn':

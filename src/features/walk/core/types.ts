@@ -1,8 +1,8 @@
-import type { Exposure, Route } from '../../../api/types';
+import type { Exposure } from '../../../api/types';
 import type { CompassDirection, LatLng } from '../../../lib/geo';
-import type { Goal, Maneuver, Stretch } from '../../../lib/guide';
+import type { Fork, Goal, Maneuver, Stretch } from '../../../lib/guide';
 import type { LocationFix } from '../../../platform';
-import type { Course, Hazard } from './course';
+import type { Course, Hazard, LegRoute } from './course';
 import type { Deviation } from './deviation';
 import type { Match } from './matching';
 import type { Motion } from './motion';
@@ -35,9 +35,9 @@ export type ReturnTarget = 'start' | 'destination';
 /** One part of the way ahead, in the form that is stored. */
 export type LegPlan =
   | { kind: 'planned'; startM: number }
-  | { kind: 'rejoin'; route: Route; rejoinM: number }
-  | { kind: 'stop'; route: Route; stopId: string }
-  | { kind: 'return'; route: Route };
+  | { kind: 'rejoin'; route: LegRoute; rejoinM: number }
+  | { kind: 'stop'; route: LegRoute; stopId: string }
+  | { kind: 'return'; route: LegRoute };
 
 export interface Leg {
   plan: LegPlan;
@@ -102,6 +102,7 @@ export type NavigationInput =
   | { type: 'itinerary'; itinerary: Itinerary }
   /** The planned route with the same geometry and the shade of the actual start time. */
   | { type: 'reevaluated'; planned: Course }
+  | { type: 'forks'; course: Course; forks: Fork[] }
   | { type: 'rerouteFailed' }
   | { type: 'dismissEarlyReturn' };
 
@@ -127,6 +128,7 @@ export type Cue =
       type:
         | 'rerouted'
         | 'turnAround'
+        | 'oneWay'
         | 'backOnRoute'
         | 'earlyReturn'
         | 'paused'

@@ -19,6 +19,8 @@ const REST_STOP_KINDS: readonly AmenityKind[] = [
 // The distance within which the server also counts an amenity as being on a route.
 const MAX_AMENITY_OFFSET_M = 25;
 const SAMPLE_INTERVAL_M = 10;
+// A search widens only until it has enough amenities, so it does not sort all of a long corridor's.
+const SEARCH_RADII_M = [300, 1_000, Infinity];
 
 export type AmenityNeed = 'bench' | 'shadedBench' | 'water' | 'toilets';
 
@@ -42,34 +44,41 @@ function meetsNeed(
   }
 }
 
-/** Returns the amenities that meet `need` at `timeMs`, nearest first in a straight line. */
-export function listAmenitiesByDistance(
+/** Returns the `count` amenities that meet `need` at `timeMs` and are nearest in a straight line. */
+export function listNearestAmenities(
   graph: CorridorGraph,
   position: LatLng,
   need: AmenityNeed,
   timeMs: number,
+  count: number,
 ): CorridorAmenity[] {
   const slot = getSlot(graph, timeMs);
-  return graph.corridor.amenities
-    .filter(amenity => meetsNeed(amenity, need, slot))
-    .map(amenity => ({ amenity, distanceM: getDistanceM(position, amenity) }))
+  let nearby: { amenity: CorridorAmenity; distanceM: number }[] = [];
+  for (const radiusM of SEARCH_RADII_M) {
+    nearby = searchNear(graph.amenityIndex, position, radiusM)
+      .map(index => graph.corridor.amenities[index])
+      .filter(amenity => meetsNeed(amenity, need, slot))
+      .map(amenity => ({ amenity, distanceM: getDistanceM(position, amenity) }))
+      .filter(({ distanceM }) => distanceM <= radiusM);
+    if (nearby.length >= count) {
+      break;
+    }
+  }
+  return nearby
     .sort((first, second) => first.distanceM - second.distanceM)
+    .slice(0, count)
     .map(({ amenity }) => amenity);
 }
 
-/** Lists the amenities beside `line` in the order in which they are passed. */
-export function listAmenitiesAlong(
+/** Lists the rest stops beside `line` in the order in which they are passed. */
+export function listRestStopsAlong(
   graph: CorridorGraph,
   line: MeasuredLine,
   timeMs: number,
-) {
+): RouteAmenity[] {
   const slot = getSlot(graph, timeMs);
   const nearestByIndex = new Map<number, { offsetM: number; alongM: number }>();
-  for (
-    let alongM = 0;
-    graph.amenityIndex && alongM <= line.lengthM;
-    alongM += SAMPLE_INTERVAL_M
-  ) {
+  for (let alongM = 0; alongM <= line.lengthM; alongM += SAMPLE_INTERVAL_M) {
     const point = getPointAt(line, alongM);
     for (const index of searchNear(
       graph.amenityIndex,
@@ -84,7 +93,7 @@ export function listAmenitiesAlong(
       }
     }
   }
-  const passed = [...nearestByIndex]
+  return [...nearestByIndex]
     .map(([index, { alongM }]): RouteAmenity => {
       const { kind, lat, lng, isShadedBySlot } =
         graph.corridor.amenities[index];
@@ -96,9 +105,6 @@ export function listAmenitiesAlong(
         isShaded: isShadedBySlot[slot],
       };
     })
+    .filter(isRestStop)
     .sort((first, second) => first.distanceAlongM - second.distanceAlongM);
-  return {
-    restStops: passed.filter(isRestStop),
-    amenities: passed.filter(amenity => !isRestStop(amenity)),
-  };
 }

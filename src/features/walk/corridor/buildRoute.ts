@@ -1,6 +1,7 @@
-import type { Exposure, Route, Segment } from '../../../api/types';
+import type { Exposure, Segment } from '../../../api/types';
 import { measureLine, sliceLine, type LatLng } from '../../../lib/geo';
-import { listAmenitiesAlong } from './amenities';
+import type { LegRoute } from '../core/course';
+import { listRestStopsAlong } from './amenities';
 import { assembleRoute } from './assembleRoute';
 import { getSlot, type CorridorGraph } from './graph';
 import type { Traversal } from './search';
@@ -29,7 +30,7 @@ function describeTraversal(
   graph: CorridorGraph,
   { edge, fromM, toM }: Traversal,
   timeMs: number,
-) {
+): Omit<Segment, 'startIndex' | 'endIndex'> {
   const { edges, streetNames, wayKinds, surfaces } = graph.corridor;
   const isBackward = toM < fromM;
   const direction = isBackward ? edges.backward : edges.forward;
@@ -39,7 +40,7 @@ function describeTraversal(
   const hasFlag = (flag: number) =>
     Math.floor(edges.flags[edge] / flag) % 2 === 1;
   const gradePct = (edges.gradePermille[edge] / 10) * (isBackward ? -1 : 1);
-  const attributes: Omit<Segment, 'startIndex' | 'endIndex'> = {
+  return {
     lengthM,
     durationS: (lengthM * direction.paceSPerKm[edge]) / 1000,
     exposure: classifyExposure(shadePct),
@@ -55,10 +56,6 @@ function describeTraversal(
     isWindSheltered: hasFlag(EDGE_FLAGS.windSheltered),
     streetName: streetNames[edges.streetNameIndex[edge]],
     wayKind: wayKinds[edges.wayKindIndex[edge]],
-  };
-  return {
-    attributes,
-    cost: (lengthM * direction.costTenthsPerM[slot][edge]) / 10,
   };
 }
 
@@ -83,38 +80,51 @@ function getTraversalPoints(
   return toM < fromM ? points.reverse() : points;
 }
 
-/** Turns a non-empty path into a route of the same shape as the server's, one segment per edge. */
-export function buildRoute(
+/** Turns a non-empty path into a route with one segment per edge. */
+function buildRoute(
   graph: CorridorGraph,
   traversals: Traversal[],
   departureMs: number,
-): Route {
+): LegRoute {
   const points = [getTraversalPoints(graph, traversals[0])[0]];
   const segments: Segment[] = [];
   const junctionIndexes: number[] = [];
   let durationS = 0;
-  let totalCost = 0;
   for (const traversal of traversals) {
     const startIndex = points.length - 1;
     if (startIndex > 0 && startsAtJunction(graph, traversal)) {
       junctionIndexes.push(startIndex);
     }
     points.push(...getTraversalPoints(graph, traversal).slice(1));
-    const { attributes, cost } = describeTraversal(
+    const attributes = describeTraversal(
       graph,
       traversal,
       departureMs + durationS * 1000,
     );
     segments.push({ ...attributes, startIndex, endIndex: points.length - 1 });
     durationS += attributes.durationS;
-    totalCost += cost;
   }
 
   const line = measureLine(points);
   return assembleRoute(line, {
     segments,
     junctionIndexes,
-    ...listAmenitiesAlong(graph, line, departureMs),
-    comfortScore: Math.min(100, Math.round((100 * line.lengthM) / totalCost)),
+    restStops: listRestStopsAlong(graph, line, departureMs),
   });
+}
+
+/** `route` is null when the walker is already there. */
+export interface Connection {
+  route: LegRoute | null;
+}
+
+export function buildConnection(
+  graph: CorridorGraph,
+  traversals: Traversal[],
+  departureMs: number,
+): Connection {
+  return {
+    route:
+      traversals.length > 0 ? buildRoute(graph, traversals, departureMs) : null,
+  };
 }

@@ -1,11 +1,15 @@
 import FlatQueue from 'flatqueue';
-import { getDistanceM, type LatLng } from '../../../lib/geo';
-import { getSlot, type CorridorGraph } from './graph';
+import { getCostPerM, type Metric } from './arcCost';
+import type { CostEstimator } from './costEstimate';
+import {
+  TIERS,
+  getEdge,
+  getSlot,
+  isBackwardArc,
+  type CorridorGraph,
+} from './graph';
 import type { EdgePosition } from './snap';
 
-const TIERS = { forbidden: -1, compliant: 0, overGradeCap: 1, steps: 2 };
-// When a limit must be exceeded, this keeps the excess as short as possible.
-const TIER_COST_PER_M = 30;
 // Leaving the mapped ways costs this much more than walking on them.
 const OFFSET_COST_PER_M = 4;
 // A traversal this short only touches a node, so the edge's limits do not apply to it.
@@ -27,14 +31,9 @@ export interface SearchTarget<Value> extends EdgePosition {
 export interface SearchRequest<Value> {
   origins: EdgePosition[];
   targets: SearchTarget<Value>[];
-  /** A point that no target's `remainingCost` underestimates the distance to. It steers the search. */
-  goal: LatLng | null;
-  /** Multiplies the distance to `goal`. Above 1, the search is faster and its result may cost more. */
-  heuristicWeight: number;
-  metric: 'comfort' | 'length';
+  estimateCost: CostEstimator;
+  metric: Metric;
   departureMs: number;
-  /** The longest way that is worth taking to stay within the grade cap. Steps are avoided at any length. */
-  maxDetourLengthM: number;
 }
 
 export interface SearchResult<Value> {
@@ -74,7 +73,6 @@ function searchTier<Value>(
   graph: CorridorGraph,
   request: SearchRequest<Value>,
   maxTier: number,
-  maxLengthM: number,
 ): SearchResult<Value> | null {
   const { forward, backward } = graph.corridor.edges;
   const targetsByEdge = new Map<number, SearchTarget<Value>[]>();
@@ -95,24 +93,16 @@ function searchTier<Value>(
     label: Label,
     slot: number,
     traversal: Traversal,
-  ): Label | null {
+  ): Label {
     const { edge, fromM, toM } = traversal;
     const direction = toM < fromM ? backward : forward;
     const lengthM = Math.abs(toM - fromM);
-    const tier = lengthM < NEGLIGIBLE_LENGTH_M ? 0 : direction.tier[edge];
-    if (
-      tier === TIERS.forbidden ||
-      tier > maxTier ||
-      label.lengthM + lengthM > maxLengthM
-    ) {
-      return null;
-    }
     const costPerM =
-      request.metric === 'length'
+      lengthM < NEGLIGIBLE_LENGTH_M
         ? 1
-        : direction.costTenthsPerM[slot][edge] / 10;
+        : getCostPerM(direction, edge, request.metric, slot, maxTier);
     return {
-      cost: label.cost + lengthM * (costPerM + tier * TIER_COST_PER_M),
+      cost: label.cost + lengthM * costPerM,
       lengthM: label.lengthM + lengthM,
       timeMs: label.timeMs + lengthM * direction.paceSPerKm[edge],
       traversal,
@@ -130,11 +120,8 @@ function searchTier<Value>(
       .get(edge)
       ?.forEach(({ alongM, offsetM, remainingCost, value }) => {
         const reached = extendLabel(label, slot, { edge, fromM, toM: alongM });
-        const cost =
-          (reached?.cost ?? Infinity) +
-          offsetM * OFFSET_COST_PER_M +
-          remainingCost;
-        if (reached && cost < best.cost) {
+        const cost = reached.cost + offsetM * OFFSET_COST_PER_M + remainingCost;
+        if (cost < best.cost) {
           Object.assign(best, { cost, label: reached, value });
         }
       });
@@ -146,15 +133,13 @@ function searchTier<Value>(
     node: number,
     traversal: Traversal,
   ) {
-    const reached = settledNodes.has(node)
-      ? null
-      : extendLabel(label, slot, traversal);
-    if (reached && reached.cost < (labels.get(node)?.cost ?? Infinity)) {
+    if (settledNodes.has(node)) {
+      return;
+    }
+    const reached = extendLabel(label, slot, traversal);
+    if (reached.cost < (labels.get(node)?.cost ?? Infinity)) {
       labels.set(node, reached);
-      const estimate = request.goal
-        ? getDistanceM(graph.nodes[node], request.goal)
-        : 0;
-      queue.push(node, reached.cost + request.heuristicWeight * estimate);
+      queue.push(node, reached.cost + request.estimateCost(node, slot));
     }
   }
 
@@ -163,14 +148,14 @@ function searchTier<Value>(
     const cost = offsetM * OFFSET_COST_PER_M;
     const label = { cost, lengthM: 0, timeMs, traversal: null, previous: null };
     const slot = getSlot(graph, timeMs);
-    const { lengthM } = graph.getEdgeLine(edge);
+    const lengthM = graph.edgeLengthsM[edge];
     reachTargets(label, slot, edge, alongM);
     reachNode(label, slot, graph.arcTails[2 * edge], {
       edge,
       fromM: alongM,
       toM: 0,
     });
-    reachNode(label, slot, graph.arcTails[2 * edge + 1], {
+    reachNode(label, slot, graph.arcHeads[2 * edge], {
       edge,
       fromM: alongM,
       toM: lengthM,
@@ -191,11 +176,10 @@ function searchTier<Value>(
       index++
     ) {
       const arc = graph.outgoingArcs[index];
-      const edge = Math.floor(arc / 2);
-      const isBackward = arc % 2 === 1;
-      const { lengthM } = graph.getEdgeLine(edge);
-      const fromM = isBackward ? lengthM : 0;
-      const head = graph.arcTails[isBackward ? arc - 1 : arc + 1];
+      const edge = getEdge(arc);
+      const lengthM = graph.edgeLengthsM[edge];
+      const fromM = isBackwardArc(arc) ? lengthM : 0;
+      const head = graph.arcHeads[arc];
       reachTargets(label, slot, edge, fromM);
       reachNode(label, slot, head, { edge, fromM, toM: lengthM - fromM });
     }
@@ -207,17 +191,33 @@ function searchTier<Value>(
     : null;
 }
 
-/** Finds the cheapest way to any target, using the lowest tier that connects. */
+/** Rules out a search that would fail only after visiting the whole corridor. */
+function mayConnect(
+  { componentLabels, arcTails, arcHeads }: CorridorGraph,
+  { origins, targets }: SearchRequest<unknown>,
+  maxTier: number,
+): boolean {
+  const labels = componentLabels[maxTier];
+  const listLabels = ({ edge }: EdgePosition) => [
+    labels[arcTails[2 * edge]],
+    labels[arcHeads[2 * edge]],
+  ];
+  const originLabels = new Set(origins.flatMap(listLabels));
+  return targets.flatMap(listLabels).some(label => originLabels.has(label));
+}
+
+/** Finds the cheapest way to any target in the lowest tier that connects, however long that way is. */
 export function searchCorridor<Value>(
   graph: CorridorGraph,
   request: SearchRequest<Value>,
 ): SearchResult<Value> | null {
-  if (request.origins.length === 0 || request.targets.length === 0) {
-    return null;
+  for (const maxTier of [TIERS.compliant, TIERS.overGradeCap, TIERS.steps]) {
+    const result =
+      mayConnect(graph, request, maxTier) &&
+      searchTier(graph, request, maxTier);
+    if (result) {
+      return result;
+    }
   }
-  return (
-    searchTier(graph, request, TIERS.compliant, request.maxDetourLengthM) ??
-    searchTier(graph, request, TIERS.overGradeCap, Infinity) ??
-    searchTier(graph, request, TIERS.steps, Infinity)
-  );
+  return null;
 }

@@ -1,4 +1,4 @@
-import type { Route, RouteAmenity, Segment } from '../../../api/types';
+import type { Segment } from '../../../api/types';
 import {
   findPointIndex,
   measureLine,
@@ -6,7 +6,11 @@ import {
   type LatLng,
 } from '../../../lib/geo';
 import { clipSpans } from '../../../lib/guide';
-import { getExpectedSpeedMps, type Course } from '../core/course';
+import {
+  getExpectedSpeedMps,
+  type Course,
+  type LegRoute,
+} from '../core/course';
 import { assembleRoute } from './assembleRoute';
 
 const OPPOSITE_SIDES = {
@@ -16,7 +20,11 @@ const OPPOSITE_SIDES = {
 } as const;
 
 /** Returns the part of `course` between two different distances, backward when `toM` is the smaller. */
-export function sliceRoute(course: Course, fromM: number, toM: number): Route {
+export function sliceRoute(
+  course: Course,
+  fromM: number,
+  toM: number,
+): LegRoute {
   const isBackward = toM < fromM;
   const range = { startM: Math.min(fromM, toM), endM: Math.max(fromM, toM) };
   const toSliceM = (alongM: number) => Math.abs(alongM - fromM);
@@ -50,21 +58,14 @@ export function sliceRoute(course: Course, fromM: number, toM: number): Route {
   );
 
   const line = measureLine(points);
-  const sliceAmenities = (amenities: RouteAmenity[]) =>
-    orient(
-      amenities.filter(({ distanceAlongM }) => isInside(distanceAlongM)),
-    ).map(amenity => ({
-      ...amenity,
-      distanceAlongM: toSliceM(amenity.distanceAlongM),
-    }));
   return assembleRoute(line, {
     segments,
     // The centimetre keeps rounding from selecting the point before the junction.
     junctionIndexes: orient(course.junctionsM.filter(isInside)).map(alongM =>
       findPointIndex(line, toSliceM(alongM) + 0.01),
     ),
-    restStops: sliceAmenities(course.route.restStops),
-    amenities: sliceAmenities(course.route.amenities),
-    comfortScore: course.route.comfortScore,
+    restStops: orient(
+      course.route.restStops.filter(stop => isInside(stop.distanceAlongM)),
+    ).map(stop => ({ ...stop, distanceAlongM: toSliceM(stop.distanceAlongM) })),
   });
 }

@@ -4,6 +4,10 @@ import { searchNear, type CorridorGraph } from './graph';
 // Most positions are next to a way, so the search starts small. Beyond the last radius,
 // a position is outside the corridor.
 const SEARCH_RADII_M = [15, 50, 150];
+// Edges this much further than the nearest one are equally likely to be the walker's.
+const SNAP_TOLERANCE_M = 10;
+// A route lies on the corridor's edges, apart from rounding.
+export const ON_EDGE_RADIUS_M = 2;
 
 export interface EdgePosition {
   edge: number;
@@ -32,19 +36,22 @@ export function listEdgesNear(
 }
 
 /**
- * Returns the nearest edge and those at most `toleranceM` further, because a fix cannot tell
+ * Returns the nearest edge and those only a little further, because a fix cannot tell
  * them apart. The list is empty when `position` is outside the corridor.
  */
 export function snapToEdges(
   graph: CorridorGraph,
   position: LatLng,
-  toleranceM: number,
 ): EdgePosition[] {
   for (const radiusM of SEARCH_RADII_M) {
-    const candidates = listEdgesNear(graph, position, radiusM + toleranceM);
+    const candidates = listEdgesNear(
+      graph,
+      position,
+      radiusM + SNAP_TOLERANCE_M,
+    );
     if (candidates.length > 0 && candidates[0].offsetM <= radiusM) {
       return candidates.filter(
-        ({ offsetM }) => offsetM <= candidates[0].offsetM + toleranceM,
+        ({ offsetM }) => offsetM <= candidates[0].offsetM + SNAP_TOLERANCE_M,
       );
     }
   }

@@ -6,7 +6,6 @@ import {
   encodeRecord,
   type RecordFormat,
 } from '../../../storage';
-import { buildCorridorGraph, type CorridorGraph } from '../corridor/graph';
 
 const CORRIDOR_PATH = 'corridors/latest.json';
 
@@ -38,19 +37,8 @@ export function writeCorridor(
 export async function readCorridor(
   files: FileStore,
   routeKey: string,
-): Promise<{ graph: CorridorGraph; departureMs: number } | null> {
-  try {
-    const stored = decodeRecord(
-      CORRIDOR_FORMAT,
-      (await files.readText(CORRIDOR_PATH)) ?? '',
-    );
-    return stored?.routeKey === routeKey
-      ? {
-          graph: buildCorridorGraph(stored.corridor),
-          departureMs: stored.departureMs,
-        }
-      : null;
-  } catch {
-    return null;
-  }
+): Promise<StoredCorridor | null> {
+  const text = await files.readText(CORRIDOR_PATH).catch(() => null);
+  const stored = decodeRecord(CORRIDOR_FORMAT, text ?? '');
+  return stored?.routeKey === routeKey ? stored : null;
 }

@@ -1,6 +1,10 @@
 import { createStore, useStore } from 'zustand';
 import { getBaseTiles, getShadowTiles } from '../../../api';
-import { decodePolyline, measureLine } from '../../../lib/geo';
+import {
+  decodePolyline,
+  measureLine,
+  type MeasuredLine,
+} from '../../../lib/geo';
 import { OFFLINE_TILE_ZOOMS } from '../../../platform';
 import {
   memoizePerServices,
@@ -10,8 +14,15 @@ import {
 import { subscribeToLocalDataDeletion } from '../../../storage';
 import { getProfile } from '../../profile';
 import type { PlannedRoute } from '../../routes';
-import { buildCorridorGraph, type CorridorGraph } from '../corridor/graph';
-import { readCorridor, writeCorridor } from './corridorFile';
+import { buildCorridorGraph } from '../corridor/buildGraph';
+import { computeReturnCostFields, type CostField } from '../corridor/costField';
+import type { CorridorGraph } from '../corridor/graph';
+import { runInSlices } from '../slicedTask';
+import {
+  readCorridor,
+  writeCorridor,
+  type StoredCorridor,
+} from './corridorFile';
 import { listCorridorTiles } from './corridorTiles';
 
 const CORRIDOR_RADIUS_M = 1_000;
@@ -26,6 +37,8 @@ export interface OfflineState {
   status: 'idle' | 'saving' | 'ready' | 'incomplete';
   /** Null until the graph of the prepared route has been downloaded. */
   graph: CorridorGraph | null;
+  /** For the ways back. Empty until they have been computed from `graph`. */
+  costFields: CostField[];
   /** The time that the graph and the cached shadow tiles are for. */
   departureMs: number;
 }
@@ -33,11 +46,16 @@ export interface OfflineState {
 const IDLE_STATE: OfflineState = {
   status: 'idle',
   graph: null,
+  costFields: [],
   departureMs: 0,
 };
 
 function getRouteKey({ persona, id }: PlannedRoute): string {
   return `${persona} ${id}`;
+}
+
+function measurePlanned({ route }: PlannedRoute): MeasuredLine {
+  return measureLine(decodePolyline(route.polyline));
 }
 
 /** Holds what a walk needs without a network, for one route at a time. */
@@ -46,7 +64,41 @@ function createOfflineCache(services: Services) {
   const store = createStore(() => IDLE_STATE);
   let routeKey: string | null = null;
   let download = new AbortController();
-  let storedRead = Promise.resolve();
+  let costFieldComputation = new AbortController();
+  let graphLoad: Promise<unknown> = Promise.resolve();
+
+  function startCostFields(graph: CorridorGraph, planned: PlannedRoute): void {
+    costFieldComputation.abort();
+    costFieldComputation = new AbortController();
+    const task = computeReturnCostFields(graph, measurePlanned(planned));
+    runInSlices(clock, task, costFieldComputation.signal).then(
+      costFields =>
+        store.getState().graph === graph && store.setState({ costFields }),
+      // Without them, a way back is found more slowly.
+      () => {},
+    );
+  }
+
+  async function indexCorridor(
+    { corridor, departureMs }: StoredCorridor,
+    planned: PlannedRoute,
+    signal: AbortSignal,
+  ): Promise<void> {
+    const graph = await runInSlices(
+      clock,
+      buildCorridorGraph(corridor),
+      signal,
+    );
+    if (!signal.aborted) {
+      store.setState({ graph, costFields: [], departureMs });
+      startCostFields(graph, planned);
+    }
+  }
+
+  /** Waits for a corridor that is on the phone to be read and indexed, but never for the network. */
+  async function waitForGraph(): Promise<void> {
+    await graphLoad.catch(() => {});
+  }
 
   async function loadGraph(
     planned: PlannedRoute,
@@ -55,12 +107,10 @@ function createOfflineCache(services: Services) {
   ) {
     const key = getRouteKey(planned);
     if (store.getState().graph === null) {
-      storedRead = readCorridor(files, key).then(stored => {
-        if (stored && !signal.aborted) {
-          store.setState(stored);
-        }
-      });
-      await storedRead;
+      graphLoad = readCorridor(files, key).then(
+        stored => stored && indexCorridor(stored, planned, signal),
+      );
+      await waitForGraph();
     }
     if (
       signal.aborted ||
@@ -76,9 +126,11 @@ function createOfflineCache(services: Services) {
       seasonOverride: getProfile(services).seasonOverride,
     };
     const corridor = await router.buildCorridor(request, signal);
+    const downloaded = { routeKey: key, departureMs, corridor };
+    graphLoad = indexCorridor(downloaded, planned, signal);
+    await graphLoad;
     if (!signal.aborted) {
-      store.setState({ graph: buildCorridorGraph(corridor), departureMs });
-      await writeCorridor(files, { routeKey: key, departureMs, corridor });
+      await writeCorridor(files, downloaded);
     }
   }
 
@@ -87,7 +139,7 @@ function createOfflineCache(services: Services) {
     planned: PlannedRoute,
     signal: AbortSignal,
   ): Promise<boolean> {
-    const line = measureLine(decodePolyline(planned.route.polyline));
+    const line = measurePlanned(planned);
     const base = {
       source: getBaseTiles(serverUrl),
       tiles: listCorridorTiles(line, CORRIDOR_RADIUS_M, OFFLINE_TILE_ZOOMS),
@@ -117,6 +169,7 @@ function createOfflineCache(services: Services) {
 
   function release(): void {
     download.abort();
+    costFieldComputation.abort();
     routeKey = null;
     store.setState(IDLE_STATE);
   }
@@ -157,14 +210,8 @@ function createOfflineCache(services: Services) {
     }
   }
 
-  /** Waits for the stored corridor to be read, but never for the network. */
-  async function getGraph(): Promise<CorridorGraph | null> {
-    await storedRead;
-    return store.getState().graph;
-  }
-
   subscribeToLocalDataDeletion(services, release);
-  return { store, prepare, release, getGraph };
+  return { store, prepare, release, waitForGraph };
 }
 
 export const getOfflineCache = memoizePerServices(createOfflineCache);

@@ -8,7 +8,7 @@ import {
   type RecordingName,
 } from '../../../../test/fixtures/walkData';
 import { Button, Pill, Stat } from '../../../components/ui';
-import { getPointAt, movePoint } from '../../../lib/geo';
+import { getPointAt, movePoint, sliceLine } from '../../../lib/geo';
 import { buildActiveWalk, type ActiveWalk } from '../controller/activeWalk';
 import { getPosition } from '../core/legs';
 import { sliceRoute } from '../corridor/sliceRoute';
@@ -134,18 +134,43 @@ export const Paused: Story = {
   }),
 };
 
+function retraceRoute(navigation: TestNavigation, mayOpposeOneWay: boolean) {
+  navigation.walkPlanned(0, 600);
+  const route = {
+    ...sliceRoute(navigation.state.planned, 600, 0),
+    mayOpposeOneWay,
+  };
+  navigation.dispatch({
+    type: 'itinerary',
+    itinerary: {
+      legs: [{ kind: 'return', route }],
+      stops: [],
+      returnTarget: 'start',
+    },
+  });
+}
+
 export const Returning: Story = {
+  args: getWalkArgs('loop', navigation => retraceRoute(navigation, false)),
+};
+
+export const CyclistRetracing: Story = {
   args: getWalkArgs('loop', navigation => {
-    navigation.walkPlanned(0, 600);
-    const route = sliceRoute(navigation.state.planned, 600, 0);
+    retraceRoute(navigation, true);
+    const { line } = navigation.state.legs[0].course;
+    navigation.emitFixes(listWalkingFixes(sliceLine(line, 0, 40)));
+  }),
+};
+
+export const Fork: Story = {
+  args: getWalkArgs('summer', navigation => {
+    const course = navigation.state.planned;
     navigation.dispatch({
-      type: 'itinerary',
-      itinerary: {
-        legs: [{ kind: 'return', route }],
-        stops: [],
-        returnTarget: 'start',
-      },
+      type: 'forks',
+      course,
+      forks: [{ alongM: 333, side: 'left' }],
     });
+    navigation.walkPlanned(0, 300);
   }),
 };
 

@@ -3,6 +3,7 @@ import {
   describeManeuver,
   describeSide,
   describeStretch,
+  insertForks,
   measureRoute,
   summarizeStretch,
 } from '..';
@@ -172,6 +173,30 @@ describe('buildManeuvers', () => {
       measureRoute(buildRoute([{ ...MAIN, streetSide: 'left' }])),
     );
     expect(describeSide(depart)).toBe('Left side');
+  });
+});
+
+describe('insertForks', () => {
+  const route = measureRoute(buildRoute([MAIN, { ...MILL, bearingDeg: 90 }]));
+  const insertFork = (alongM: number) =>
+    insertForks(route, buildManeuvers(route), [{ alongM, side: 'left' }]);
+
+  it('says which side to keep to', () => {
+    expect(describeManeuver(insertFork(100)[1])).toBe(
+      'Keep left at the fork, on Main Street',
+    );
+  });
+
+  it('ends the previous stretch at the fork', () => {
+    expect(insertFork(100)[0].endM).toBe(100);
+  });
+
+  it('leaves out a fork that is part of a turn', () => {
+    expect(insertFork(190).map(({ type }) => type)).toEqual([
+      'depart',
+      'turn',
+      'arrive',
+    ]);
   });
 });
 

@@ -1,6 +1,7 @@
 import { getActiveWalk, getAmenityStop, getHistoryStore } from '../..';
 import {
   buildGridCorridor,
+  buildJunctionCorridor,
   getGridPoint,
 } from '../../../../../test/fixtures/corridor';
 import { listRestingFixes } from '../../../../../test/fixtures/fixes';
@@ -318,6 +319,55 @@ describe('returning', () => {
     await walkGrid(services, [0, 200], [0, 600]);
     expect((await controller.previewReturn()).toDestination?.distanceM).toBe(
       400,
+    );
+  });
+});
+
+describe('returning by bicycle', () => {
+  const planned = { persona: 'cyclist' } as const;
+  const ONE_WAY_WARNING =
+    'Take care. Walk your bike wherever a one-way street is against you.';
+
+  it('obeys the corridor’s one-way streets from outside the corridor', async () => {
+    const corridor = buildGridCorridor({
+      blockRadius: 3,
+      describeEdge: ({ eastM }) => ({ backwardTier: eastM === 0 ? -1 : 0 }),
+    });
+    const controller = await startOffline({ corridor, planned });
+    controller.pause();
+    await walkGrid(services, [0, 200], [500, 200]);
+    expect((await controller.previewReturn()).toStart?.distanceM).toBe(400);
+  });
+
+  it('warns of one-way streets when it must retrace the route', async () => {
+    const controller = await startOffline({ corridor: null, planned });
+    await controller.returnTo('start');
+    await services.clock.advance(0);
+    expect(services.speech.spokenTexts).toContain(ONE_WAY_WARNING);
+  });
+
+  it('gives no such warning on the way forward to the destination', async () => {
+    const controller = await startOffline({ corridor: null, planned });
+    await controller.returnTo('destination');
+    await services.clock.advance(0);
+    expect(services.speech.spokenTexts).not.toContain(ONE_WAY_WARNING);
+  });
+});
+
+describe('a fork', () => {
+  const route = buildRoute([
+    { lengthM: 200 },
+    { lengthM: 200, bearingDeg: 10 },
+  ]);
+  const corridor = buildJunctionCorridor(
+    getGridPoint(0, 200),
+    [180, 10, 350].map(bearingDeg => ({ lengthM: 200, bearingDeg })),
+  );
+
+  it('is announced once the corridor is downloaded', async () => {
+    await startOffline({ route, corridor });
+    expect(services.speech.spokenTexts).toContain(
+      'Keep right at the fork. Next 200 metres in shade.',
     );
   });
 });

@@ -285,6 +285,39 @@ describe('after the app is killed', () => {
     });
   });
 
+  it('opens a return that was stored with all the fields of a server route', async () => {
+    const controller = await startGridWalk(services);
+    const route = buildRoute([{ lengthM: 350, bearingDeg: 180 }]);
+    const itinerary = {
+      legs: [{ kind: 'return', route }],
+      stops: [],
+      returnTarget: 'start',
+    };
+    await services.storage.setItem(
+      `activeWalk/${controller.getWalkId()}/itinerary`,
+      JSON.stringify({ version: 1, data: { revision: 1, itinerary } }),
+    );
+    await restartApp();
+    expect(getActiveWalk(services)?.remainingM).toBeCloseTo(350, 0);
+  });
+
+  it('still warns a cyclist who is retracing the route', async () => {
+    const controller = await startGridWalk(services, {
+      corridor: null,
+      planned: { persona: 'cyclist' },
+    });
+    services.connectivity.setOnline(false);
+    await walkGrid(services, [0, 0], [0, 200]);
+    await controller.returnTo('start');
+    await services.clock.advance(0);
+    await restartApp();
+    getWalkController(services).repeatCue();
+    await services.clock.advance(0);
+    expect(services.speech.spokenTexts).toContainEqual(
+      expect.stringContaining('one-way street'),
+    );
+  });
+
   it('abandons a walk that was left for 2 hours', async () => {
     await startGridWalk(services);
     await walkGrid(services, [0, 0], [0, 200]);

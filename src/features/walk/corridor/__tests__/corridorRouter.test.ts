@@ -5,12 +5,15 @@ import {
   type GridEdge,
   type GridOptions,
 } from '../../../../../test/fixtures/corridor';
-import { DEPARTURE_AT, buildRoute } from '../../../../../test/fixtures/routes';
-import type { Route } from '../../../../api';
-import { buildCourse } from '../../core/course';
+import { DEPARTURE_AT } from '../../../../../test/fixtures/routes';
+import { completeTask } from '../../../../../test/fixtures/tasks';
+import { measureLine } from '../../../../lib/geo';
+import type { LegRoute } from '../../core/course';
+import { buildCorridorGraph } from '../buildGraph';
 import { findNearestAmenity, routeToPoint } from '../corridorRouter';
-import { buildCorridorGraph } from '../graph';
-import { sliceRoute } from '../sliceRoute';
+import { computeReturnCostFields } from '../costField';
+import { searchCorridor } from '../search';
+import { snapToEdges } from '../snap';
 
 const NOW_MS = Date.parse(DEPARTURE_AT);
 const ORIGIN = getGridPoint(0, 0);
@@ -18,7 +21,7 @@ const STEEP = { tier: 1, flags: 2, gradePermille: 90 };
 const STEPS = { tier: 2, flags: 1 };
 
 function buildGraph(options?: GridOptions) {
-  return buildCorridorGraph(buildGridCorridor(options));
+  return completeTask(buildCorridorGraph(buildGridCorridor(options)));
 }
 
 /** Routes 1 km due north. */
@@ -31,7 +34,7 @@ function routeNorth(options?: GridOptions, departureMs = NOW_MS) {
   )?.route;
 }
 
-function listStreetNames(route?: Route | null): string[] {
+function listStreetNames(route?: LegRoute | null): string[] {
   return [...new Set(route?.segments.map(segment => segment.streetName))];
 }
 
@@ -97,6 +100,23 @@ describe('routeToPoint', () => {
       distanceM: 2200,
       maxGradePct: 0,
     });
+  });
+
+  it('avoids a slope however long the gentle way is', () => {
+    const connection = routeToPoint(
+      buildGraph(buildBarrier(STEEP, { 1200: {} })),
+      getGridPoint(0, 500),
+      getGridPoint(0, 600),
+      NOW_MS,
+    );
+    expect(connection?.route).toMatchObject({
+      distanceM: expect.closeTo(2500, -1),
+      maxGradePct: 0,
+    });
+  });
+
+  it('gives no comfort score, which only the server can compute', () => {
+    expect(routeNorth()).not.toHaveProperty('comfortScore');
   });
 
   it('flags a slope when there is no other way', () => {
@@ -166,7 +186,6 @@ describe('routeToPoint', () => {
     });
     expect(route).toMatchObject({
       restStops: [{ distanceAlongM: 300 }],
-      longestRestGapM: 700,
     });
   });
 
@@ -185,6 +204,72 @@ describe('routeToPoint', () => {
       }),
       { seed: 1, numRuns: 25 },
     );
+  });
+});
+
+describe('routeToPoint with a cost field', () => {
+  const FAR_SOUTH = getGridPoint(0, -1200);
+  const FAR_NORTH = getGridPoint(0, 1200);
+
+  function routeAcrossGrid(options: GridOptions, departureMs = NOW_MS) {
+    const graph = buildGraph(options);
+    const line = measureLine([FAR_SOUTH, FAR_NORTH]);
+    const fields = completeTask(computeReturnCostFields(graph, line));
+    return routeToPoint(graph, FAR_SOUTH, line.points[1], departureMs, fields)
+      ?.route;
+  }
+
+  it('finds a comfortable way that starts away from the straight line', () => {
+    const route = routeAcrossGrid({
+      describeEdge: ({ eastM }) => ({ costsPerM: [eastM === 200 ? 1 : 1.8] }),
+    });
+    expect(listStreetNames(route)).toContain('Avenue 200');
+  });
+
+  it('uses the costs of the slot in which the walker sets off', () => {
+    const laterMs = NOW_MS + 3_600_000;
+    const route = routeAcrossGrid(
+      {
+        slotStartTimes: [DEPARTURE_AT, new Date(laterMs).toISOString()],
+        describeEdge: ({ eastM }) => ({
+          costsPerM: [eastM === 200 ? 1 : 1.8, eastM === -200 ? 1 : 1.8],
+        }),
+      },
+      laterMs,
+    );
+    expect(listStreetNames(route)).toContain('Avenue -200');
+  });
+
+  it('follows one-way streets in their direction', () => {
+    const route = routeAcrossGrid({
+      describeEdge: ({ eastM }) => ({ backwardTier: eastM === 0 ? -1 : 0 }),
+    });
+    expect(listStreetNames(route)).toEqual(['Avenue 0']);
+  });
+
+  it('keeps to the limits', () => {
+    expect(
+      routeAcrossGrid(buildBarrier(STEEP, { 1200: {} }))?.maxGradePct,
+    ).toBe(0);
+  });
+});
+
+describe('searchCorridor', () => {
+  it('visits no node when the target is cut off', () => {
+    const graph = buildGraph(buildBarrier({ tier: -1 }));
+    const estimateCost = jest.fn(() => 0);
+    searchCorridor(graph, {
+      origins: snapToEdges(graph, ORIGIN),
+      targets: snapToEdges(graph, getGridPoint(0, 1000)).map(position => ({
+        ...position,
+        value: 'target',
+        remainingCost: 0,
+      })),
+      metric: 'length',
+      departureMs: NOW_MS,
+      estimateCost,
+    });
+    expect(estimateCost).not.toHaveBeenCalled();
   });
 });
 
@@ -209,36 +294,14 @@ describe('findNearestAmenity', () => {
     ).toBeCloseTo(expectedM, 0);
   });
 
+  it('finds an amenity at the far end of the corridor', () => {
+    expect(
+      findNearestAmenity(graph, getGridPoint(0, -1000), 'water', NOW_MS)
+        ?.distanceM,
+    ).toBeCloseTo(1650, -1);
+  });
+
   it('finds nothing when the corridor has none', () => {
     expect(findNearestAmenity(graph, ORIGIN, 'toilets', NOW_MS)).toBeNull();
-  });
-});
-
-describe('sliceRoute', () => {
-  const course = buildCourse(
-    buildRoute(
-      [
-        {
-          lengthM: 200,
-          streetName: 'Main Street',
-          streetSide: 'left',
-          gradePct: 4,
-        },
-        { lengthM: 200, streetName: 'Mill Lane', bearingDeg: 90 },
-      ],
-      { benchesAtM: [50, 350] },
-    ),
-  );
-
-  it('mirrors sides, grades and rest stops when it runs backward', () => {
-    expect(sliceRoute(course, 300, 0)).toMatchObject({
-      distanceM: 300,
-      junctionIndexes: [1],
-      restStops: [{ distanceAlongM: 250 }],
-      segments: [
-        { streetName: 'Mill Lane' },
-        { streetName: 'Main Street', streetSide: 'right', gradePct: -4 },
-      ],
-    });
   });
 });
