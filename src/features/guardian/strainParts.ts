@@ -4,7 +4,7 @@ import {
   formatTemperature,
   type Units,
 } from '../../lib/format';
-import type { Effort, Strain } from './strain/strain';
+import { getEffortStrain, type Effort, type Strain } from './strain/strain';
 import { COLD_THRESHOLD_C, HEAT_THRESHOLD_C } from './strain/thermalStrain';
 
 export type StrainPartName = 'heat' | 'cold' | 'effort';
@@ -78,10 +78,6 @@ export function describeStrainParts(
       rule: t('guardian:parts.effortRule'),
     },
   ];
-}
-
-function getEffortStrain(effort: Effort): number {
-  return effort.status === 'measured' ? effort.strain : 0;
 }
 
 function describeEffort(effort: Effort): string {

@@ -44,6 +44,10 @@ export function getStrainLevel(total: number): StrainLevel {
   return total >= BUILDING_STRAIN ? 'building' : 'easy';
 }
 
+export function getEffortStrain(effort: Effort): number {
+  return effort.status === 'measured' ? effort.strain : 0;
+}
+
 export function sumStrain(
   { heat, cold }: ThermalStrain,
   effortStrain = 0,
@@ -58,10 +62,7 @@ export function assessStrain(
 ): Strain {
   const feelsC = findWeatherHour(input.hours, input.nowMs)?.feelsC ?? null;
   const effort = assessEffort(input);
-  const total = sumStrain(
-    thermal,
-    effort.status === 'measured' ? effort.strain : 0,
-  );
+  const total = sumStrain(thermal, getEffortStrain(effort));
   const level = getStrainLevel(total);
   const isMeasuring = feelsC !== null || effort.status === 'measured';
   // Strain that has built up stays visible when the inputs are lost; only "easy" would be a guess.

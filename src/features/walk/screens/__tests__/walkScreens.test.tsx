@@ -5,6 +5,7 @@ import {
   buildPlannedRoute,
   buildRoute,
 } from '../../../../../test/fixtures/routes';
+import { waitForQueries } from '../../../../../test/interactions';
 import { renderWithServices } from '../../../../../test/render';
 import { renderApp } from '../../../../../test/renderApp';
 import {
@@ -36,10 +37,12 @@ async function pressButton(name: string | RegExp) {
 /** Opens the app, starts a walk and walks its first 100 m. */
 async function openNavigation(options?: GridWalkOptions) {
   await renderApp(services);
+  await waitForQueries(services);
   await act(async () => {
     await startGridWalk(services, options);
     await walkGrid(services, [0, 0], [0, 100]);
   });
+  await waitForQueries(services);
 }
 
 async function openSummary() {
@@ -47,6 +50,7 @@ async function openSummary() {
   await pressButton('End');
   await pressButton('End walk');
   await screen.findByText('Walk complete');
+  await waitForQueries(services);
 }
 
 describe('Start', () => {
