@@ -69,7 +69,7 @@ export function dismissReturnPrompt(services: Services): void {
   cancelPromptNotification(services);
 }
 
-function settlePrompt(services: Services, isRouted: boolean): void {
+function handleRoutingResult(services: Services, isRouted: boolean): void {
   if (isRouted) {
     dismissReturnPrompt(services);
     return;
@@ -86,14 +86,17 @@ export async function acceptReturnPrompt(
   services: Services,
   target: ReturnTarget = 'start',
 ): Promise<void> {
-  settlePrompt(services, await getWalkController(services).returnTo(target));
+  handleRoutingResult(
+    services,
+    await getWalkController(services).returnTo(target),
+  );
 }
 
 export async function goToAmenity(
   services: Services,
   nearest: NearestAmenity,
 ): Promise<void> {
-  settlePrompt(
+  handleRoutingResult(
     services,
     (await getWalkController(services).addStop(getAmenityStop(nearest))) !==
       null,

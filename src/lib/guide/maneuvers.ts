@@ -97,7 +97,7 @@ function hasJunction({ junctionsM }: MeasuredRoute, bend: Bend): boolean {
  * A pavement rounds a street corner with no junction in the map, and a square has no edges to
  * follow. The walker still sees other ways there, as wherever the name or kind of way changes.
  */
-function looksLikeChoice(bend: Bend, before: Way, after: Way): boolean {
+function isApparentJunction(bend: Bend, before: Way, after: Way): boolean {
   const isEnclosed =
     before.streetName === after.streetName &&
     before.wayKind === after.wayKind &&
@@ -119,7 +119,7 @@ function classifyBend(route: MeasuredRoute, bend: Bend): Decision | null {
   if (
     !isReversal &&
     !hasJunction(route, bend) &&
-    !looksLikeChoice(bend, before, after)
+    !isApparentJunction(bend, before, after)
   ) {
     return null;
   }

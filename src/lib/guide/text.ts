@@ -15,7 +15,9 @@ function getWayName({ streetName, wayKind }: Way): string {
   return streetName || t(`guide:unnamedWays.${wayKind}`);
 }
 
-function phraseTurn(maneuver: Extract<Maneuver, { type: 'turn' }>): string {
+function formatTurnClause(
+  maneuver: Extract<Maneuver, { type: 'turn' }>,
+): string {
   const { way, direction, isSameStreet, isAcrossStreet } = maneuver;
   const turn = t(`guide:turns.${direction}`);
   let phrase: string = t(
@@ -43,7 +45,7 @@ function phraseTurn(maneuver: Extract<Maneuver, { type: 'turn' }>): string {
 }
 
 /** Like `describeManeuver`, but in lower case for the middle of a sentence. */
-export function phraseManeuver(maneuver: Maneuver, goal: Goal): string {
+export function formatManeuverClause(maneuver: Maneuver, goal: Goal): string {
   const way = getWayName(maneuver.way);
   const { streetName, streetSide } = maneuver.way;
   switch (maneuver.type) {
@@ -53,7 +55,7 @@ export function phraseManeuver(maneuver: Maneuver, goal: Goal): string {
         heading: t(`guide:compass.${maneuver.heading}`),
       });
     case 'turn':
-      return phraseTurn(maneuver);
+      return formatTurnClause(maneuver);
     case 'cross':
       return ['', streetName].includes(maneuver.crossedStreetName)
         ? t('guide:maneuvers.crossSideways', {
@@ -90,7 +92,7 @@ export function describeManeuver(
   maneuver: Maneuver,
   goal: Goal = { kind: 'destination' },
 ): string {
-  return capitalize(phraseManeuver(maneuver, goal));
+  return capitalize(formatManeuverClause(maneuver, goal));
 }
 
 /** The side of the street to walk on after `maneuver`, unless its own text names a side or there is none. */

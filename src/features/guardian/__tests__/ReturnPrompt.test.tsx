@@ -19,6 +19,7 @@ import {
 import { ApiError, type Persona, type Route } from '../../../api';
 import { startApp } from '../../../app/startApp';
 import { getDistanceM } from '../../../lib/geo';
+import type { PlannedRoute } from '../../routes';
 import { getActiveWalk, getHistoryStore } from '../../walk';
 import { ReturnPrompt } from '../components/ReturnPrompt';
 import { openReturnPrompt } from '../returnPrompt';
@@ -35,6 +36,8 @@ interface PromptOptions extends GridOptions {
   persona?: Persona;
   route?: Route;
   feelsC?: number;
+  planned?: Partial<PlannedRoute>;
+  hasCorridor?: boolean;
 }
 
 /** Walks 200 m north, goes offline and opens the prompt. */
@@ -42,6 +45,8 @@ async function renderPrompt({
   persona = 'senior',
   route = GRID_ROUTE,
   feelsC = 35,
+  planned,
+  hasCorridor = true,
   ...grid
 }: PromptOptions = {}) {
   const services = createTestServices({
@@ -54,8 +59,12 @@ async function renderPrompt({
   const time = new Date(services.clock.now()).toISOString();
   await startGridWalk(services, {
     route,
-    corridor: buildGridCorridor(grid),
-    planned: { persona, weatherHours: [buildWeatherHour({ time, feelsC })] },
+    corridor: hasCorridor ? buildGridCorridor(grid) : null,
+    planned: {
+      persona,
+      weatherHours: [buildWeatherHour({ time, feelsC })],
+      ...planned,
+    },
   });
   services.connectivity.setOnline(false);
   await walkGrid(services, [0, 0], [0, 200]);
@@ -132,6 +141,16 @@ test('water further away than the start is not offered', async () => {
 test('cold strain offers no shaded bench', async () => {
   await renderPrompt({ amenities: AMENITIES, feelsC: -15 });
   expect(screen.queryByRole('button', { name: /bench/i })).toBeNull();
+});
+
+test('after dark with no forecast, the way back shows no shade figure', async () => {
+  await renderPrompt({ planned: { weatherHours: [], notices: ['sun_down'] } });
+  expect(screen.queryByText(/% shade$/)).toBeNull();
+});
+
+test('a Cyclist with no corridor is warned of one-way streets', async () => {
+  await renderPrompt({ persona: 'cyclist', hasCorridor: false });
+  expect(screen.getByText(/against one-way streets\.$/)).toBeOnTheScreen();
 });
 
 test('a destination further than the start is not offered', async () => {

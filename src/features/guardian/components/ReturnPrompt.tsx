@@ -53,7 +53,7 @@ export function ReturnPrompt() {
       units={units}
       persona={walk.persona}
       weighting={walk.planned.weighting}
-      isSunDown={walk.weather?.isDay === false}
+      isSunDown={walk.isSunDown}
       preview={preview}
       contact={contact}
       isRouting={routing.isPending}

@@ -19,9 +19,9 @@ export function useSensorScan() {
 
   useEffect(() => {
     if (scanId === null) return;
-    let stopRadio: Unsubscribe | undefined;
+    let stopTimedScan: Unsubscribe | undefined;
 
-    function startRadio(): Unsubscribe {
+    function startTimedScan(): Unsubscribe {
       setStatus('scanning');
       const finishScan = (finalStatus: ScanStatus) => {
         setStatus(finalStatus);
@@ -47,9 +47,9 @@ export function useSensorScan() {
     }
 
     const unsubscribe = heartRateSensor.subscribeToState(state => {
-      stopRadio?.();
+      stopTimedScan?.();
       if (state === 'on') {
-        stopRadio = startRadio();
+        stopTimedScan = startTimedScan();
       } else {
         // A listed device cannot be reached now, and the list would hide the reason.
         setDevices([]);
@@ -58,7 +58,7 @@ export function useSensorScan() {
     });
     return () => {
       unsubscribe();
-      stopRadio?.();
+      stopTimedScan?.();
     };
   }, [scanId, heartRateSensor, clock]);
 

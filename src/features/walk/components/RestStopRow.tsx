@@ -4,7 +4,7 @@ import { Button, IconDisc, Text } from '../../../components/ui';
 import { t } from '../../../i18n';
 import { formatDistance, type Units } from '../../../lib/format';
 import { spacing, useIsLargeText } from '../../../theme';
-import { getConditions, type ActiveWalk } from '../controller/activeWalk';
+import type { ActiveWalk } from '../controller/activeWalk';
 import { getNextRestStop } from '../core/progress';
 
 const HERE_M = 10;
@@ -32,8 +32,7 @@ interface RestStopRowProps {
 export function RestStopRow({ walk, units, onGoToBench }: RestStopRowProps) {
   const isLargeText = useIsLargeText();
   const restStop = getNextRestStop(walk.navigation);
-  const hasShadeToReport =
-    restStop !== null && !getConditions(walk, units).isSunDown;
+  const hasShadeToReport = restStop !== null && !walk.isSunDown;
   return (
     <View style={[styles.container, !isLargeText && styles.row]}>
       <View

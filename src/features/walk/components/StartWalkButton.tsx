@@ -6,10 +6,10 @@ import { useTranslation } from '../../../i18n';
 import { useServices } from '../../../services';
 import type { PlannedRoute } from '../../routes';
 import {
-  getActiveWalk,
   useWalkController,
   type StartResult,
 } from '../controller/walkController';
+import { getActiveWalk } from '../controller/walkStore';
 import { getOfflineCache } from '../offline/offlineCache';
 
 // Flicking through the candidates downloads nothing.

@@ -58,6 +58,8 @@ export interface ActiveWalk extends Pick<WalkDetails, 'vitals' | 'shareId'> {
   forecastHours: WeatherHour[];
   /** The forecast for `updatedAtMs`. */
   weather: WeatherHour | null;
+  /** From the forecast, or else from the plan. */
+  isSunDown: boolean;
   stops: Stop[];
   /** The line of the current leg. The array changes only when the leg does. */
   legPoints: readonly LatLng[];
@@ -92,6 +94,7 @@ export function buildActiveWalk(
   const { hours, fetchedAtMs } = details.forecast;
   const forecastHours =
     nowMs - fetchedAtMs <= MAX_FORECAST_AGE_MS ? hours : NO_HOURS;
+  const weather = findWeatherHour(forecastHours, nowMs);
   return {
     id,
     planned,
@@ -116,7 +119,8 @@ export function buildActiveWalk(
         ? getSegmentAt(course, match.alongM)
         : null,
     forecastHours,
-    weather: findWeatherHour(forecastHours, nowMs),
+    weather,
+    isSunDown: weather ? !weather.isDay : planned.notices.includes('sun_down'),
     stops: navigation.stops,
     legPoints: course.line.points,
     legProgressM: match.furthestM,
@@ -127,7 +131,7 @@ export function buildActiveWalk(
 }
 
 export function getConditions(
-  { planned, weather }: ActiveWalk,
+  { planned, weather, isSunDown }: ActiveWalk,
   units: Units,
 ): Conditions {
   return {
@@ -135,7 +139,7 @@ export function getConditions(
     persona: planned.persona,
     weighting: planned.weighting,
     weather,
-    isSunDown: weather ? !weather.isDay : planned.notices.includes('sun_down'),
+    isSunDown,
   };
 }
 

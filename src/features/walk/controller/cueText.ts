@@ -5,7 +5,7 @@ import {
   capitalize,
   describeStretch,
   getSideToName,
-  phraseManeuver,
+  formatManeuverClause,
   type Stretch,
 } from '../../../lib/guide';
 import type { Hazard } from '../core/course';
@@ -85,12 +85,12 @@ export function describeHazard(
   });
 }
 
-function wordManeuverCue(
+function formatManeuverCue(
   cue: Extract<Cue, { type: 'maneuver' }>,
   conditions: Conditions,
 ): string {
   const { maneuver, goal, distanceM, following, stretch } = cue;
-  const action = phraseManeuver(maneuver, goal);
+  const action = formatManeuverClause(maneuver, goal);
   if (distanceM !== null) {
     const distance = formatSpokenDistance(distanceM, conditions.units);
     return t('walk:cues.prepare', { distance, action });
@@ -100,7 +100,7 @@ function wordManeuverCue(
     capitalize(action),
     side && t(`guide:spokenSides.${side}`),
     following &&
-      t('walk:cues.then', { action: phraseManeuver(following, goal) }),
+      t('walk:cues.then', { action: formatManeuverClause(following, goal) }),
   ]
     .filter(Boolean)
     .join(', ');
@@ -111,11 +111,11 @@ function wordManeuverCue(
 }
 
 /** Returns the sentence to speak for `cue`. */
-export function wordCue(cue: Cue, conditions: Conditions): string {
+export function formatCue(cue: Cue, conditions: Conditions): string {
   const { units } = conditions;
   switch (cue.type) {
     case 'maneuver':
-      return wordManeuverCue(cue, conditions);
+      return formatManeuverCue(cue, conditions);
     case 'hazard':
       return t(
         cue.distanceM < MIN_HAZARD_DISTANCE_M

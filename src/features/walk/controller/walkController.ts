@@ -1,4 +1,3 @@
-import { createStore, useStore } from 'zustand';
 import { createId } from '../../../lib/createId';
 import { createEmitter } from '../../../lib/emitter';
 import type { Unsubscribe } from '../../../platform';
@@ -31,6 +30,7 @@ import {
   readStoredWalks,
   removeStoredWalk,
 } from './walkStorage';
+import { getWalkStore } from './walkStore';
 
 export type StartResult =
   'started' | 'already_active' | 'permission_denied' | 'permission_blocked';
@@ -70,19 +70,6 @@ interface RunningWalk {
   session: WalkSession;
   routing: WalkRouting;
   refresh: WalkRefresh;
-}
-
-export const getWalkStore = memoizePerServices(() =>
-  createStore<{ walk: ActiveWalk | null }>(() => ({ walk: null })),
-);
-
-export function getActiveWalk(services: Services): ActiveWalk | null {
-  return getWalkStore(services).getState().walk;
-}
-
-/** Renders again on each fix. To follow one field, use `useStore` with `getWalkStore` and a selector. */
-export function useActiveWalk(): ActiveWalk | null {
-  return useStore(getWalkStore(useServices()), state => state.walk);
 }
 
 function createWalkController(services: Services): WalkController {

@@ -14,7 +14,7 @@ import type {
   NavigationInput,
 } from '../core/types';
 import { buildActiveWalk, getConditions, type ActiveWalk } from './activeWalk';
-import { wordCue } from './cueText';
+import { formatCue } from './cueText';
 import type { SpeechQueue } from './speechQueue';
 import type { WalkData } from './walkData';
 import { createWalkWriter } from './walkStorage';
@@ -86,7 +86,10 @@ export function createWalkSession(
 
   function speakCue(cue: Cue): void {
     speechQueue.enqueue({
-      text: wordCue(cue, getConditions(getWalk(), getProfile(services).units)),
+      text: formatCue(
+        cue,
+        getConditions(getWalk(), getProfile(services).units),
+      ),
       priority: STATUS_CUE_TYPES.includes(cue.type) ? 'normal' : 'guidance',
       topic: getTopic(cue),
     });

@@ -159,10 +159,10 @@ export function detectEarlyReturn(state: NavigationState): Transition {
   );
   if (distanceM >= AWAY_FROM_START_M) {
     // A walker who has not yet been on the route is approaching the start, not returning to it.
-    const hasSetOut =
+    const hasLeftStart =
       state.plannedProgress.alongM > 0 || state.earlyReturn !== 'near_start';
     return createTransition(
-      hasSetOut ? { ...state, earlyReturn: 'away' } : state,
+      hasLeftStart ? { ...state, earlyReturn: 'away' } : state,
     );
   }
   if (distanceM > ARRIVAL_RADIUS_M || state.earlyReturn !== 'away') {

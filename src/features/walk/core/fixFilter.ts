@@ -11,14 +11,14 @@ const MAX_SPEED_MPS = 20;
 const RELOCATION_DELAY_MS = 20_000;
 
 /** `relocated` is usable as a position, but the way to it was not walked. */
-export type FixVerdict =
+export type FixStatus =
   'accepted' | 'relocated' | 'stale' | 'inaccurate' | 'too_fast';
 
-export function judgeFix(
+export function classifyFix(
   fix: LocationFix,
   lastFix: LocationFix | null,
   nowMs: number,
-): FixVerdict {
+): FixStatus {
   const elapsedMs = fix.timestampMs - (lastFix?.timestampMs ?? -Infinity);
   if (elapsedMs <= 0 || nowMs - fix.timestampMs > MAX_FIX_AGE_MS) {
     return 'stale';

@@ -3,8 +3,8 @@ import { advanceLeg, detectArrival, detectEarlyReturn } from './arrival';
 import { getSegmentAt } from './course';
 import { announceDueCues } from './cues';
 import { ON_ROUTE_M, updateDeviation } from './deviation';
-import { judgeFix } from './fixFilter';
-import { forgetDroppedCues } from './legs';
+import { classifyFix } from './fixFilter';
+import { resetAnnouncedCues } from './legs';
 import { updateMatch } from './matching';
 import { createMotion, updateMotion, type Motion } from './motion';
 import { countOffRoute, countOnRoute, detachOdometer } from './odometer';
@@ -32,10 +32,10 @@ function followRoute(
 ): Transition {
   const [leg] = state.legs;
   // With nothing counted yet, the first fix places the walker even though no movement is known.
-  const isPlacing = state.odometer.countedPosition === null;
+  const isFirstMatch = state.odometer.countedPosition === null;
   const matched = updateMatch(state.match, leg.course, {
     position: fix,
-    motion: isPlacing ? { ...motion, isMoving: true } : motion,
+    motion: isFirstMatch ? { ...motion, isMoving: true } : motion,
     elapsedS,
     isContinuous: state.odometer.countedAlongM !== null,
   });
@@ -69,7 +69,7 @@ function followRoute(
     return createTransition(
       {
         ...next,
-        announced: forgetDroppedCues(state.announced),
+        announced: resetAnnouncedCues(state.announced),
         reroute: { ...state.reroute, status: 'idle' },
       },
       { type: 'speak', cue: { type: 'backOnRoute' } },
@@ -87,11 +87,11 @@ function countDistance(
     return createTransition(state);
   }
   // A walker who starts or resumes far from the route has not walked there from it.
-  const isPlacedAway =
+  const isFirstMatchFar =
     state.odometer.countedAlongM === null &&
     state.deviation.farSinceMs !== null;
   const odometer =
-    isAwayFromLeg(state) || isPlacedAway
+    isAwayFromLeg(state) || isFirstMatchFar
       ? countOffRoute(state.odometer, motion.position)
       : countOnRoute(state.odometer, legs[0].course, match.furthestM);
   const addedM = odometer.distanceM - state.odometer.distanceM;
@@ -153,14 +153,14 @@ export function handleFix(
   fix: LocationFix,
   nowMs: number,
 ): Transition {
-  const verdict = judgeFix(fix, state.lastFix, nowMs);
-  if (verdict !== 'accepted' && verdict !== 'relocated') {
+  const fixStatus = classifyFix(fix, state.lastFix, nowMs);
+  if (fixStatus !== 'accepted' && fixStatus !== 'relocated') {
     return createTransition(state);
   }
   const elapsedS =
     (fix.timestampMs - (state.lastFix ?? fix).timestampMs) / 1000;
   const motion =
-    state.motion && verdict === 'accepted'
+    state.motion && fixStatus === 'accepted'
       ? updateMotion(state.motion, fix, elapsedS)
       : createMotion(fix);
   const located = {
@@ -169,7 +169,9 @@ export function handleFix(
     motion,
     lastMovedAtMs: motion.isMoving ? fix.timestampMs : state.lastMovedAtMs,
     odometer:
-      verdict === 'relocated' ? detachOdometer(state.odometer) : state.odometer,
+      fixStatus === 'relocated'
+        ? detachOdometer(state.odometer)
+        : state.odometer,
   };
   if (state.walkState === 'paused') {
     return createTransition(located);

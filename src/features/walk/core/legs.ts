@@ -22,7 +22,7 @@ export const NOTHING_ANNOUNCED: Announced = {
 };
 
 /** Makes the current turn and hazard due again, after a break in guidance that may have cut them off. */
-export function forgetDroppedCues({ hasDeparted }: Announced): Announced {
+export function resetAnnouncedCues({ hasDeparted }: Announced): Announced {
   return { ...NOTHING_ANNOUNCED, hasDeparted };
 }
 

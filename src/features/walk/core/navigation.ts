@@ -7,7 +7,7 @@ import {
   NOTHING_ANNOUNCED,
   buildLeg,
   enterLegs,
-  forgetDroppedCues,
+  resetAnnouncedCues,
 } from './legs';
 import { createMatch } from './matching';
 import { ZERO_ODOMETER, detachOdometer } from './odometer';
@@ -74,7 +74,7 @@ function resumeWalk(state: NavigationState, nowMs: number): Transition {
     pausedMs: state.pausedMs + nowMs - state.pausedAtMs,
     pausedAtMs: null,
     odometer: detachOdometer(state.odometer),
-    announced: forgetDroppedCues(state.announced),
+    announced: resetAnnouncedCues(state.announced),
     deviation: { ...NO_DEVIATION, isOffRoute: state.deviation.isOffRoute },
   };
   return createTransition(resumed, { type: 'speak', cue: { type: 'resumed' } });

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../../services';
 import type { ActiveWalk } from '../controller/activeWalk';
-import { getActiveWalk, getWalkStore } from '../controller/walkController';
+import { getActiveWalk, getWalkStore } from '../controller/walkStore';
 
 /** The active walk, frozen while the app is hidden so that a phone in a pocket draws nothing. */
 export function useVisibleWalk(): ActiveWalk | null {

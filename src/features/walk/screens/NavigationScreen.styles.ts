@@ -18,7 +18,4 @@ export const useStyles = createStyles(({ colors }) => ({
   hidden: { display: 'none' },
   mapButtons: { position: 'absolute', right: spacing.md, gap: spacing.sm },
   mapButtonRow: { flexDirection: 'row' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  wideAction: { flexGrow: 3 },
-  action: { flexGrow: 1, paddingHorizontal: spacing.md },
 }));

@@ -1,34 +1,22 @@
-import Locate from 'lucide-react-native/icons/locate';
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import Pause from 'lucide-react-native/icons/pause';
-import Play from 'lucide-react-native/icons/play';
-import Volume2 from 'lucide-react-native/icons/volume-2';
-import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StatusBarScrim } from '../../../components/BaseMap';
-import {
-  Button,
-  ConfirmDialog,
-  IconButton,
-  MapSheet,
-} from '../../../components/ui';
+import { MapSheet } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
-import {
-  formatDistance,
-  formatDuration,
-  type Units,
-} from '../../../lib/format';
+import type { Units } from '../../../lib/format';
 import { spacing, TOUCH_TARGET, useIsLargeText } from '../../../theme';
 import { needsGentleRoute } from '../../routes';
+import { EndWalkDialog } from '../components/EndWalkDialog';
 import { getGuidance } from '../components/guidance';
 import { GuidanceCard } from '../components/GuidanceCard';
 import { listExposureRuns } from '../components/legLines';
+import { MapButtons } from '../components/MapButtons';
 import { NavigationMap } from '../components/NavigationMap';
 import { ProgressSummary, RemainingLine } from '../components/ProgressSummary';
 import { RestStopRow } from '../components/RestStopRow';
 import { StatusPills, type ConnectionStatus } from '../components/StatusPills';
+import { WalkActions } from '../components/WalkActions';
 import { WayAhead } from '../components/WayAhead';
 import type { ActiveWalk } from '../controller/activeWalk';
 import { useStyles } from './NavigationScreen.styles';
@@ -36,9 +24,6 @@ import { useStyles } from './NavigationScreen.styles';
 const EXPANDED_MAP_SHARE = 0.34;
 // Under large text the card and pills scroll, so that a strip of map with its buttons stays free.
 const MIN_MAP_HEIGHT = TOUCH_TARGET + spacing.xl;
-
-// On a narrower screen, the three actions fit in one row only without the Pause icon.
-const MIN_ICON_WIDTH = 370;
 // On a shorter screen with large text, the pills would cover the map, so they move into the sheet.
 const MIN_LARGE_TEXT_HEIGHT = 750;
 const BUTTON_COLUMN_HEIGHT = 2 * TOUCH_TARGET + spacing.xl;
@@ -81,20 +66,18 @@ export interface NavigationViewProps extends NavigationSlots {
 }
 
 export function NavigationView(props: NavigationViewProps) {
-  const { walk, units, isVoiceOn } = props;
+  const { walk, units } = props;
   const { t } = useTranslation('walk');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const [isFollowing, setIsFollowing] = useState(true);
   const [topHeight, setTopHeight] = useState(0);
   const [sheetHeight, setSheetHeight] = useState(0);
-  const { legs, earlyReturn } = walk.navigation;
+  const { legs } = walk.navigation;
   const runs = useMemo(() => listExposureRuns(legs), [legs]);
 
-  const isPaused = walk.state === 'paused';
-  const pauseIcon = isPaused ? Play : Pause;
   const isCompact = isLargeText && height < MIN_LARGE_TEXT_HEIGHT;
   const guidance = getGuidance(walk, units);
   const note = props.isSheetExpanded ? null : guidance.note;
@@ -132,7 +115,6 @@ export function NavigationView(props: NavigationViewProps) {
     </View>
   );
   const isRestProminent = needsGentleRoute(walk.persona) && !isLargeText;
-  const isEarlyReturn = earlyReturn === 'asking';
 
   return (
     <View testID="navigation-screen" style={styles.screen}>
@@ -176,19 +158,11 @@ export function NavigationView(props: NavigationViewProps) {
           { bottom: sheetHeight + spacing.md },
         ]}
       >
-        <IconButton
-          variant="floating"
-          icon={isVoiceOn ? Volume2 : VolumeOff}
-          color={isVoiceOn ? 'text' : 'danger'}
-          label={t(isVoiceOn ? 'actions.mute' : 'actions.unmute')}
-          onPress={props.onToggleVoice}
-        />
-        <IconButton
-          variant="floating"
-          icon={isFollowing ? LocateFixed : Locate}
-          color={isFollowing ? 'primary' : 'text'}
-          label={t('actions.recentre')}
-          onPress={() => setIsFollowing(true)}
+        <MapButtons
+          isVoiceOn={props.isVoiceOn}
+          isFollowing={isFollowing}
+          onToggleVoice={props.onToggleVoice}
+          onRecentre={() => setIsFollowing(true)}
         />
       </View>
       <MapSheet
@@ -207,24 +181,13 @@ export function NavigationView(props: NavigationViewProps) {
           </>
         }
         footer={
-          <View style={styles.actions}>
-            {props.addStopAction && (
-              <View style={styles.wideAction}>{props.addStopAction}</View>
-            )}
-            <Button
-              variant={isPaused ? 'primary' : 'neutral'}
-              icon={width >= MIN_ICON_WIDTH ? pauseIcon : undefined}
-              label={t(isPaused ? 'actions.resume' : 'actions.pause')}
-              onPress={isPaused ? props.onResume : props.onPause}
-              style={styles.action}
-            />
-            <Button
-              variant="danger"
-              label={t('actions.end')}
-              onPress={props.onRequestEnd}
-              style={styles.action}
-            />
-          </View>
+          <WalkActions
+            isPaused={walk.state === 'paused'}
+            addStopAction={props.addStopAction}
+            onPause={props.onPause}
+            onResume={props.onResume}
+            onEnd={props.onRequestEnd}
+          />
         }
       >
         {!isRestProminent && restStopRow}
@@ -233,17 +196,11 @@ export function NavigationView(props: NavigationViewProps) {
         {props.details}
         <WayAhead walk={walk} units={units} onRemoveStop={props.onRemoveStop} />
       </MapSheet>
-      <ConfirmDialog
-        isVisible={props.isConfirmingEnd || isEarlyReturn}
-        title={t(isEarlyReturn ? 'end.earlyReturnTitle' : 'end.title')}
-        message={t('end.message', {
-          distance: formatDistance(walk.distanceM, units),
-          duration: formatDuration(walk.durationS),
-        })}
-        confirmLabel={t(isEarlyReturn ? 'end.finish' : 'end.confirm')}
-        cancelLabel={t('end.cancel')}
-        isDestructive={!isEarlyReturn}
-        onConfirm={props.onEnd}
+      <EndWalkDialog
+        walk={walk}
+        units={units}
+        isRequested={props.isConfirmingEnd}
+        onEnd={props.onEnd}
         onCancel={props.onCancelEnd}
       />
       {props.overlays}

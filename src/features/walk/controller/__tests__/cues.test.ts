@@ -12,7 +12,7 @@ import {
   buildWeatherHour,
   type Leg,
 } from '../../../../../test/fixtures/routes';
-import { wordCue, type Conditions } from '../cueText';
+import { formatCue, type Conditions } from '../cueText';
 
 const MAIN: Leg = { lengthM: 300, streetName: 'Main Street' };
 const MILL: Leg = {
@@ -35,7 +35,7 @@ function listTexts(
 ): string[] {
   return navigation
     .listCues()
-    .map(cue => wordCue(cue, { ...SUMMER, ...changes }));
+    .map(cue => formatCue(cue, { ...SUMMER, ...changes }));
 }
 
 function walkRoute(legs: Leg[], changes?: Partial<Conditions>): string[] {

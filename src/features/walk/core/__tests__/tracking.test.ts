@@ -9,7 +9,7 @@ import { startNavigation } from '../../../../../test/fixtures/navigation';
 import { buildRoute } from '../../../../../test/fixtures/routes';
 import { movePoint } from '../../../../lib/geo';
 import { NO_DEVIATION, updateDeviation } from '../deviation';
-import { judgeFix } from '../fixFilter';
+import { classifyFix } from '../fixFilter';
 import { getShadePct } from '../odometer';
 
 const SPEED_MPS = 1.25;
@@ -32,7 +32,7 @@ function addDrift(
   });
 }
 
-describe('judgeFix', () => {
+describe('classifyFix', () => {
   const lastFix = {
     ...getGridPoint(0, 0),
     timestampMs: 100_000,
@@ -75,7 +75,9 @@ describe('judgeFix', () => {
       'relocated',
     ],
   ])('judges %s', (_name, changes, nowMs, expected) => {
-    expect(judgeFix({ ...lastFix, ...changes }, lastFix, nowMs)).toBe(expected);
+    expect(classifyFix({ ...lastFix, ...changes }, lastFix, nowMs)).toBe(
+      expected,
+    );
   });
 });
 
