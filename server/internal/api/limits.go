@@ -36,8 +36,8 @@ type requestClass struct {
 }
 
 type limits struct {
-	regions                                          RegionCatalog
-	planning, search, forecasts, tiles, shares, auth *requestClass
+	regions                                                   RegionCatalog
+	planning, search, forecasts, tiles, shares, viewers, auth *requestClass
 }
 
 func newLimits(planningRatePerMinute int, regions RegionCatalog) *limits {
@@ -58,6 +58,7 @@ func newLimits(planningRatePerMinute int, regions RegionCatalog) *limits {
 		forecasts: newMapClass(planningRatePerMinute*searchRateFactor, forecastWorkerCount),
 		tiles:     newMapClass(planningRatePerMinute*tileRateFactor, coreCount),
 		shares:    &requestClass{inFlight: make(chan struct{}, maxInFlightPerClass)},
+		viewers:   &requestClass{inFlight: make(chan struct{}, maxInFlightPerClass)},
 		auth:      &requestClass{inFlight: make(chan struct{}, maxInFlightPerClass)},
 	}
 }
@@ -85,6 +86,10 @@ func (l *limits) classify(path string) *requestClass {
 // admitRequest applies the limits that can be checked before the body is read.
 func (l *limits) admitRequest(c *gin.Context) {
 	class := l.classify(c.FullPath())
+	// A dead replica's viewers all read their shares at once, which must not shed the walkers' writes.
+	if getRouteKey(c) == "GET /shares/:id" {
+		class = l.viewers
+	}
 	if class == nil {
 		return
 	}

@@ -14,6 +14,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"dapple.app/server/internal/postgres/postgrestest"
+	"dapple.app/server/internal/share"
 	"dapple.app/server/internal/weather"
 )
 
@@ -65,16 +66,16 @@ func TestClientsBehindATrustedProxyHaveSeparateLimits(t *testing.T) {
 // fillForecastClass starts requestCount requests whose handlers block until the test ends.
 func fillForecastClass(t *testing.T, requestCount int) *testServer {
 	server := newTestServer(t, Dependencies{Weather: weatherFunc(func(context.Context) { <-t.Context().Done() })})
-	server.startForecastRequests(requestCount)
+	server.startStalledRequests(requestCount, http.MethodPost, "/forecast", forecastRequestJSON)
 	return server
 }
 
-// startForecastRequests starts requests from clients that read no response until the test ends, and waits until they all block.
-func (s *testServer) startForecastRequests(requestCount int) {
+// startStalledRequests starts requests from clients that read no response until the test ends, and waits until they all block.
+func (s *testServer) startStalledRequests(requestCount int, method, path, body string) {
 	var group sync.WaitGroup
 	for range requestCount {
 		group.Go(func() {
-			request := httptest.NewRequest(http.MethodPost, "/forecast", strings.NewReader(forecastRequestJSON))
+			request := httptest.NewRequest(method, path, strings.NewReader(body))
 			request.Header.Set("Content-Type", "application/json")
 			s.handler.ServeHTTP(stalledWriter{httptest.NewRecorder(), s.t.Context().Done()}, request)
 		})
@@ -112,6 +113,17 @@ func TestOverloadSparesProbesAndOtherClasses(t *testing.T) {
 	})
 }
 
+func TestOverloadFromViewersShedsNoWriteToAShare(t *testing.T) {
+	pool := postgrestest.NewUnmigratedPool(t)
+	synctest.Test(t, func(t *testing.T) {
+		server := newTestServer(t, Dependencies{Shares: share.NewStore(pool, time.Now)})
+		server.startStalledRequests(maxInFlightPerClass, http.MethodGet, "/shares/unknown", "")
+
+		requireProblem(t, server.get("/shares/unknown"), http.StatusServiceUnavailable, ProblemCodeOverloaded)
+		requireProblem(t, server.send(http.MethodDelete, "/shares/unknown", nil), http.StatusUnauthorized, ProblemCodeUnauthorized)
+	})
+}
+
 // stalledWriter is the connection of a client that does not read its response until done is closed.
 type stalledWriter struct {
 	*httptest.ResponseRecorder
@@ -126,7 +138,7 @@ func (w stalledWriter) Write(data []byte) (int, error) {
 func TestSlowDownloadsHoldNoWorker(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		server := newTestServer(t, Dependencies{})
-		server.startForecastRequests(forecastWorkerCount)
+		server.startStalledRequests(forecastWorkerCount, http.MethodPost, "/forecast", forecastRequestJSON)
 
 		require.Equal(t, http.StatusOK, server.post("/forecast", forecastRequest).Code)
 	})

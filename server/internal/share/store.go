@@ -4,12 +4,14 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"math"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"golang.org/x/sync/semaphore"
 
 	"dapple.app/server/internal/postgres"
 	"dapple.app/server/internal/ratelimit"
@@ -18,6 +20,9 @@ import (
 const (
 	// Far above one ping in 15 s plus a queue of 50, and still a bound on storage.
 	pingsPerMinute = 600
+	// When a replica dies, its viewers all read their shares from the others at once. They get this fraction of the
+	// pool, so that pings do not wait for a connection behind them.
+	readerPoolFraction = 0.25
 	// isWritable restricts a statement to the live share $1 of the account $2 at the time $3.
 	isWritable = `id = $1 AND account_id = $2 AND ended_at IS NULL AND expires_at > $3`
 )
@@ -28,6 +33,7 @@ var createRule = ratelimit.Rule{Name: "shares_per_account", Limit: 1000, Window:
 // Its methods refuse with ErrNotFound, ErrNotOwner or an *EndedError.
 type Store struct {
 	pool        *pgxpool.Pool
+	readers     *semaphore.Weighted
 	pingBatches *batchExecutor
 	createRates *ratelimit.Shared
 	pingRates   *ratelimit.Memory
@@ -36,8 +42,9 @@ type Store struct {
 
 // NewStore returns a store that uses pool.
 func NewStore(pool *pgxpool.Pool, now func() time.Time) *Store {
+	readerCount := math.Ceil(readerPoolFraction * float64(pool.Config().MaxConns))
 	return &Store{
-		pool: pool, pingBatches: &batchExecutor{pool: pool},
+		pool: pool, readers: semaphore.NewWeighted(int64(readerCount)), pingBatches: &batchExecutor{pool: pool},
 		createRates: ratelimit.NewShared(pool), pingRates: ratelimit.NewMemory(pingsPerMinute), now: now,
 	}
 }
@@ -72,6 +79,10 @@ func (s *Store) Create(ctx context.Context, accountID uuid.UUID, details Details
 
 // Get returns a live share with its newest ping.
 func (s *Store) Get(ctx context.Context, id string) (Share, error) {
+	if err := s.readers.Acquire(ctx, 1); err != nil {
+		return Share{}, fmt.Errorf("wait to read share: %w", err)
+	}
+	defer s.readers.Release(1)
 	found, err := s.selectRecord(ctx, id)
 	if err != nil {
 		return Share{}, err
