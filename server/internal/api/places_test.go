@@ -1,6 +1,7 @@
 package api
 
 import (
+	"fmt"
 	"net/http"
 	"testing"
 
@@ -22,7 +23,7 @@ func newRiversideServer(t *testing.T) *testServer {
 	town.AddWay(osm.Tags{"highway": "residential", "name": "North Quay"}, xy{-400, 100}, xy{500, 100})
 	town.AddWay(osm.Tags{"highway": "footway", "bridge": "yes"}, xy{500, 0}, xy{500, 100})
 	town.AddNode(osm.Tags{"amenity": "cafe", "name": "Far Bank"}, xy{0, 110})
-	town.AddNode(osm.Tags{"amenity": "cafe", "name": "Near Bank", "addr:street": "South Quay", "addr:housenumber": "12"}, xy{-300, -10})
+	town.AddNode(osm.Tags{"amenity": "cafe", "name": "Near Bank", "addr:street": "South Quay", "addr:housenumber": "12", "addr:postcode": "69117"}, xy{-300, -10})
 	town.AddNode(osm.Tags{"natural": "peak", "name": "Remote Peak"}, xy{0, 2000})
 	result, pool := town.BuildResult(t), postgrestest.NewPool(t)
 	require.NoError(t, importer.Store(t.Context(), pool, result))
@@ -41,6 +42,16 @@ func TestPlaceEndpoints(t *testing.T) {
 		require.NotEmpty(t, found)
 		assert.Equal(t, "12 South Quay", found[0].Name)
 		assert.Equal(t, PlaceKindAddress, found[0].Kind)
+	})
+	t.Run("autocomplete finds a postcode", func(t *testing.T) {
+		found := listPlaces("/places/autocomplete", object{"text": "69117"})
+		require.Len(t, found, 1)
+		assert.Equal(t, "69117", found[0].Name)
+	})
+	t.Run("autocomplete keeps the reading of coordinates that is in a region", func(t *testing.T) {
+		found := listPlaces("/places/autocomplete", object{"text": fmt.Sprintf("%f, %f", origin.Lng, origin.Lat)})
+		require.Len(t, found, 1)
+		assert.Equal(t, origin, LatLng{Lat: found[0].Lat, Lng: found[0].Lng})
 	})
 	t.Run("autocomplete returns an empty list for no match", func(t *testing.T) {
 		assert.Equal(t, []Place{}, listPlaces("/places/autocomplete", object{"text": "xyzzy\x00", "near": origin}))

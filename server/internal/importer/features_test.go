@@ -294,3 +294,41 @@ func TestDistantStreetsOfOneNameAreSeparatePlaces(t *testing.T) {
 
 	assert.Len(t, listPlaces(t, b, region.PlaceStreet), 2)
 }
+
+func TestProminence(t *testing.T) {
+	for tags, expected := range map[string]float32{
+		"tourism=attraction name:fr=Tour brand:wikidata=Q1":         0,
+		"historic=tower wikipedia=de:Turm name:etymology=Turris":    0.25,
+		"historic=tower wikidata=Q1 name:fr=Tour name:es=Torre":     0.375,
+		"tourism=attraction wikidata=Q1 name:fr=Tour name:es=Torre": 0.625,
+	} {
+		b := newBuilderWithFootway()
+		b.AddNode(parseTags("name=Turm "+tags), xy{0, 0})
+
+		assert.Equal(t, expected, listPlaces(t, b, region.PlacePOI)[0].Prominence, tags)
+	}
+}
+
+func TestMergedPlaceKeepsTheHighestProminence(t *testing.T) {
+	b := newBuilderWithFootway()
+	b.AddNode(parseTags("historic=tower name=Turm"), xy{5, 5})
+	b.AddRectangle(parseTags("historic=tower name=Turm wikidata=Q1"), xy{0, 10}, xy{20, 30})
+
+	towers := listPlaces(t, b, region.PlacePOI)
+
+	require.Len(t, towers, 1)
+	assert.EqualValues(t, 0.25, towers[0].Prominence)
+}
+
+func TestPostcodeIsALocalityAtItsMedianAddress(t *testing.T) {
+	b := newBuilderWithFootway()
+	for houseNumber, x := range map[string]float64{"1": 0, "2": 20, "3": 40, "4": 60, "5": 5000} {
+		b.AddNode(parseTags("addr:street=Main~Street addr:postcode=69117 addr:housenumber="+houseNumber), xy{x, 10})
+	}
+
+	localities := listPlaces(t, b, region.PlaceLocality)
+
+	require.Len(t, localities, 1)
+	assert.Equal(t, "69117", localities[0].Name)
+	assert.InDelta(t, 40, regiontest.ToXY(localities[0].Position)[0], 1)
+}

@@ -1,7 +1,6 @@
 package importer
 
 import (
-	"cmp"
 	"maps"
 	"math"
 	"slices"
@@ -66,6 +65,7 @@ func (c *collector) addPlaces(feature *osm.Feature) {
 	poi.Kind, poi.Category = categorizePlace(feature)
 	isStop := slices.Contains(stopCategories, poi.Category)
 	if isStop && isPublic(tags) || !isStop && poi.Category != "" && poi.Name != "" {
+		poi.Prominence = estimateProminence(tags)
 		c.places = append(c.places, placeCandidate{poi, feature.LocateCenter()})
 		c.addAliases(poi, feature)
 	}
@@ -109,9 +109,10 @@ func categorizePlace(feature *osm.Feature) (kind region.PlaceKind, category stri
 	}
 }
 
-// listPlaces merges the collected places with the streets of r, removes duplicates and adds each one's locality.
+// listPlaces merges the collected places with their postcodes and the streets of r, removes duplicates and adds each one's locality.
 func listPlaces(r *region.Region, candidates []placeCandidate) []region.Place {
 	candidates = append(removeDuplicates(candidates), listStreets(r)...)
+	candidates = append(candidates, listPostcodes(candidates)...)
 	localities := newLocalityIndex(r, candidates)
 	places := make([]region.Place, len(candidates))
 	for i, candidate := range candidates {
@@ -128,26 +129,31 @@ func listPlaces(r *region.Region, candidates []placeCandidate) []region.Place {
 	return places
 }
 
+// removeDuplicates keeps the first of each group of duplicates, with the highest prominence of the group.
 func removeDuplicates(candidates []placeCandidate) []placeCandidate {
 	type identity struct {
 		name, category, street, houseNumber string
-		// Unnamed places also differ by map cell, which keeps each list of earlier points short.
+		// Unnamed places also differ by map cell, which keeps each list of kept indexes short.
 		cell geo.Point
 	}
-	earlierPoints := map[identity][]geo.Point{}
-	return slices.DeleteFunc(candidates, func(candidate placeCandidate) bool {
+	kept, keptIndexes := candidates[:0], map[identity][]int{}
+	for _, candidate := range candidates {
 		key := identity{name: candidate.Name, category: candidate.Category, street: candidate.Street, houseNumber: candidate.HouseNumber}
 		radiusM := float64(duplicateRadiusM)
 		if candidate.Kind == region.PlacePOI && candidate.Name == "" {
 			radiusM = unnamedDuplicateRadiusM
 			key.cell = geo.NewPoint(math.Floor(float64(candidate.point.X)/duplicateRadiusM), math.Floor(float64(candidate.point.Y)/duplicateRadiusM))
 		}
-		if slices.ContainsFunc(earlierPoints[key], func(point geo.Point) bool { return point.DistanceM(candidate.point) < radiusM }) {
-			return true
+		isNear := func(index int) bool { return kept[index].point.DistanceM(candidate.point) < radiusM }
+		if position := slices.IndexFunc(keptIndexes[key], isNear); position >= 0 {
+			first := &kept[keptIndexes[key][position]]
+			first.Prominence = max(first.Prominence, candidate.Prominence)
+			continue
 		}
-		earlierPoints[key] = append(earlierPoints[key], candidate.point)
-		return false
-	})
+		keptIndexes[key] = append(keptIndexes[key], len(kept))
+		kept = append(kept, candidate)
+	}
+	return kept
 }
 
 // listStreets returns one place for each group of nearby edges that share a name.
@@ -162,8 +168,7 @@ func listStreets(r *region.Region) []placeCandidate {
 	for _, nameID := range slices.Sorted(maps.Keys(midpointsByName)) {
 		name := r.GetName(nameID)
 		for _, cluster := range clusterPoints(midpointsByName[nameID], streetGapM) {
-			center := geo.ComputeBounds(cluster).Center()
-			point := slices.MinFunc(cluster, func(a, b geo.Point) int { return cmp.Compare(a.DistanceM(center), b.DistanceM(center)) })
+			point := findNearestPoint(cluster, geo.ComputeBounds(cluster).Center())
 			streets = append(streets, placeCandidate{region.Place{Kind: region.PlaceStreet, Name: name, Street: name}, point})
 		}
 	}

@@ -2,10 +2,8 @@ package places
 
 import (
 	"context"
-	"fmt"
 	"slices"
 
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 
 	"dapple.app/server/internal/geo"
@@ -15,17 +13,15 @@ import (
 const (
 	maxSuggestionCount = 8
 	minPostcode        = 1000
-	// maxCorrectionCount bounds the size of the tsquery for one word.
-	maxCorrectionCount = 100
 )
 
-// candidateSQL preselects by a rough version of the cost in rank.go: distance, name length and whether the words match
-// exactly. $1 is the filter, $2 the exact name, $3 the user's position (or null) and $4 the distance scale.
+// candidateSQL preselects by a rough version of the cost in rank.go: distance, name length, prominence and whether
+// the words match exactly. $1 is the filter, $2 the exact name, $3 the user's position (or null) and $4 the distance scale.
 const candidateSQL = `
 	SELECT ` + selectedColumns + `, street_key FROM places
 	WHERE terms IS NOT NULL AND terms @@ $1::tsquery AND ($5::integer IS NULL OR kind = 'street')
 	ORDER BY coalesce(ln(1 + (position <-> $3::point) / $4::float8), 0) + 0.6::float8 * word_count
-		- 3 * (terms @@ $2::tsquery)::integer, lat, lng
+		- 2 * prominence - 3 * (terms @@ $2::tsquery)::integer, lat, lng
 	LIMIT 80`
 
 // searchSQL adds the addresses with the house number $5 on the candidate streets.
@@ -51,11 +47,11 @@ func (s *Store) Autocomplete(ctx context.Context, text string, near *geo.LatLng)
 // searchWithCorrections tries typo corrections unless the text names a place in full or already fills the list.
 func (s *Store) searchWithCorrections(ctx context.Context, queries []query, near *geo.LatLng) ([]match, error) {
 	matches, err := s.runQueries(ctx, queries, near)
-	isGoodMatch := func(candidate match) bool { return candidate.isComplete }
-	if err != nil || len(queries) == 0 || len(matches) >= maxSuggestionCount || slices.ContainsFunc(matches, isGoodMatch) {
+	isComplete := func(candidate match) bool { return candidate.isComplete }
+	if err != nil || len(queries) == 0 || len(matches) >= maxSuggestionCount || slices.ContainsFunc(matches, isComplete) {
 		return matches, err
 	}
-	corrections, err := s.findCorrections(ctx, queries[0].words)
+	corrections, err := s.findCorrections(ctx, queries[0].words, len(matches) > 0)
 	if err != nil || len(corrections) == 0 {
 		return matches, err
 	}
@@ -88,48 +84,4 @@ func (s *Store) runQueries(ctx context.Context, queries []query, near *geo.LatLn
 		}
 	}
 	return matches, nil
-}
-
-// findCorrections returns the indexed terms that are one edit away from each of words.
-func (s *Store) findCorrections(ctx context.Context, words []string) (map[string][]string, error) {
-	corrections := map[string][]string{}
-	for _, word := range words {
-		characters := []rune(word)
-		if len(characters) == 1 || startsWithDigit(word) {
-			continue
-		}
-		neighbors, err := s.listSimilarTerms(ctx, characters)
-		if err != nil {
-			return nil, err
-		}
-		neighbors = slices.DeleteFunc(neighbors, func(term string) bool { return !isTypoOf(word, term) })
-		if len(neighbors) > 0 {
-			corrections[word] = neighbors[:min(len(neighbors), maxCorrectionCount)]
-		}
-	}
-	return corrections, nil
-}
-
-// listSimilarTerms returns a superset of the terms one edit from word. An edit leaves intact either what precedes the
-// middle character or what follows it, so two index range scans find them all.
-func (s *Store) listSimilarTerms(ctx context.Context, word []rune) ([]string, error) {
-	middle := len(word) / 2
-	reversedSuffix := slices.Clone(word[middle+1:])
-	slices.Reverse(reversedSuffix)
-	rows, err := s.pool.Query(ctx, `
-		SELECT term FROM place_terms
-		WHERE term >= $1 AND term < $1 || chr(1114111) AND char_length(term) = ANY ($3::integer[])
-		UNION
-		SELECT term FROM place_terms
-		WHERE reverse(term) >= $2 AND reverse(term) < $2 || chr(1114111) AND char_length(term) = ANY ($3::integer[])
-		ORDER BY term`,
-		string(word[:middle]), string(reversedSuffix), []int{len(word) - 1, len(word), len(word) + 1, len(word) + 2})
-	if err != nil {
-		return nil, fmt.Errorf("query place terms: %w", err)
-	}
-	terms, err := pgx.CollectRows(rows, pgx.RowTo[string])
-	if err != nil {
-		return nil, fmt.Errorf("read place terms: %w", err)
-	}
-	return terms, nil
 }

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
 
+	"dapple.app/server/internal/geo"
 	"dapple.app/server/internal/region"
 )
 
@@ -138,4 +139,49 @@ func TestAutocompleteWorksWithoutAPosition(t *testing.T) {
 	found, err := newAddressStore(t).Autocomplete(t.Context(), "12 Main Street", nil)
 	require.NoError(t, err)
 	assert.Equal(t, "12 Main Street", listTitles(found)[0])
+}
+
+func newSight(name string, position geo.LatLng) region.Place {
+	sight := newPOI(name, "tourism=attraction", position)
+	sight.Prominence = 1
+	return sight
+}
+
+func TestProminentPlaceRanksBeforeANearerOne(t *testing.T) {
+	store := newTestStore(t, newPOI("Tower Kiosk", "shop=kiosk", locate(500, 0)), newSight("Tower Museum", locate(3000, 0)))
+	assert.Equal(t, []string{"Tower Museum", "Tower Kiosk"}, searchTitles(t, store, "tower"))
+}
+
+func TestProminentPlaceIsPreselectedAmongManyNearerOnes(t *testing.T) {
+	source := []region.Place{newSight("Tower Museum", locate(3000, 0))}
+	for index := range 100 {
+		source = append(source, newPOI("Tower Kiosk", "shop=kiosk", locate(500, float64(index))))
+	}
+	assert.Contains(t, searchTitles(t, newTestStore(t, source...), "tower"), "Tower Museum")
+}
+
+func TestProminentPlaceIsFoundWithoutTheCityInItsName(t *testing.T) {
+	store := newTestStore(t, newPOI("Schloss", "historic=castle", locate(2000, 0)), newSight("Alderforder Schloss", locate(3000, 0)))
+	assert.Equal(t, []string{"Alderforder Schloss", "Schloss"}, searchTitles(t, store, "Schloss"))
+}
+
+func TestStreetRanksBeforeASightThatIsNamedAfterIt(t *testing.T) {
+	store := newTestStore(t, newStreet("Main Street", locate(500, 0)), newSight("Main Street Opera", locate(100, 0)))
+	assert.Equal(t, []string{"Main Street", "Main Street Opera"}, searchTitles(t, store, "Main Street"))
+}
+
+func TestShortWordIsCorrectedOnlyWhenTheTextMatchesNothing(t *testing.T) {
+	store := newTestStore(t, newStreet("Am Ring", locate(0, 0)), newStreet("Im Ring", locate(0, 500)))
+
+	assert.Equal(t, []string{"Am Ring"}, searchTitles(t, store, "Am Ri"))
+	assert.Equal(t, []string{"Am Ring", "Im Ring"}, searchTitles(t, store, "Um Ri"))
+}
+
+func TestSimilarTermsOfATwoLetterWordShareALetterWithIt(t *testing.T) {
+	store := newTestStore(t, newPOI("Ax Xb Ba Yz", "shop=kiosk", locate(0, 0)))
+
+	terms, err := store.listSimilarTerms(t.Context(), []rune("ab"))
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"ax", "ba", "xb"}, terms)
 }

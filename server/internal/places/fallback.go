@@ -19,8 +19,12 @@ const (
 	minPartLength = 3
 )
 
-// searchText retries with less and less of the end of text when nothing matches, since the index has no states or countries.
+// searchText returns the matches of coordinates or of words. When nothing matches, it retries with less and less of
+// the end of text, since the index has no states or countries.
 func (s *Store) searchText(ctx context.Context, text string, near *geo.LatLng) ([]match, error) {
+	if positions := parseCoordinates(text); len(positions) > 0 {
+		return s.matchPositions(ctx, positions)
+	}
 	isWordRemoved := false
 	for range maxAttemptCount {
 		matches, err := s.searchWithRespacing(ctx, text, near)

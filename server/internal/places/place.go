@@ -67,6 +67,8 @@ type Place struct {
 	Street, HouseNumber      string
 	Postcode, City, District string
 	Position                 geo.LatLng
+	// Prominence says how well known the place is, from 0 to 1.
+	Prominence float64
 }
 
 // numberFirstWords occur in the street names of the languages that put the house number first.

@@ -10,8 +10,8 @@ import (
 	"dapple.app/server/internal/region"
 )
 
-// A result's cost is the sum of these penalties and ln(1 + distance / distanceScaleM), so a penalty of 1 weighs as much as
-// being about three times as far away.
+// A result's cost is the sum of these penalties and ln(1 + distance / distanceScaleM), less a bonus for prominence.
+// A penalty of 1 weighs as much as being about three times as far away.
 const (
 	distanceScaleM = 1000.0
 
@@ -30,6 +30,9 @@ const (
 	missingNumberPenalty = 4.0
 	// transitPenalty puts a street or square before the bus stop that is named after it.
 	transitPenalty = 0.7
+	// maxProminenceBonus is subtracted for a prominence of 1. It is below incompleteNamePenalty, so a sight does not
+	// displace the street that it is named after.
+	maxProminenceBonus = 2.0
 
 	// duplicateDistanceM merges the entrances of an address and the platforms of a stop.
 	duplicateDistanceM = 150
@@ -99,6 +102,9 @@ func (q query) scorePlace(place Place) match {
 			isTyped[best.firstWord+offset] = true
 		}
 	}
+	if place.Prominence > 0 {
+		markCityWords(isTyped, spellings, place.City)
+	}
 	result.isComplete = result.isComplete && !slices.Contains(isTyped, false)
 	if !result.isComplete {
 		result.textPenalty += scoreUntypedWords(isTyped)
@@ -107,6 +113,19 @@ func (q query) scorePlace(place Place) match {
 		result.textPenalty += transitPenalty
 	}
 	return result
+}
+
+// markCityWords counts the words of a name that refer to its city as typed. People in Heidelberg call "Heidelberger Schloss"
+// and "Heidelberg Hauptbahnhof" by the last word alone.
+func markCityWords(isTyped []bool, spellings []spelling, city string) {
+	const minWordLength = 4 // Leaves out the "am" of "Frankfurt am Main".
+	for _, cityWord := range tokenize(city) {
+		for _, current := range spellings {
+			if len(cityWord) >= minWordLength && current.wordCount == 1 && strings.HasPrefix(current.term, cityWord) {
+				isTyped[current.firstWord] = true
+			}
+		}
+	}
 }
 
 func scoreUntypedWords(isTyped []bool) float64 {
@@ -139,10 +158,11 @@ func (q query) scoreHouseNumber(place Place) float64 {
 // rankMatches sorts matches best first and removes duplicates. near is nil when the user's position is unknown.
 func rankMatches(matches []match, near *geo.LatLng, limit int) (ranked []match) {
 	getCost := func(candidate match) float64 {
+		cost := candidate.textPenalty - maxProminenceBonus*candidate.Prominence
 		if near == nil {
-			return candidate.textPenalty
+			return cost
 		}
-		return candidate.textPenalty + math.Log1p(near.DistanceM(candidate.Position)/distanceScaleM)
+		return cost + math.Log1p(near.DistanceM(candidate.Position)/distanceScaleM)
 	}
 	slices.SortStableFunc(matches, func(a, b match) int { return cmp.Compare(getCost(a), getCost(b)) })
 	for _, candidate := range matches {

@@ -20,7 +20,7 @@ const contextMarker = "@"
 
 var placeColumns = []string{
 	"region_id", "kind", "name", "category", "street", "house_number", "postcode", "city", "district", "lat", "lng",
-	"position", "street_key", "min_number", "max_number", "word_count", "terms",
+	"position", "street_key", "min_number", "max_number", "word_count", "terms", "prominence",
 }
 
 // Replace makes source the places of the region with regionID, inside the transaction of an import.
@@ -112,7 +112,7 @@ func (e *rowEncoder) encodeRow(place *region.Place) []any {
 	return []any{
 		e.regionID, string(place.Kind), place.Name, string(categoriesByTag[place.Category]), place.Street, place.HouseNumber,
 		place.Postcode, place.City, place.District, place.Position.Lat, place.Position.Lng, projectToMercator(place.Position),
-		e.streetKeys[place.Street], minNumber, maxNumber, wordCount, terms,
+		e.streetKeys[place.Street], minNumber, maxNumber, wordCount, terms, place.Prominence,
 	}
 }
 

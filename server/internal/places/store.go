@@ -10,7 +10,7 @@ import (
 	"dapple.app/server/internal/geo"
 )
 
-const selectedColumns = "kind, name, category, street, house_number, postcode, city, district, lat, lng"
+const selectedColumns = "kind, name, category, street, house_number, postcode, city, district, lat, lng, prominence"
 
 // maxReverseDistanceM is how far a result may be from the point that it describes.
 const maxReverseDistanceM = 300
@@ -39,7 +39,8 @@ func (s *Store) queryPlaces(ctx context.Context, sql string, arguments ...any) (
 		return nil, fmt.Errorf("query places: %w", err)
 	}
 	found, err := pgx.CollectRows(rows, func(row pgx.CollectableRow) (p Place, err error) {
-		err = row.Scan(&p.Kind, &p.Name, &p.Category, &p.Street, &p.HouseNumber, &p.Postcode, &p.City, &p.District, &p.Position.Lat, &p.Position.Lng)
+		err = row.Scan(&p.Kind, &p.Name, &p.Category, &p.Street, &p.HouseNumber, &p.Postcode, &p.City, &p.District,
+			&p.Position.Lat, &p.Position.Lng, &p.Prominence)
 		return p, err
 	})
 	if err != nil {

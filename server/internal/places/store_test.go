@@ -15,6 +15,7 @@ import (
 	"dapple.app/server/internal/postgres/postgrestest"
 	"dapple.app/server/internal/region"
 	"dapple.app/server/internal/regionstore"
+	"dapple.app/server/migrations"
 )
 
 var projection = geo.NewProjection(geo.LatLng{Lat: 60, Lng: 10})
@@ -83,6 +84,18 @@ func TestFailedImportKeepsThePreviousPlaces(t *testing.T) {
 	})
 
 	require.ErrorIs(t, err, errLaterStep)
+	assert.Equal(t, []string{"Old Road"}, searchTitles(t, store, "road"))
+}
+
+func TestPlacesImportedBeforeTheProminenceMigrationAreFound(t *testing.T) {
+	store := newTestStore(t, newStreet("Old Road", locate(0, 0)))
+	for _, name := range []string{"000006_place_prominence.down.sql", "000006_place_prominence.up.sql"} {
+		statement, err := migrations.Files.ReadFile(name)
+		require.NoError(t, err)
+		_, err = store.pool.Exec(t.Context(), string(statement))
+		require.NoError(t, err)
+	}
+
 	assert.Equal(t, []string{"Old Road"}, searchTitles(t, store, "road"))
 }
 

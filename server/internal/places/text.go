@@ -45,21 +45,3 @@ func tokenizeTransliterated(text string) []string {
 }
 
 func startsWithDigit(token string) bool { return token[0] >= '0' && token[0] <= '9' }
-
-// isTypoOf reports whether word is one edit from term. "ss" also counts as one letter, since it may have been a "ß".
-func isTypoOf(word, term string) bool {
-	collapse := func(text string) []rune { return []rune(strings.ReplaceAll(text, "ss", "s")) }
-	return word != term && (isWithinOneEdit([]rune(word), []rune(term)) || isWithinOneEdit(collapse(word), collapse(term)))
-}
-
-// isWithinOneEdit reports whether one insertion, deletion, substitution or swap of neighbours turns a into b.
-func isWithinOneEdit(a, b []rune) bool {
-	for len(a) > 0 && len(b) > 0 && a[0] == b[0] {
-		a, b = a[1:], b[1:]
-	}
-	for len(a) > 0 && len(b) > 0 && a[len(a)-1] == b[len(b)-1] {
-		a, b = a[:len(a)-1], b[:len(b)-1]
-	}
-	isSwap := len(a) == 2 && len(b) == 2 && a[0] == b[1] && a[1] == b[0]
-	return isSwap || len(a) <= 1 && len(b) <= 1
-}

@@ -26,4 +26,6 @@ type Place struct {
 	Postcode    string
 	// City is the addr:city tag, else the nearest city or town. District is the nearest suburb or village. Both can be empty.
 	City, District string
+	// Prominence says how well known the place is, from 0 to 1.
+	Prominence float32
 }
