@@ -1,9 +1,6 @@
 package routing
 
-import (
-	"slices"
-	"sync"
-)
+import "sync"
 
 const (
 	maxCandidateCount = 3
@@ -32,9 +29,7 @@ func (m *costModel) startDescribing(c *candidate) {
 	if c.waitForRoute != nil {
 		return
 	}
-	// Clipping makes the copy's appends reallocate, so the two models never write to the same array.
-	model := *m
-	model.suns = slices.Clip(m.suns)
+	model := m.clone()
 	waitForRoute := sync.OnceValue(func() Route { return model.describePath(c.path) })
 	c.waitForRoute = waitForRoute
 	go func() {

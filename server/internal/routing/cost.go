@@ -1,6 +1,7 @@
 package routing
 
 import (
+	"slices"
 	"time"
 
 	"dapple.app/server/internal/geo"
@@ -31,6 +32,14 @@ func (r *Router) newCostModel(outing Outing, location geo.LatLng) *costModel {
 	model.conditions = weather.ResolveConditions(outing.Forecast, outing.SeasonOverride, location.Lat, outing.DepartureAt)
 	model.weights = computeWeights(model.profile, model.conditions)
 	return model
+}
+
+// clone returns a copy of m for another goroutine.
+func (m *costModel) clone() *costModel {
+	model := *m
+	// Clipping makes the copy's appends reallocate, so the two models never write to the same array.
+	model.suns = slices.Clip(m.suns)
+	return &model
 }
 
 // getSun returns the sun at elapsedS after the departure.

@@ -71,9 +71,8 @@ func (r *Router) PlanLoop(ctx context.Context, start geo.LatLng, target LoopTarg
 		return Plan{}, r.explainMissingLoop(point, model.profile)
 	}
 
-	builder := &loopBuilder{costModel: model, origin: origin, target: target, outboundTree: r.acquireTree(), legTree: r.acquireTree()}
+	builder := &loopBuilder{costModel: model, origin: origin, target: target, outboundTree: r.acquireTree()}
 	defer r.releaseTree(builder.outboundTree)
-	defer r.releaseTree(builder.legTree)
 	loops, err := builder.findLoops(ctx)
 	if err != nil {
 		return Plan{}, err

@@ -7,30 +7,25 @@ import (
 )
 
 const (
-	loopDirectionCount  = 6
-	maxLoopAttemptCount = 4
-	// When an attempt gives no new loop, the next one turns by this angle.
-	retryTurnDeg = 20
-	// The network distance to a waypoint, as a share of the loop's length.
-	initialRadiusShare = 0.32
-	minRadiusShare     = 0.1
-	maxRadiusShare     = 0.48
+	loopDirectionCount = 6
 	// maxWaypointCount bounds the work of choosing a waypoint, whatever the loop's length.
 	maxWaypointCount = 4000
-	// A cycle shorter than this share of the loop is a spur.
-	maxSpurShare = 0.2
-	// retracePenalty applies to the streets that earlier legs of a loop have used.
-	retracePenalty = 3
-	// Loops need no optimal legs, so a leg is expected to cost this much more per metre than the way out, which it avoids.
-	legEstimateFactor = 1.15
 	// A waypoint is chosen by its relative distance error, plus these weights for its bearing error and its cost per metre.
 	bearingErrorWeightPerDeg = 0.004
 	waypointCostWeight       = 0.15
 )
 
-// A loop is a triangle of the origin and two waypoints, which are one of these angles apart as seen from the origin.
+// triangle is the shape of a loop through the origin and two waypoints.
+type triangle struct {
+	// separationDeg is the angle between the waypoints, as seen from the origin.
+	separationDeg float32
+	// maxRadiusShare bounds the network distance to a waypoint, as a share of the loop's length.
+	maxRadiusShare float32
+}
+
 // Narrow and wide triangles suit valleys and shores, and are tried only when the regular one gives no good loop.
-var waypointSeparationsDeg = [...]float32{60, 20, 130}
+// The regular one has its waypoints at about a third of the length, so its outbound search covers a smaller area.
+var triangles = [...]triangle{{60, 0.38}, {20, 0.48}, {130, 0.48}}
 
 // loopBuilder holds the state of one loop request.
 type loopBuilder struct {
@@ -40,9 +35,8 @@ type loopBuilder struct {
 	target, aim LoopTarget
 	objective   objective
 	// outboundTree holds the comfortable ways from the origin to all waypoints.
-	outboundTree, legTree *tree
-	waypoints             []waypoint
-	triedNodePairs        map[[2]uint32]bool
+	outboundTree *tree
+	waypoints    []waypoint
 }
 
 // waypoint is a node that a loop can turn at.
@@ -58,28 +52,20 @@ type waypoint struct {
 // buildLoops returns the loops of every attempt, whether or not they meet the target.
 func (b *loopBuilder) buildLoops(ctx context.Context, maxTier tier, aim LoopTarget) ([]*loop, error) {
 	b.aim, b.objective = aim, objective{maxTier: maxTier, penaltyScale: 1}
-	outbound := search{
-		costModel: b.costModel, objective: b.objective, sources: b.origin.listExits(b.region),
-		maxLengthM: maxRadiusShare * float32(b.aim.DistanceM),
-	}
-	if _, _, err := outbound.run(ctx, b.outboundTree); err != nil {
-		return nil, err
-	}
-	b.collectWaypoints()
-	if len(b.waypoints) == 0 {
-		return nil, nil
-	}
-
 	var loops []*loop
-	b.triedNodePairs = make(map[[2]uint32]bool)
-	for _, separationDeg := range waypointSeparationsDeg {
-		for directionIndex := range loopDirectionCount {
-			found, err := b.buildLoopsTowards(ctx, float32(directionIndex)*360/loopDirectionCount, separationDeg)
-			if err != nil {
+	var searchedRadiusShare float32
+	for _, shape := range triangles {
+		if shape.maxRadiusShare > searchedRadiusShare {
+			if err := b.searchWaypoints(ctx, shape.maxRadiusShare*float32(aim.DistanceM)); err != nil {
 				return nil, err
 			}
-			loops = append(loops, slices.DeleteFunc(found, (*loop).isBeyondLimits)...)
+			searchedRadiusShare = shape.maxRadiusShare
 		}
+		found, err := b.buildLoopsInAllDirections(ctx, shape)
+		if err != nil {
+			return nil, err
+		}
+		loops = append(loops, slices.DeleteFunc(found, (*loop).isBeyondLimits)...)
 		if slices.ContainsFunc(loops, func(l *loop) bool { return l.getDefect() <= goodLoopDefect }) {
 			break
 		}
@@ -87,29 +73,28 @@ func (b *loopBuilder) buildLoops(ctx context.Context, maxTier tier, aim LoopTarg
 	return loops, nil
 }
 
-// buildLoopsTowards builds a loop in one direction, measures it, and rescales it until it meets the target.
-func (b *loopBuilder) buildLoopsTowards(ctx context.Context, bearingDeg, separationDeg float32) ([]*loop, error) {
-	var loops []*loop
-	radiusShare := float32(initialRadiusShare)
-	for range maxLoopAttemptCount {
-		radiusM := radiusShare * float32(b.aim.DistanceM)
-		first := b.selectWaypoint(bearingDeg, radiusM)
-		l, err := b.buildLoop(ctx, first, b.selectWaypoint(first.bearingDeg+separationDeg, radiusM))
-		if err != nil {
-			return nil, err
-		}
-		if l == nil {
-			bearingDeg += retryTurnDeg
-			continue
-		}
-		loops = append(loops, l)
-		ratio := b.aim.getRatio(l.candidate)
-		if abs(ratio-1) <= goodLoopError {
-			break
-		}
-		radiusShare = clamp(radiusShare/ratio, minRadiusShare, maxRadiusShare)
+func (b *loopBuilder) buildLoopsInAllDirections(ctx context.Context, shape triangle) ([]*loop, error) {
+	if len(b.waypoints) == 0 {
+		return nil, nil
 	}
-	return loops, nil
+	var loops [loopDirectionCount][]*loop
+	err := runTasks(loopDirectionCount, func(index int) (err error) {
+		direction := loopDirection{builder: b, costModel: b.clone(), legTree: b.acquireTree(), triedNodePairs: map[[2]uint32]bool{}}
+		defer b.releaseTree(direction.legTree)
+		loops[index], err = direction.buildLoops(ctx, float32(index)*360/loopDirectionCount, shape)
+		return err
+	})
+	return slices.Concat(loops[:]...), err
+}
+
+// searchWaypoints fills outboundTree and waypoints up to the network distance radiusM.
+func (b *loopBuilder) searchWaypoints(ctx context.Context, radiusM float32) error {
+	outbound := search{costModel: b.costModel, objective: b.objective, sources: b.origin.listExits(b.region), maxLengthM: radiusM}
+	if _, _, err := outbound.run(ctx, b.outboundTree); err != nil {
+		return err
+	}
+	b.collectWaypoints()
+	return nil
 }
 
 // collectWaypoints takes an even sample of the settled nodes, leaving out dead ends.
@@ -148,59 +133,4 @@ func measureTurnDeg(fromDeg, toDeg float32) float32 {
 		return abs(difference - 360)
 	}
 	return difference
-}
-
-// buildLoop connects the origin, first and second. It returns nil if they were tried before or form no loop.
-func (b *loopBuilder) buildLoop(ctx context.Context, first, second waypoint) (*loop, error) {
-	nodePair := [2]uint32{first.node, second.node}
-	if b.triedNodePairs[nodePair] {
-		return nil, nil
-	}
-	b.triedNodePairs[nodePair] = true
-
-	costPerM := min(first.costPerM, second.costPerM)
-	lengthToSecond := b.lengthLandmarks.newNodeBound(second.node)
-	p, err := b.appendLeg(ctx, b.outboundTree.tracePath(b.region, first.node), []span{newNodeTarget(b.region, second.node)},
-		func(node uint32) float32 { return legEstimateFactor * costPerM * lengthToSecond.getCost(node) })
-	if p == nil {
-		return nil, err
-	}
-	p, err = b.appendLeg(ctx, p[:len(p)-1], b.origin.listEntries(b.region), b.newReturnEstimate(costPerM))
-	if p == nil {
-		return nil, err
-	}
-
-	p = removeSpurs(b.region, p, maxSpurShare*min(float32(b.aim.DistanceM), p.measureLengthM()))
-	lengthM, retracedM := p.measureLengthM(), measureRetracedM(p)
-	if retracedM >= maxRetracedShare*lengthM {
-		return nil, nil
-	}
-	c := b.newCandidate(p)
-	return &loop{candidate: c, targetRatio: b.target.getRatio(c), retracedShare: retracedM / lengthM}, nil
-}
-
-// appendLeg extends p to one of targets, avoiding the streets that p has used. It returns nil if none is reachable.
-func (b *loopBuilder) appendLeg(ctx context.Context, p path, targets []span, estimate func(node uint32) float32) (path, error) {
-	leg := search{
-		costModel: b.costModel, objective: b.objective, estimate: estimate,
-		sources: []span{newNodeSource(b.region, getHeadNode(b.region, p[len(p)-1].edge))}, targets: targets,
-		maxLengthM: float32(b.aim.DistanceM), originS: b.measurePath(p).durationS,
-		avoided: footprints{b.newPathFootprint(p)}, avoidancePenalty: retracePenalty,
-	}
-	found, _, err := leg.run(ctx, b.legTree)
-	if found == nil {
-		return nil, err
-	}
-	return slices.Concat(p, found[1:]), nil
-}
-
-// newReturnEstimate uses the outbound cost of a node as its cost of returning, which differs only by time and one-way rules.
-func (b *loopBuilder) newReturnEstimate(costPerM float32) func(node uint32) float32 {
-	lengthToOrigin := b.lengthLandmarks.newBound(b.origin)
-	return func(node uint32) float32 {
-		if l := b.outboundTree.findSettledLabel(node); l != nil {
-			return legEstimateFactor * l.cost
-		}
-		return legEstimateFactor * costPerM * lengthToOrigin.getCost(node)
-	}
 }
