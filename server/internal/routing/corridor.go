@@ -9,6 +9,7 @@ import (
 
 	"dapple.app/server/internal/geo"
 	"dapple.app/server/internal/region"
+	"dapple.app/server/internal/shade"
 	"dapple.app/server/internal/weather"
 )
 
@@ -18,6 +19,8 @@ const (
 	corridorDurationFactor = 1.25
 	minSlotDurationS       = 30 * 60
 	maxSlotCount           = 6
+	// corridorBatchSize is the number of edges that one task describes, about 1 ms of work.
+	corridorBatchSize = 2048
 )
 
 // Corridor is the costed graph around a route, for rerouting without the server.
@@ -80,7 +83,7 @@ func (r *Router) BuildCorridor(ctx context.Context, polyline []geo.LatLng, outin
 	slotDurationS := max(minSlotDurationS, math.Ceil(durationS/maxSlotCount))
 	for startS := 0.0; startS < durationS; startS += slotDurationS {
 		corridor.SlotStartTimes = append(corridor.SlotStartTimes, outing.DepartureAt.Add(time.Duration(startS)*time.Second))
-		builder.slotMiddlesS = append(builder.slotMiddlesS, float32(startS+slotDurationS/2))
+		builder.slotSuns = append(builder.slotSuns, builder.getSun(float32(startS+slotDurationS/2)))
 	}
 
 	edgeIndexes, nodes := builder.listGraph()
@@ -88,12 +91,8 @@ func (r *Router) BuildCorridor(ctx context.Context, polyline []geo.LatLng, outin
 	for i, node := range nodes {
 		corridor.Nodes[i] = r.region.Projection.Unproject(r.region.Nodes[node].Position)
 	}
-	corridor.Edges = make([]CorridorEdge, len(edgeIndexes))
-	for i, edgeIndex := range edgeIndexes {
-		if i%cancellationCheckInterval == 0 && ctx.Err() != nil {
-			return Corridor{}, fmt.Errorf("corridor stopped after %d edges: %w", i, ctx.Err())
-		}
-		corridor.Edges[i] = builder.describeEdge(edgeIndex, nodes)
+	if corridor.Edges, err = builder.describeEdges(ctx, edgeIndexes, nodes); err != nil {
+		return Corridor{}, err
 	}
 	corridor.Amenities = builder.listCorridorAmenities()
 	return corridor, nil
@@ -102,8 +101,8 @@ func (r *Router) BuildCorridor(ctx context.Context, polyline []geo.LatLng, outin
 type corridorBuilder struct {
 	*costModel
 	area *footprint
-	// slotMiddlesS are times after the departure.
-	slotMiddlesS []float32
+	// slotSuns holds the sun in the middle of each slot, so that concurrent batches never extend costModel.suns.
+	slotSuns []*shade.Sun
 }
 
 // listGraph returns the corridor's edges and nodes in the region's order, whose locality makes them compress well.
@@ -119,6 +118,21 @@ func (b *corridorBuilder) listGraph() (edgeIndexes, nodes []uint32) {
 	return edgeIndexes, slices.Compact(nodes)
 }
 
+func (b *corridorBuilder) describeEdges(ctx context.Context, edgeIndexes, nodes []uint32) ([]CorridorEdge, error) {
+	edges := make([]CorridorEdge, len(edgeIndexes))
+	err := runTasks(len(edges)/corridorBatchSize+1, func(batchIndex int) error {
+		startIndex := batchIndex * corridorBatchSize
+		if ctx.Err() != nil {
+			return fmt.Errorf("corridor stopped after %d edges: %w", startIndex, ctx.Err())
+		}
+		for i := startIndex; i < min(startIndex+corridorBatchSize, len(edges)); i++ {
+			edges[i] = b.describeEdge(edgeIndexes[i], nodes)
+		}
+		return nil
+	})
+	return edges, err
+}
+
 func (b *corridorBuilder) describeEdge(edgeIndex uint32, nodes []uint32) CorridorEdge {
 	edge := &b.region.Edges[edgeIndex]
 	whole := newWholeSpan(b.region, region.NewDirectedEdge(edgeIndex, false))
@@ -129,7 +143,7 @@ func (b *corridorBuilder) describeEdge(edgeIndex uint32, nodes []uint32) Corrido
 		HasSteps: edge.Has(region.FlagSteps), IsRough: isRough(edge),
 		IsWindSheltered: b.measureShelter(edge, whole, region.SideCenter) > minShelteredShare,
 		Forward:         newCorridorDirection(forward), Backward: newCorridorDirection(backward),
-		Slots: make([]CorridorSlot, len(b.slotMiddlesS)),
+		Slots: make([]CorridorSlot, len(b.slotSuns)),
 	}
 	result.From, _ = slices.BinarySearch(nodes, edge.From)
 	result.To, _ = slices.BinarySearch(nodes, edge.To)
@@ -137,8 +151,7 @@ func (b *corridorBuilder) describeEdge(edgeIndex uint32, nodes []uint32) Corrido
 	for _, point := range points[1 : len(points)-1] {
 		result.InteriorPoints = append(result.InteriorPoints, b.region.Projection.Unproject(point))
 	}
-	for i, middleS := range b.slotMiddlesS {
-		sun := b.getSun(middleS)
+	for i, sun := range b.slotSuns {
 		side, sidePenalty := b.selectBestSide(edge, whole, sun)
 		result.Slots[i] = CorridorSlot{
 			CostPerM:   1 + forward.penalty + max(forward.limitPenalty, backward.limitPenalty) + sidePenalty + b.getSunlitRestPenalty(edge, sun),
@@ -159,9 +172,9 @@ func (b *corridorBuilder) listCorridorAmenities() []CorridorAmenity {
 		if !b.area.contains(amenity.Position) {
 			continue
 		}
-		isShaded := make([]bool, len(b.slotMiddlesS))
-		for i, middleS := range b.slotMiddlesS {
-			isShaded[i] = b.isAmenityShaded(amenity, b.getSun(middleS))
+		isShaded := make([]bool, len(b.slotSuns))
+		for i, sun := range b.slotSuns {
+			isShaded[i] = b.isAmenityShaded(amenity, sun)
 		}
 		amenities = append(amenities, CorridorAmenity{
 			Kind: amenity.Kind, Location: b.region.Projection.Unproject(amenity.Position), IsShadedBySlot: isShaded,
