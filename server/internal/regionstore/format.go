@@ -8,6 +8,7 @@ import (
 	"reflect"
 	"unsafe"
 
+	"dapple.app/server/internal/hugepage"
 	"dapple.app/server/internal/region"
 )
 
@@ -42,6 +43,7 @@ func appendTables(list []table, namePrefix string, parent reflect.Value) []table
 
 func (t table) allocateRows(rowCount int) {
 	t.rows.Set(reflect.MakeSlice(t.rows.Type(), rowCount, rowCount))
+	hugepage.Advise(t.getBytes())
 }
 
 func (t table) getRowBytes() int { return int(t.rows.Type().Elem().Size()) }

@@ -8,6 +8,7 @@ import (
 	"golang.org/x/sync/errgroup"
 
 	"dapple.app/server/internal/geo"
+	"dapple.app/server/internal/hugepage"
 	"dapple.app/server/internal/region"
 )
 
@@ -27,7 +28,9 @@ type landmarks struct {
 // newLandmarks selects landmarks on the boundary of the largest component, and runs Dijkstra's algorithm from each.
 // getCost returns infiniteCost for an edge that is not part of the graph.
 func newLandmarks(r *region.Region, c *components, getCost func(wholeEdge span) float32) *landmarks {
-	l := &landmarks{region: r, edgeCosts: make([]float32, len(r.Edges)), nodeCosts: make([][landmarkCount]float32, len(r.Nodes))}
+	l := &landmarks{
+		region: r, edgeCosts: make([]float32, len(r.Edges)), nodeCosts: hugepage.MakeSlice[[landmarkCount]float32](len(r.Nodes)),
+	}
 	for i := range l.edgeCosts {
 		l.edgeCosts[i] = getCost(newWholeSpan(r, region.NewDirectedEdge(uint32(i), false)))
 	}

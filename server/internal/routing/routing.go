@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"dapple.app/server/internal/geo"
+	"dapple.app/server/internal/hugepage"
 	"dapple.app/server/internal/region"
 	"dapple.app/server/internal/weather"
 )
@@ -68,7 +69,7 @@ func GetRouter(r *region.Region) *Router {
 }
 
 func newRouter(r *region.Region) *Router {
-	router := &Router{region: r, edgeMidpoints: make([]geo.Point, len(r.Edges)), deadEnds: findDeadEnds(r)}
+	router := &Router{region: r, edgeMidpoints: hugepage.MakeSlice[geo.Point](len(r.Edges)), deadEnds: findDeadEnds(r)}
 	router.treePool.New = func() any { return newTree(len(r.Nodes)) }
 	for i := range r.Edges {
 		edge := &r.Edges[i]

@@ -4,6 +4,7 @@ import (
 	"math"
 	"slices"
 
+	"dapple.app/server/internal/hugepage"
 	"dapple.app/server/internal/region"
 )
 
@@ -28,7 +29,7 @@ type tree struct {
 }
 
 func newTree(nodeCount int) *tree {
-	return &tree{labels: make([]label, nodeCount)}
+	return &tree{labels: hugepage.MakeSlice[label](nodeCount)}
 }
 
 func (r *Router) acquireTree() *tree { return r.treePool.Get().(*tree) }

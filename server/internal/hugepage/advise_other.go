@@ -1,0 +1,6 @@
+//go:build !linux
+
+package hugepage
+
+// Only Linux has transparent huge pages.
+func advisePages([]byte) {}
