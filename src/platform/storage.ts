@@ -20,7 +20,7 @@ export interface SecureStorage {
 export interface FileStore {
   /** Returns null when the file does not exist. */
   readText(path: string): Promise<string | null>;
-  /** Creates missing parent directories. An interrupted write leaves no partial file at `path`. */
+  /** Creates missing parent directories. After an interrupted write, `path` reads as the old text or the new. */
   writeText(path: string, text: string): Promise<void>;
   /** Removes a file or a directory tree. A missing path is not an error. */
   remove(path: string): Promise<void>;

@@ -13,8 +13,21 @@ export const MainBundlePath = '/bundle';
 
 export const storedFiles = new Map<string, StoredFile>();
 const directories = new Set<string>();
+let remainingChangeCount = Infinity;
+
+/** Stands for a kill: after `changeCount` more writes, moves and deletions, each further one rejects. */
+export function limitChanges(changeCount: number): void {
+  remainingChangeCount = changeCount;
+}
+
+function countChange(): void {
+  if (remainingChangeCount-- <= 0) {
+    throw new Error('The limit of limitChanges was reached');
+  }
+}
 
 export function resetFileSystem(): void {
+  limitChanges(Infinity);
   storedFiles.clear();
   directories.clear();
 }
@@ -53,6 +66,7 @@ export async function writeFile(path: string, text: string): Promise<void> {
   if (!directories.has(getParent(path))) {
     throw new Error(`ENOENT: ${getParent(path)}`);
   }
+  countChange();
   storedFiles.set(path, { text, size: text.length, mtime: new Date(0) });
 }
 
@@ -63,6 +77,7 @@ export async function moveFile(
   if (storedFiles.has(destinationPath)) {
     throw new Error(`EEXIST: ${destinationPath}`);
   }
+  countChange();
   storedFiles.set(destinationPath, getFile(sourcePath));
   storedFiles.delete(sourcePath);
 }
@@ -74,6 +89,7 @@ export async function unlink(target: string): Promise<void> {
   if (paths.length === 0) {
     throw new Error(`ENOENT: ${target}`);
   }
+  countChange();
   for (const path of paths) {
     storedFiles.delete(path);
     directories.delete(path);

@@ -11,6 +11,7 @@ import {
 import type { FileStore } from '../storage';
 
 const PARTIAL_SUFFIX = '.partial';
+const BACKUP_SUFFIX = '.backup';
 
 export async function removePath(path: string): Promise<void> {
   if (await exists(path)) {
@@ -18,17 +19,41 @@ export async function removePath(path: string): Promise<void> {
   }
 }
 
-/** Lets `write` fill a temporary file, then moves that to `path`, so no reader sees partial content. */
+/**
+ * Lets `write` fill a temporary file, then moves that to `path`, so no reader sees partial content.
+ * While `path` is absent, its previous content is at `path + BACKUP_SUFFIX`.
+ */
 export async function replaceFile(
   path: string,
   write: (temporaryPath: string) => Promise<void>,
 ): Promise<void> {
   const temporaryPath = path + PARTIAL_SUFFIX;
+  const backupPath = path + BACKUP_SUFFIX;
   await mkdir(path.slice(0, path.lastIndexOf('/')));
   await write(temporaryPath);
   // On iOS, `moveFile` rejects when the destination exists.
-  await removePath(path);
+  if (await exists(path)) {
+    await removePath(backupPath);
+    await moveFile(path, backupPath);
+  }
   await moveFile(temporaryPath, path);
+  await removePath(backupPath);
+}
+
+/** Falls back to the backup that an interrupted `replaceFile` left. */
+async function readLatestText(path: string): Promise<string | null> {
+  for (const candidatePath of [path, path + BACKUP_SUFFIX]) {
+    if (await exists(candidatePath)) {
+      return readFile(candidatePath, 'utf8');
+    }
+  }
+  return null;
+}
+
+function removeBackupSuffix(name: string): string {
+  return name.endsWith(BACKUP_SUFFIX)
+    ? name.slice(0, -BACKUP_SUFFIX.length)
+    : name;
 }
 
 const resolvePath = (path: string) => `${DocumentDirectoryPath}/data/${path}`;
@@ -43,24 +68,27 @@ export function createFileStore(): FileStore {
   }
 
   return {
-    readText: path =>
-      enqueue(async () =>
-        (await exists(resolvePath(path)))
-          ? readFile(resolvePath(path), 'utf8')
-          : null,
-      ),
+    readText: path => enqueue(() => readLatestText(resolvePath(path))),
     writeText: (path, text) =>
       enqueue(() =>
         replaceFile(resolvePath(path), temporaryPath =>
           writeFile(temporaryPath, text, 'utf8'),
         ),
       ),
-    remove: path => enqueue(() => removePath(resolvePath(path))),
+    remove: path =>
+      enqueue(async () => {
+        // The backup goes first, or an interruption would restore older content.
+        await removePath(resolvePath(path) + BACKUP_SUFFIX);
+        await removePath(resolvePath(path));
+      }),
     listNames: directory =>
       enqueue(async () => {
         const path = resolvePath(directory);
         const names = (await exists(path)) ? await readdir(path) : [];
-        return names.filter(name => !name.endsWith(PARTIAL_SUFFIX));
+        const completeNames = names.filter(
+          name => !name.endsWith(PARTIAL_SUFFIX),
+        );
+        return [...new Set(completeNames.map(removeBackupSuffix))];
       }),
   };
 }

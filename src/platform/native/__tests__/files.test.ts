@@ -1,4 +1,5 @@
 import {
+  limitChanges,
   resetFileSystem,
   storedFiles,
 } from '../../../../test/native/fileSystem';
@@ -49,3 +50,41 @@ test('an interrupted write leaves the previous file, and no other name', async (
   expect(await files.readText('corridors/a')).toBe('complete');
   expect(await files.listNames('corridors')).toEqual(['a']);
 });
+
+describe.each([1, 2, 3])(
+  'after a kill at step %i of a replacement',
+  changeCount => {
+    async function interruptReplacement() {
+      const files = createFileStore();
+      await files.writeText('corridors/a', 'old');
+      limitChanges(changeCount);
+      await files.writeText('corridors/a', 'new').catch(() => {});
+      limitChanges(Infinity);
+      return createFileStore();
+    }
+
+    test('the file reads as the old text or the new', async () => {
+      const files = await interruptReplacement();
+      expect(['old', 'new']).toContain(await files.readText('corridors/a'));
+    });
+
+    test('the file is listed once', async () => {
+      const files = await interruptReplacement();
+      expect(await files.listNames('corridors')).toEqual(['a']);
+    });
+
+    test('the next write leaves one file on disk', async () => {
+      const files = await interruptReplacement();
+      await files.writeText('corridors/a', 'newest');
+      expect([...storedFiles.values()].map(file => file.text)).toEqual([
+        'newest',
+      ]);
+    });
+
+    test('a removed file does not return', async () => {
+      const files = await interruptReplacement();
+      await files.remove('corridors/a');
+      expect(await files.readText('corridors/a')).toBeNull();
+    });
+  },
+);
