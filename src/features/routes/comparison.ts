@@ -39,6 +39,27 @@ function findSoleMaximum(values: number[]): number {
     : -1;
 }
 
+/** The figure that the picker shows for a candidate: its shade or sun, or after dark its comfort. */
+function getBenefit(planned: PlannedRoute): number {
+  const metric = getExposureMetric(planned);
+  const { shadePct, comfortScore } = planned.route;
+  return metric ? getExposurePct(shadePct, metric) : comfortScore;
+}
+
+/** True when `planned` lies between two other candidates in both length and benefit. */
+function isBalanced(
+  planned: PlannedRoute,
+  candidates: readonly PlannedRoute[],
+): boolean {
+  const isShorterAndWorse = (first: PlannedRoute, second: PlannedRoute) =>
+    first.route.distanceM < second.route.distanceM &&
+    getBenefit(first) < getBenefit(second);
+  return (
+    candidates.some(other => isShorterAndWorse(other, planned)) &&
+    candidates.some(other => isShorterAndWorse(planned, other))
+  );
+}
+
 /** Gives each candidate a distinct label that is true of it. */
 export function getCandidateLabels(
   candidates: readonly PlannedRoute[],
@@ -54,8 +75,9 @@ export function getCandidateLabels(
     best.mode === 'ab'
       ? findSoleMaximum(candidates.map(({ route }) => -route.distanceM))
       : -1;
-  const remainingLabels: CandidateLabel[] = ['balanced', 'alternative'];
-  return candidates.map(({ route, shortest }, index) => {
+  const remainingLabels: CandidateLabel[] = ['alternative', 'anotherWay'];
+  return candidates.map((candidate, index) => {
+    const { route, shortest } = candidate;
     if (index === exposureIndex) {
       return metric === 'sun' ? 'mostSun' : 'mostShade';
     }
@@ -68,7 +90,11 @@ export function getCandidateLabels(
         route.distanceM - shortest.distanceM <= MAX_DIRECT_DETOUR_M;
       return isDirect ? 'mostDirect' : 'shorter';
     }
-    return remainingLabels.shift() ?? 'alternative';
+    // A loop's length is the user's choice, so it has no trade-off to balance.
+    if (best.mode === 'ab' && isBalanced(candidate, candidates)) {
+      return 'balanced';
+    }
+    return remainingLabels.shift() ?? 'anotherWay';
   });
 }
 

@@ -182,6 +182,7 @@ export const routes = {
       shorter: 'Shorter',
       balanced: 'Balanced',
       alternative: 'Alternative',
+      anotherWay: 'Another way',
     },
     shade: 'shade',
     sun: 'sun',

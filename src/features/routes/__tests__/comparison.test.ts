@@ -37,7 +37,7 @@ describe('getCandidateLabels', () => {
   test('names the sunniest in winter, even when it is not the best', () => {
     expect(getLabels({ weighting: 'winter' })).toEqual([
       'bestOverall',
-      'balanced',
+      'alternative',
       'mostSun',
     ]);
   });
@@ -51,18 +51,18 @@ describe('getCandidateLabels', () => {
     ]);
   });
 
-  test('calls no loop direct', () => {
+  test('calls no loop direct or balanced', () => {
     expect(getLabels({ mode: 'loop' })).toEqual([
       'mostShade',
-      'balanced',
       'alternative',
+      'anotherWay',
     ]);
   });
 
   test('advertises no shade after dark', () => {
     expect(getLabels({ notices: ['sun_down'] })).toEqual([
       'bestOverall',
-      'balanced',
+      'alternative',
       'mostDirect',
     ]);
   });
@@ -73,7 +73,30 @@ describe('getCandidateLabels', () => {
         buildCandidate(1000, 70.2),
         buildCandidate(1100, 69.9),
       ]),
-    ).toEqual(['bestOverall', 'balanced']);
+    ).toEqual(['bestOverall', 'alternative']);
+  });
+
+  test.each([
+    ['less shade than the most direct', 1100, 30],
+    ['a greater length than the shadiest', 1250, 64],
+  ])('calls no candidate with %s balanced', (_name, distanceM, shadePct) => {
+    expect(
+      getCandidateLabels([
+        buildCandidate(1200, 76),
+        buildCandidate(distanceM, shadePct),
+        buildCandidate(1000, 39),
+      ]),
+    ).toEqual(['mostShade', 'alternative', 'mostDirect']);
+  });
+
+  test('balances length against comfort after dark', () => {
+    const candidates = figures.map(([distanceM, comfortScore]) =>
+      buildPlannedRoute({
+        route: { ...SHADY_ROUTE, distanceM, comfortScore },
+        notices: ['sun_down'],
+      }),
+    );
+    expect(getCandidateLabels(candidates)[1]).toBe('balanced');
   });
 });
 
