@@ -95,7 +95,7 @@
   gap: 4px;
   padding: 10px;
   border-radius: 10px;
-  background: #edf1ff;
+  background: #e0e7ff;
 }
 
 .simulator-hint {

@@ -1,4 +1,3 @@
-import { millisecondsInHour } from 'date-fns/constants';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { RankedHour } from '../../api';
 import { findWeatherHour } from '../../lib/findWeatherHour';
@@ -13,12 +12,6 @@ export function isWet({ weather }: RankedHour): boolean {
     (weather.isThunderstorm ||
       (weather.precipitationProbabilityPct ?? 0) >= LIKELY_RAIN_PCT)
   );
-}
-
-/** Subtracts the local minutes, because setting them is ambiguous in the hour that repeats in autumn. */
-export function getHourStartMs(timeMs: number): number {
-  const offsetMs = new Date(timeMs).getTimezoneOffset() * 60_000;
-  return timeMs - ((timeMs - offsetMs) % millisecondsInHour);
 }
 
 /** Cyclists' excluded hours, which have no rank, come last. */

@@ -1,5 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { getApiErrorCode, type Persona } from '../../api';
+import { getHourStartMs } from '../../lib/getHourStartMs';
 import {
   useLocationPermission,
   useNow,
@@ -8,7 +9,6 @@ import {
 } from '../../services';
 import { useProfile } from '../profile';
 import { useBuilder, useFavouriteRoute } from '../routes';
-import { getHourStartMs } from './bestHour';
 import {
   buildHourPlanRequest,
   loadHourPlan,

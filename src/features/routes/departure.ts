@@ -1,6 +1,5 @@
-import { addHours } from 'date-fns/addHours';
 import { millisecondsInHour } from 'date-fns/constants';
-import { startOfHour } from 'date-fns/startOfHour';
+import { getHourStartMs } from '../../lib/getHourStartMs';
 
 const DEPARTURE_HOUR_COUNT = 24;
 
@@ -24,7 +23,8 @@ export function resolveDepartureMs(
 
 /** Returns the starts of the next 24 hours on the local clock. */
 export function listDepartureHours(nowMs: number): number[] {
-  return Array.from({ length: DEPARTURE_HOUR_COUNT }, (_, index) =>
-    addHours(startOfHour(nowMs), index + 1).getTime(),
+  return Array.from(
+    { length: DEPARTURE_HOUR_COUNT },
+    (_, index) => getHourStartMs(nowMs) + (index + 1) * millisecondsInHour,
   );
 }

@@ -7,6 +7,7 @@ export { buildEndpointMarkers, MapDot } from './components/mapMarkers';
 export { PersonaPicker } from './components/PersonaPicker';
 export { RouteMap } from './components/RouteMap';
 export { RouteThumbnail } from './components/RouteThumbnail';
+export { resolveDepartureMs } from './departure';
 export { evaluatePlannedRoute } from './evaluateRoute';
 export {
   needsGentleRoute,

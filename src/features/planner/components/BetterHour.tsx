@@ -5,7 +5,11 @@ import { Button, Icon, Text, Touchable } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { useNow } from '../../../services';
 import { spacing, TOUCH_TARGET } from '../../../theme';
-import { useBuilder, type PlannedRoute } from '../../routes';
+import {
+  resolveDepartureMs,
+  useBuilder,
+  type PlannedRoute,
+} from '../../routes';
 import { findBetterHour } from '../bestHour';
 import { formatUpcomingHour } from '../hourText';
 import { useHourPlan, usePlannerHours } from '../useHourPlan';
@@ -16,7 +20,7 @@ export function BetterHourHint({ onPress }: { onPress(): void }) {
   const nowMs = useNow();
   const { departureAtMs } = useBuilder();
   const { state } = usePlannerHours();
-  const departureMs = Math.max(departureAtMs ?? nowMs, nowMs);
+  const departureMs = resolveDepartureMs(departureAtMs, nowMs);
   const better =
     state.status === 'ready'
       ? findBetterHour(state.plan.hours, departureMs, nowMs)
@@ -49,7 +53,10 @@ export function BetterHourButton({ planned, onChoose }: BetterHourButtonProps) {
   const { t } = useTranslation('planner');
   const nowMs = useNow();
   const { state } = useHourPlan({ kind: 'route', planned }, 'planner');
-  const departureMs = Math.max(Date.parse(planned.departureAt), nowMs);
+  const departureMs = resolveDepartureMs(
+    Date.parse(planned.departureAt),
+    nowMs,
+  );
   const better =
     state.status === 'ready'
       ? findBetterHour(state.plan.hours, departureMs, nowMs)

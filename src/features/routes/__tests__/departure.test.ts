@@ -30,3 +30,8 @@ test('the hours on offer skip the one that daylight saving removes', () => {
     1, 3, 4,
   ]);
 });
+
+test('the first hour on offer is in the future during the repeated autumn hour', () => {
+  const [firstMs] = listDepartureHours(Date.parse('2026-10-25T02:30:00+01:00'));
+  expect(firstMs).toBe(Date.parse('2026-10-25T03:00:00+01:00'));
+});

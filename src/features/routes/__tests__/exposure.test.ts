@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { buildRoute } from '../../../../test/fixtures/routes';
-import { joinExposureRuns, sumLengthM } from '../exposureRuns';
+import { listExposureRuns, sumLengthM } from '../exposureRuns';
 import { buildRoutePolylines } from '../routePolylines';
 
 test('a route is drawn as a casing and one line for each run of exposure', () => {
@@ -32,7 +32,7 @@ test('joining runs keeps the total length and leaves no equal neighbours', () =>
   );
   fc.assert(
     fc.property(parts, fc.nat(100), (input, minLengthM) => {
-      const runs = joinExposureRuns(input, minLengthM);
+      const runs = listExposureRuns(input, minLengthM);
       expect(sumLengthM(runs)).toBe(sumLengthM(input));
       expect(
         runs.filter((run, index) => run.exposure === runs[index + 1]?.exposure),
@@ -40,4 +40,21 @@ test('joining runs keeps the total length and leaves no equal neighbours', () =>
     }),
     { seed: 1 },
   );
+});
+
+test('a run is measured whole before it counts as too short', () => {
+  expect(
+    listExposureRuns(
+      [
+        { exposure: 'shaded', lengthM: 100 },
+        { exposure: 'exposed', lengthM: 6 },
+        { exposure: 'exposed', lengthM: 6 },
+        { exposure: 'partial', lengthM: 6 },
+      ],
+      10,
+    ),
+  ).toEqual([
+    { exposure: 'shaded', lengthM: 100 },
+    { exposure: 'exposed', lengthM: 18 },
+  ]);
 });

@@ -4,7 +4,7 @@ import { Text } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { createStyles, radius, spacing } from '../../../theme';
 import {
-  joinExposureRuns,
+  listExposureRuns,
   sumLengthM,
   type ExposureLength,
 } from '../exposureRuns';
@@ -31,10 +31,7 @@ export function ExposureBar({
   const { t } = useTranslation('routes');
   const styles = useStyles();
   const totalM = Math.max(1, sumLengthM(segments));
-  const runs = joinExposureRuns(
-    joinExposureRuns(segments),
-    totalM * MIN_RUN_SHARE,
-  );
+  const runs = listExposureRuns(segments, totalM * MIN_RUN_SHARE);
   const isSeparated = runs.length <= MAX_SEPARATED_RUN_COUNT;
   const [shaded, partial, exposed] = EXPOSURES.map(exposure =>
     Math.round(
