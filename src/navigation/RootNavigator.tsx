@@ -4,8 +4,8 @@ import {
   SensorPairingScreen,
 } from '../features/guardian';
 import { OnboardingScreen } from '../features/onboarding';
-import { HourPlannerScreen } from '../features/planner';
 import { useProfile } from '../features/profile';
+import { HourPlannerRoute } from './screens/HourPlannerRoute';
 import { NavigationRoute } from './screens/NavigationRoute';
 import { RoutePreview } from './screens/RoutePreview';
 import {
@@ -28,7 +28,7 @@ export function RootNavigator() {
       ) : (
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       )}
-      <Stack.Screen name="HourPlanner" component={HourPlannerScreen} />
+      <Stack.Screen name="HourPlanner" component={HourPlannerRoute} />
       <Stack.Screen name="RoutePreview" component={RoutePreview} />
       <Stack.Screen name="SensorPairing" component={SensorPairingScreen} />
       <Stack.Screen name="GuardianProfile" component={GuardianProfileScreen} />

@@ -14,7 +14,7 @@ export type RootStackParamList = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   RoutePreview: undefined;
-  HourPlanner: undefined;
+  HourPlanner: { isFromBuilder: boolean } | undefined;
   Navigation: undefined;
   WalkSummary: { walkId: string };
   SensorPairing: undefined;

@@ -45,6 +45,11 @@ export const INITIAL_DRAFT: RouteDraft = {
   departureAtMs: null,
 };
 
+/** True once the user has chosen a place or a loop. */
+export function hasEnteredTrip({ mode, start, end }: RouteDraft): boolean {
+  return mode === 'loop' || start?.kind === 'place' || end !== null;
+}
+
 export const getBuilderStore = memoizePerServices(services => {
   const profileStore = getProfileStore(services);
   const store = createStore<BuilderState>(set => ({

@@ -1,7 +1,7 @@
 export { RouteBuilderScreen } from './screens/RouteBuilderScreen';
 export { RoutePreviewScreen } from './screens/RoutePreviewScreen';
 export { AMENITY_ICONS } from './components/amenityIcons';
-export { getBuilderStore, useBuilder } from './builderStore';
+export { getBuilderStore, hasEnteredTrip, useBuilder } from './builderStore';
 export { ExposureBar, ExposureLegend } from './components/ExposureBar';
 export { buildEndpointMarkers, MapDot } from './components/mapMarkers';
 export { PersonaPicker } from './components/PersonaPicker';
@@ -9,6 +9,7 @@ export { RouteMap } from './components/RouteMap';
 export { RouteThumbnail } from './components/RouteThumbnail';
 export { resolveDepartureMs } from './departure';
 export { evaluatePlannedRoute } from './evaluateRoute';
+export { loadRouteIntoBuilder } from './loadRouteIntoBuilder';
 export {
   needsGentleRoute,
   plannedRouteSchema,

@@ -7,7 +7,11 @@ export function PlanTab() {
   return (
     <RouteBuilderScreen
       departureHint={
-        <BetterHourHint onPress={() => navigation.navigate('HourPlanner')} />
+        <BetterHourHint
+          onPress={() =>
+            navigation.navigate('HourPlanner', { isFromBuilder: true })
+          }
+        />
       }
       onGenerated={() => navigation.navigate('RoutePreview')}
     />

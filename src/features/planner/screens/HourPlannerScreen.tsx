@@ -1,15 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useNow } from '../../../services';
+import { useNow, useServices } from '../../../services';
 import { useUnits } from '../../profile';
-import { useBuilder } from '../../routes';
+import { hasEnteredTrip, loadRouteIntoBuilder, useBuilder } from '../../routes';
 import { usePlannerHours } from '../useHourPlan';
 import { HourPlannerView } from './HourPlannerScreen.view';
 
-export function HourPlannerScreen() {
+export function HourPlannerScreen({
+  isFromBuilder = false,
+}: {
+  isFromBuilder?: boolean;
+}) {
+  const services = useServices();
   const navigation = useNavigation();
   const nowMs = useNow();
   const units = useUnits();
-  const { setDepartureAt } = useBuilder();
+  const builder = useBuilder();
   const { target, state, retry } = usePlannerHours();
 
   function openBuilder() {
@@ -17,7 +22,12 @@ export function HourPlannerScreen() {
   }
 
   function handleChoose(startMs: number) {
-    setDepartureAt(startMs > nowMs ? startMs : null);
+    // A user who left the builder only to pick an hour must find the trip as entered.
+    const isEditingTrip = isFromBuilder && hasEnteredTrip(builder);
+    if (target?.kind === 'route' && !isEditingTrip) {
+      loadRouteIntoBuilder(services, target.planned);
+    }
+    builder.setDepartureAt(startMs > nowMs ? startMs : null);
     openBuilder();
   }
 
