@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { createStore } from 'zustand';
 import { memoizePerServices, useServices } from '../../services';
 
-export type SignInPurpose = 'share' | 'deleteAccount' | 'general';
+export type SignInPurpose =
+  'share' | 'closeShare' | 'deleteAccount' | 'general';
 
 interface SignInRequest {
   purpose: SignInPurpose;

@@ -37,6 +37,16 @@ function sendWrite(
   }
 }
 
+/** Without this, a walker who signed in with another address would take the link for closed. */
+function recordForbiddenEnd(services: Services, shareId: string): void {
+  const end = getShareState(services).queuedEnds.find(
+    queued => queued.shareId === shareId,
+  );
+  if (end) {
+    getShareStore(services).setState({ forbiddenEnd: end });
+  }
+}
+
 /** Resolves to false when `write` must be retried. */
 async function deliverWrite(
   services: Services,
@@ -48,6 +58,9 @@ async function deliverWrite(
     );
   } catch (error) {
     const code = getApiErrorCode(error);
+    if (code === 'forbidden') {
+      recordForbiddenEnd(services, write.shareId);
+    }
     if (SHARE_GONE_CODES.includes(code)) {
       dispatchShareAction(services, {
         type: 'shareGone',

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { createStore, useStore } from 'zustand';
+import type { Session } from '../../api';
 import {
   memoizePerServices,
   useIsOnline,
@@ -13,6 +14,7 @@ import { reduceShareState, type ShareAction } from './core/shareMachine';
 import {
   INITIAL_SHARE_STATE,
   SHARE_STATE_FORMAT,
+  type QueuedEnd,
   type ShareState,
 } from './core/shareState';
 
@@ -21,7 +23,12 @@ const SHARE_STATE_KEY = 'sharing';
 export type ShareStatus = 'off' | 'waiting' | 'live' | 'paused' | 'signedOut';
 
 export const getShareStore = memoizePerServices(() =>
-  createStore(() => ({ state: INITIAL_SHARE_STATE, hasDeliveryFailed: false })),
+  createStore(() => ({
+    state: INITIAL_SHARE_STATE,
+    hasDeliveryFailed: false,
+    /** An end that the server refused because another account is signed in. */
+    forbiddenEnd: null as QueuedEnd | null,
+  })),
 );
 
 export function getShareState(services: Services): ShareState {
@@ -52,6 +59,14 @@ export async function loadShareState(services: Services): Promise<void> {
     SHARE_STATE_FORMAT,
   );
   getShareStore(services).setState({ state: state ?? INITIAL_SHARE_STATE });
+}
+
+/** Returns the newest end that cannot be delivered because there is no `session`. */
+export function getBlockedEnd(
+  { queuedEnds }: ShareState,
+  session: Session | null,
+): QueuedEnd | null {
+  return session ? null : (queuedEnds.at(-1) ?? null);
 }
 
 export function useShareState<Value>(

@@ -3,7 +3,7 @@ import { formatTime } from '../../lib/format';
 import type { Unsubscribe } from '../../platform';
 import { subscribeToBackgroundRefresh, type Services } from '../../services';
 import { subscribeToLocalDataDeletion } from '../../storage';
-import { getSessionStore, subscribeToAccount } from '../auth';
+import { getSession, getSessionStore, subscribeToAccount } from '../auth';
 import {
   encodeWayAhead,
   getActiveWalk,
@@ -17,6 +17,7 @@ import { deliverWrites } from './delivery';
 import { stopSharing } from './shareActions';
 import {
   dispatchShareAction,
+  getBlockedEnd,
   getShareState,
   getShareStore,
   loadShareState,
@@ -25,6 +26,7 @@ import {
 
 const RETRY_INTERVAL_MS = 15_000;
 const EXPIRY_NOTIFICATION_ID = 'share-expiry';
+const UNCLOSED_LINK_NOTIFICATION_ID = 'share-unclosed';
 
 /** Feeds the walk's positions, reroutes and end to the share. */
 function followWalk(services: Services): void {
@@ -138,10 +140,46 @@ function announceExpiry(services: Services): void {
   });
 }
 
+/** A walk can end by itself, with the phone in a pocket. */
+function announceUnclosedLink(services: Services): void {
+  const { notifications } = services;
+  const findBlockedEnd = () =>
+    getBlockedEnd(getShareState(services), getSession(services));
+  // An end that was restored from storage was announced before the restart.
+  let announcedShareId = findBlockedEnd()?.shareId;
+
+  function updateNotification() {
+    const end = findBlockedEnd();
+    if (end?.shareId === announcedShareId) {
+      return;
+    }
+    announcedShareId = end?.shareId;
+    if (!end) {
+      notifications.cancel(UNCLOSED_LINK_NOTIFICATION_ID).catch(() => {});
+    } else if (end.reason !== 'revoked') {
+      // A revocation follows a tap, and has its own message on screen.
+      notifications
+        .show({
+          id: UNCLOSED_LINK_NOTIFICATION_ID,
+          channel: 'alert',
+          title: t('sharing:unclosedLink.title'),
+          body: t('sharing:unclosedLink.signedOut', {
+            time: formatTime(end.expiresAtMs),
+          }),
+        })
+        .catch(() => {});
+    }
+  }
+
+  getShareStore(services).subscribe(updateNotification);
+  getSessionStore(services).subscribe(updateNotification);
+}
+
 /** Run it after `loadSession` and before `loadWalks`, which can finish a restored walk at once. */
 export async function startSharing(services: Services): Promise<void> {
   await loadShareState(services);
   followWalk(services);
+  announceUnclosedLink(services);
   scheduleDelivery(services);
   announceExpiry(services);
   subscribeToAccount(services, {

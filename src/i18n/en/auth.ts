@@ -6,6 +6,11 @@ export const auth = {
       message:
         'An account keeps your link yours: only you can update it or stop it. Your family won’t need one.',
     },
+    closeShare: {
+      title: 'Sign in to close your link',
+      message:
+        'Use the email address that you shared the walk with. The link closes as soon as you’re signed in.',
+    },
     deleteAccount: {
       title: 'Sign in to delete your account',
       message:

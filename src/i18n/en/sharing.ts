@@ -78,6 +78,15 @@ export const sharing = {
     renew: 'Send a new link',
     dismiss: 'Not now',
   },
+  unclosedLink: {
+    title: 'Your sharing link is still open',
+    signedOut:
+      'You were signed out, so your watchers still see your last position. Sign in to close the link. Otherwise it closes at {{time}}.',
+    signIn: 'Sign in to close it',
+    otherAccount:
+      'It belongs to another account, so this one can’t close it. It closes at {{time}}.',
+    dismiss: 'OK',
+  },
   viewer: {
     title: 'Live walk',
     namedTitle: '{{name}}’s walk',

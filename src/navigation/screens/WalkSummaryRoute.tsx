@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { NewBadges } from '../../features/achievements';
 import { StrainSummary } from '../../features/guardian';
+import { UnclosedLinkBanner } from '../../features/sharing';
 import { WalkSummaryScreen } from '../../features/walk';
 import type { RootStackParamList } from '../types';
 
@@ -13,6 +14,7 @@ export function WalkSummaryRoute({
       walkId={route.params.walkId}
       renderExtras={record => (
         <>
+          <UnclosedLinkBanner />
           <NewBadges walkId={record.id} />
           <StrainSummary walk={record} />
         </>

@@ -27,6 +27,7 @@ type Story = StoryObj<typeof meta>;
 
 const email = 'walker@example.com';
 
+export const ToCloseLink: Story = { args: { purpose: 'closeShare' } };
 export const ToShare: Story = {};
 export const ToDeleteAccount: Story = {
   args: { purpose: 'deleteAccount', canUsePasskey: false },

@@ -4,6 +4,7 @@ import { useRepeatWalk } from '../../library';
 import { useHourPlan } from '../../planner';
 import { useProfile } from '../../profile';
 import { openRepeat, useFavouriteRoute } from '../../routes';
+import { UnclosedLinkBanner } from '../../sharing';
 import { useWalkEntries } from '../../walk';
 import { useFavourite } from '../useFavourite';
 import { HomeView } from './HomeScreen.view';
@@ -33,6 +34,7 @@ export function HomeScreen() {
 
   return (
     <HomeView
+      banners={<UnclosedLinkBanner />}
       hourPlan={state}
       favourite={favourite}
       walks={walks.slice(0, RECENT_WALK_COUNT)}

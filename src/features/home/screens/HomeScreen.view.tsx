@@ -1,5 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Screen, Skeleton, Text } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
@@ -16,6 +17,8 @@ import { HomeHeader } from '../components/HomeHeader';
 import { RecentWalks, type RecentWalksProps } from '../components/RecentWalks';
 
 export interface HomeViewProps extends RecentWalksProps {
+  /** Problems of other features that need the user. */
+  banners?: ReactNode;
   hourPlan: HourPlanState;
   favourite: Favourite | null;
   seasonOverride: Profile['seasonOverride'];
@@ -50,6 +53,7 @@ export function HomeView(props: HomeViewProps) {
   return (
     <Screen testID="home-screen">
       <HomeHeader nowMs={nowMs} season={season} />
+      {props.banners}
       {hourPlan.status === 'loading' && (
         <Skeleton height={206} borderRadius={radius.card} />
       )}

@@ -5,7 +5,7 @@ import { useServices } from '../../../services';
 import { AccountSettingsSection } from '../../auth';
 import { GuardianSettingsSection } from '../../guardian';
 import { updateProfile, useProfile } from '../../profile';
-import { OpenShareRow } from '../../sharing';
+import { OpenShareRow, UnclosedLinkBanner } from '../../sharing';
 import type { SettingsSheet } from '../components/sectionProps';
 import { useDataSettings } from '../hooks/useDataSettings';
 import { useNoticeSettings } from '../hooks/useNoticeSettings';
@@ -39,6 +39,7 @@ export function SettingsScreen() {
       <GuardianSettingsSection />
       <AccountSettingsSection>
         <OpenShareRow />
+        <UnclosedLinkBanner />
       </AccountSettingsSection>
     </SettingsView>
   );

@@ -10,6 +10,7 @@ import { createTestServices } from '../../../../test/services';
 import { startGridWalk, walkGrid } from '../../../../test/walking';
 import { ApiError } from '../../../api';
 import { setSession } from '../../auth';
+import { getWalkController } from '../../walk';
 import { createShare } from '../shareActions';
 import { dispatchShareAction } from '../shareStore';
 
@@ -90,6 +91,57 @@ test('signing in after a 401 resumes the same link', async () => {
 
   expect(await screen.findByText('Sharing live')).toBeOnTheScreen();
   expect(services.shares.records[0].pings).not.toEqual([]);
+});
+
+describe('a walk that ends when the session has expired', () => {
+  async function endWalkWithExpiredSession() {
+    const services = await renderSharedWalk();
+    await act(() => walkGrid(services, [0, 0], [0, 100]));
+    services.shares.error = createApiError('unauthorized');
+    await act(async () => getWalkController(services).end());
+    await screen.findByText('Walk complete');
+    services.shares.error = null;
+    return services;
+  }
+
+  const queryBanner = () =>
+    screen.queryByText('Your sharing link is still open');
+
+  test('says in the summary that its link is open', async () => {
+    await endWalkWithExpiredSession();
+    expect(queryBanner()).toBeOnTheScreen();
+  });
+
+  test('says so on Home after the summary is closed', async () => {
+    await endWalkWithExpiredSession();
+    await pressByRole('button', 'Done');
+    expect(queryBanner()).toBeOnTheScreen();
+  });
+
+  test('closes its link after a sign-in', async () => {
+    const services = await endWalkWithExpiredSession();
+
+    await pressByRole('button', 'Sign in to close it');
+    await signInWithCode();
+    await screen.findByText(/^Signed in as/);
+
+    expect(services.shares.records[0].endReason).toBe('ended');
+    expect(queryBanner()).toBeNull();
+  });
+
+  test('says that its link stays open after a sign-in to another account', async () => {
+    const services = await endWalkWithExpiredSession();
+    jest
+      .spyOn(services.shares, 'endShare')
+      .mockRejectedValue(createApiError('forbidden'));
+
+    await pressByRole('button', 'Sign in to close it');
+    await signInWithCode();
+
+    expect(
+      await screen.findByText(/belongs to another account/),
+    ).toBeOnTheScreen();
+  });
 });
 
 test('the expiry warning offers a new link, which replaces the old one', async () => {

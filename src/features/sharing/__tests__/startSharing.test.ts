@@ -360,3 +360,38 @@ test('deleting local data revokes an open link and forgets the names', async () 
     watcherLabels: [],
   });
 });
+
+describe('a walk that ends while signed out', () => {
+  async function endWalkSignedOut() {
+    const { services, controller, record } = await startSharedWalk();
+    await setSession(services, null);
+    controller.end();
+    await services.clock.advance(0);
+    return { services, record };
+  }
+
+  const listTitles = ({ notifications }: TestServices) =>
+    [...notifications.displayed.values()].map(({ title }) => title);
+
+  test('shows a notification', async () => {
+    const { services } = await endWalkSignedOut();
+    expect(listTitles(services)).toEqual(['Your sharing link is still open']);
+  });
+
+  test('removes the notification at sign-in', async () => {
+    const { services } = await endWalkSignedOut();
+    await setSession(services, FIXED_SESSION);
+    expect(listTitles(services)).toEqual([]);
+  });
+
+  test('ends its share at a sign-in after a restart', async () => {
+    const { services, record } = await endWalkSignedOut();
+    const restarted = await restartApp(services);
+    expect(record.endReason).toBeNull();
+
+    await setSession(restarted, FIXED_SESSION);
+    await restarted.clock.advance(0);
+
+    expect(record.endReason).toBe('ended');
+  });
+});

@@ -7,6 +7,7 @@ import {
   ShareChipView,
 } from './shareControls.view';
 import { ShareNoticeView } from './ShareNotice.view';
+import { UnclosedLinkBannerView } from './UnclosedLinkBanner.view';
 
 const meta = {
   title: 'Sharing/Indicators',
@@ -29,6 +30,21 @@ export const SignedOut: Story = { args: { notice: { type: 'signedOut' } } };
 export const OtherRoute: Story = { args: { notice: { type: 'otherRoute' } } };
 export const RenewalFailed: Story = {
   args: { notice: { type: 'linkClosed' }, failure: 'unreachable' },
+};
+export const UnclosedLink: Story = {
+  render: ({ onSignIn, onDismiss }) => (
+    <>
+      {(['signedOut', 'otherAccount'] as const).map(cause => (
+        <UnclosedLinkBannerView
+          key={cause}
+          cause={cause}
+          expiresAtMs={Date.UTC(2026, 6, 15, 19)}
+          onSignIn={onSignIn}
+          onDismiss={onDismiss}
+        />
+      ))}
+    </>
+  ),
 };
 export const Controls: Story = {
   render: () => (
