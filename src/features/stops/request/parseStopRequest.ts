@@ -2,17 +2,26 @@ import Fuse from 'fuse.js';
 import type { PlaceCategory } from '../../../api/types';
 import { convertSpokenNumbers } from './spokenNumbers';
 import {
+  AMBIGUOUS_STREET_TYPES,
   ARTICLES,
   CLAUSE_CLOSERS,
   CLAUSE_OPENERS,
   CONDITION_WORDS,
+  CONJUNCTIONS,
   CONVERSATION_WORDS,
+  DESCRIPTIVE_WORDS,
   HESITATIONS,
+  INDEFINITE_WORDS,
   LEADING_PHRASES,
   LOCATION_STATEMENTS,
+  LOOKUP_PHRASES,
   NAVIGATION_PHRASES,
   NEGATIONS,
+  OFFER_PATTERN,
+  PLACE_WORDS,
+  PROXIMITY_PHRASES,
   REMARK_PATTERN,
+  REQUEST_WORDS,
   STREET_TYPES,
   TARGET_PHRASES,
   TRAILING_PHRASES,
@@ -39,7 +48,16 @@ const TARGETS_BY_PHRASE = new Map(
     phrases.map(phrase => [removePlural(phrase), target as Target] as const),
   ),
 );
-const PREFIXES = [...NAVIGATION_PHRASES, ...LEADING_PHRASES];
+const PREFIXES = [...NAVIGATION_PHRASES, ...LOOKUP_PHRASES, ...LEADING_PHRASES];
+const PREFIX_WORDS = new Set(PREFIXES.flatMap(phrase => phrase.split(' ')));
+const SUFFIXES = [...PROXIMITY_PHRASES, ...TRAILING_PHRASES];
+const ALL_STREET_TYPES = [...STREET_TYPES, ...AMBIGUOUS_STREET_TYPES];
+const PLACE_PHRASES = new Set([
+  ...PLACE_WORDS.map(removePlural),
+  ...[...TARGETS_BY_PHRASE].flatMap(([phrase, target]) =>
+    target === 'home' ? [] : phrase,
+  ),
+]);
 const spellingIndex = new Fuse([...TARGETS_BY_PHRASE.keys()], {
   threshold: 0.2,
   ignoreLocation: true,
@@ -65,21 +83,30 @@ function findLongest(phrases: string[], isMatch: (phrase: string) => boolean) {
   return phrases.filter(isMatch).sort((a, b) => b.length - a.length)[0];
 }
 
-/** Returns `words`, then what remains after each further trailing phrase is removed. */
-function listTrimmedEnds(words: string[]): string[][] {
-  const text = words.join(' ');
-  const suffix = findLongest(TRAILING_PHRASES, phrase =>
-    text.endsWith(` ${phrase}`),
-  );
-  return suffix === undefined
-    ? [words]
-    : [words, ...listTrimmedEnds(words.slice(0, -countWords(suffix)))];
-}
-
 interface Remainder {
   words: string[];
-  /** A phrase such as "take me to" came before `words`. */
-  hasNavigationPhrase: boolean;
+  /** The leading and trailing phrases that were removed around `words`. */
+  phrases: string[];
+}
+
+function hasPhrase({ phrases }: Remainder, candidates: string[]): boolean {
+  return phrases.some(phrase => candidates.includes(phrase));
+}
+
+/** Returns `remainder`, then what remains after each further trailing phrase is removed. */
+function listTrimmedEnds(remainder: Remainder): Remainder[] {
+  const text = remainder.words.join(' ');
+  const suffix = findLongest(SUFFIXES, phrase => text.endsWith(` ${phrase}`));
+  if (suffix === undefined) {
+    return [remainder];
+  }
+  return [
+    remainder,
+    ...listTrimmedEnds({
+      words: remainder.words.slice(0, -countWords(suffix)),
+      phrases: [...remainder.phrases, suffix],
+    }),
+  ];
 }
 
 /** Returns `remainder`, then what remains after each further leading phrase is removed. */
@@ -96,17 +123,14 @@ function listTrimmedStarts(remainder: Remainder): Remainder[] {
     remainder,
     ...listTrimmedStarts({
       words: remainder.words.slice(countWords(prefix)),
-      hasNavigationPhrase:
-        remainder.hasNavigationPhrase || NAVIGATION_PHRASES.includes(prefix),
+      phrases: [...remainder.phrases, prefix],
     }),
   ];
 }
 
 /** Lists the ways to read `words` as leading phrases, a target and trailing phrases. The last is the shortest. */
 function listRemainders(words: string[]): Remainder[] {
-  return listTrimmedEnds(words).flatMap(trimmed =>
-    listTrimmedStarts({ words: trimmed, hasNavigationPhrase: false }),
-  );
+  return listTrimmedEnds({ words, phrases: [] }).flatMap(listTrimmedStarts);
 }
 
 function findTarget(words: string[]): Target | undefined {
@@ -117,6 +141,23 @@ function findTarget(words: string[]): Target | undefined {
     .find(target => target !== undefined);
 }
 
+/** Returns the first of several wishes, as in "coffee and a toilet". "Park and Ride" is a name. */
+function findFirstListedTarget(words: string[]): Target | undefined {
+  const index = words.findIndex(word => CONJUNCTIONS.includes(word));
+  if (index <= 0) {
+    return undefined;
+  }
+  const rest = words.slice(index + 1);
+  const restTarget = findTargetInAnyClause(rest);
+  // In "I'm tired and want to go home", the first part is the reason.
+  if (LOOKUP_PHRASES.includes(rest[0])) {
+    return restTarget;
+  }
+  return restTarget !== undefined || INDEFINITE_WORDS.includes(rest[0])
+    ? findTargetInAnyClause(words.slice(0, index))
+    : undefined;
+}
+
 function findTargetInAnyClause(words: string[]): Target | undefined {
   return words
     .map((word, index) =>
@@ -124,6 +165,19 @@ function findTargetInAnyClause(words: string[]): Target | undefined {
         ? findTarget(words.slice(index))
         : undefined,
     )
+    .find(target => target !== undefined);
+}
+
+/** Finds a target after leading words that form no known phrases, if one of them asks for something. */
+function findTargetAfterRequestWord(words: string[]): Target | undefined {
+  return words
+    .map((_, index) => {
+      const leadingWords = words.slice(0, index);
+      const isRequest =
+        leadingWords.every(word => PREFIX_WORDS.has(word)) &&
+        leadingWords.some(word => REQUEST_WORDS.includes(word));
+      return isRequest ? findTarget(words.slice(index)) : undefined;
+    })
     .find(target => target !== undefined);
 }
 
@@ -145,19 +199,56 @@ function toRequest(target: Target): StopRequest {
     : { type: 'category', category: target };
 }
 
+const isStreetType = (word: string, streetTypes = STREET_TYPES) =>
+  streetTypes.includes(word) || /(strasse|platz|allee|gasse)$/.test(word);
+
 /** A house number at either end, or a name that ends in a street type and is not a phrase like "across the road". */
 function isAddress(words: string[]): boolean {
   const converted = convertSpokenNumbers(words);
   const name = converted.filter(word => !/^\d+[a-z]?$/.test(word));
-  const isStreetType = (word: string) =>
-    STREET_TYPES.includes(word) || /(strasse|platz|allee|gasse)$/.test(word);
+  if (name.length < converted.length) {
+    // "One way" has a number and a street type, but no street name.
+    return name.some(word =>
+      isStreetType(word, name.length > 1 ? ALL_STREET_TYPES : STREET_TYPES),
+    );
+  }
   return (
-    converted.length > 1 &&
-    (name.length < converted.length
-      ? name.some(isStreetType)
-      : isStreetType(name[name.length - 1]) &&
-        !name.some(word => ARTICLES.includes(word)))
+    name.length > 1 &&
+    isStreetType(name[name.length - 1]) &&
+    !name.some(
+      word => ARTICLES.includes(word) || DESCRIPTIVE_WORDS.includes(word),
+    )
   );
+}
+
+function hasPlaceWord(words: string[]): boolean {
+  return words.some((word, index) =>
+    [word, `${word} ${words[index + 1]}`].some(phrase =>
+      PLACE_PHRASES.has(removePlural(phrase)),
+    ),
+  );
+}
+
+/** True when the phrases around `name` say that it is a place to go to. */
+function isDestination(name: Remainder): boolean {
+  if (hasPhrase(name, NAVIGATION_PHRASES)) {
+    return true;
+  }
+  const isLookup = hasPhrase(name, LOOKUP_PHRASES);
+  const isNearby = hasPhrase(name, PROXIMITY_PHRASES);
+  // An inner article shows a clause, as in "I need to call the doctor".
+  if (name.words.some(word => ARTICLES.includes(word))) {
+    return false;
+  }
+  if (hasPlaceWord(name.words)) {
+    return isLookup || isNearby;
+  }
+  // "Where's the Red Lion" names a place more often than "where's the ball".
+  const isProperName =
+    hasPhrase(name, ['where is', 'wheres']) &&
+    hasPhrase(name, ['the']) &&
+    name.words.length > 1;
+  return (isLookup && isNearby) || isProperName;
 }
 
 /** "Twelve Main Street" is most likely 12 Main Street, but "Two Scoops" is a name. */
@@ -181,7 +272,7 @@ function toTextRequest(...readings: string[][]): StopRequest {
 function extractName(words: string[]): Remainder {
   const [shortest, longer] = listRemainders(words).reverse();
   const isStreetTypeOnly =
-    shortest.words.length === 1 && STREET_TYPES.includes(shortest.words[0]);
+    shortest.words.length === 1 && ALL_STREET_TYPES.includes(shortest.words[0]);
   return isStreetTypeOnly && longer && !ARTICLES.includes(longer.words[0])
     ? longer
     : shortest;
@@ -202,10 +293,15 @@ export function parseSpokenRequest(transcript: string): StopRequest | null {
     (word, index) => index > 0 && CLAUSE_CLOSERS.includes(word),
   );
   const words = closerIndex < 0 ? allWords : allWords.slice(0, closerIndex);
-  if (hasNegation(words) || REMARK_PATTERN.test(words.join(' '))) {
+  const text = words.join(' ');
+  if (
+    hasNegation(words) ||
+    REMARK_PATTERN.test(text) ||
+    OFFER_PATTERN.test(text)
+  ) {
     return null;
   }
-  const target = findTargetInAnyClause(words);
+  const target = findTargetInAnyClause(words) ?? findFirstListedTarget(words);
   if (target !== undefined) {
     return toRequest(target);
   }
@@ -214,9 +310,11 @@ export function parseSpokenRequest(transcript: string): StopRequest | null {
     name.words.length <= MAX_NAME_WORD_COUNT &&
     !name.words.every(word => PREFIXES.includes(word)) &&
     !name.words.some(word => CONVERSATION_WORDS.includes(word));
-  return isName && (name.hasNavigationPhrase || isAddress(name.words))
-    ? toTextRequest(name.words)
-    : null;
+  if (isName && (isDestination(name) || isAddress(name.words))) {
+    return toTextRequest(name.words);
+  }
+  const looseTarget = findTargetAfterRequestWord(words);
+  return looseTarget === undefined ? null : toRequest(looseTarget);
 }
 
 /** Typed text is always meant for the app, so anything but a blank is searched for. */
@@ -226,12 +324,15 @@ export function parseTypedRequest(text: string): StopRequest | null {
     return null;
   }
   const name = extractName(words);
-  const target = findTarget(words) ?? findMisspeltTarget(name.words);
+  const target =
+    findTarget(words) ??
+    findFirstListedTarget(words) ??
+    findMisspeltTarget(name.words);
   if (target !== undefined) {
     return toRequest(target);
   }
   // Without "take me to", a leading word can be part of the name, as in "Go Outdoors".
-  return name.hasNavigationPhrase
+  return isDestination(name)
     ? toTextRequest(name.words)
     : toTextRequest(words, name.words);
 }

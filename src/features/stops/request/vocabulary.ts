@@ -13,22 +13,24 @@ export const TARGET_PHRASES: Record<Target, string[]> = {
     coffee place, coffee break, coffee bar, cafe, espresso, latte, cappuccino,
     flat white, tea, tea room, tearoom, tea shop, cuppa, caffeine, hot drink`),
   water: parsePhrases(`water, drinking water, tap water, water fountain,
-    drinking fountain, fountain, water tap, water point, bubbler, drink,
+    drinking fountain, fountain, tap, water tap, water point, bubbler, drink,
     thirsty, refill, refill my bottle, fill my bottle, fill my water bottle,
     fill up my bottle, fill up my water bottle, top up my bottle, parched,
     dehydrated, out of water, top up my water bottle`),
   toilets: parsePhrases(`toilet, restroom, rest room, bathroom, washroom, loo,
     wc, lavatory, ladies, gents, ladies room, mens room, pee, wee,
-    convenience, baby changing, change a nappy, change a diaper, changing,
+    convenience, baby changing, change a nappy, change a diaper, changing, change the baby,
+   
     spend a penny, disabled toilet, accessible toilet`),
-  bench: parsePhrases(`bench, park bench, seat, sit, sit down, rest, rest stop,
+  bench:
+    parsePhrases(`bench, benches, park bench, seat, sit, sit down, rest, rest stop,
     break, breather, picnic table, tired, my feet hurt, my legs hurt,
     catch my breath, exhausted, worn out, rest my legs, rest my feet`),
   food: parsePhrases(`food, eat, hungry, starving, snack, lunch, dinner,
     breakfast, bite, bite to eat, restaurant, bakery, bakeries, sandwich, pub,
-    ice cream, takeaway, takeout, peckish`),
+    ice cream, takeaway, takeout, peckish, cake, pizza, fish and chips, meal`),
   pharmacy: parsePhrases(`pharmacy, pharmacies, chemist, drugstore,
-    drug store, medicine, plaster, band aid, sunscreen, sun cream`),
+    drug store, medicine, prescription, my prescription, painkiller, plaster, band aid, sunscreen, sun cream`),
   grocery: parsePhrases(`grocery, groceries, grocer, grocery store,
     supermarket, shop, store, corner shop, convenience store, bodega`),
   park: parsePhrases('park, dog park, green space'),
@@ -49,34 +51,65 @@ export const NAVIGATION_PHRASES = parsePhrases(`route me to, route us to,
   lead me to, walk me to, bring me to, direct me to, navigate to,
   navigate me to, go to, head to, walk to, get to, stop at, stop by,
   stop off at, swing by, go via, go past, detour to, directions to, way to,
-  where is, wheres, find, find me, find us, search for, look for, looking for,
-  nearest, closest`);
+  find, find me, find us, search for, look for, nearest, closest, pop into,
+  pop to, nip to, nip into, call at, call in at, drop by, pass by, go by,
+  head for, head over to, go over to, point me to, send me to, directions for,
+  add a stop at, make a stop at, how far is, how far to, local`);
+
+/** These can also ask about a person or a thing: "where is Sarah". What follows must look like a place. */
+export const LOOKUP_PHRASES = parsePhrases(`where is, wheres, where are,
+  looking for, is there, are there, any, need, want`);
+
+/** These follow the target, and make a lookup one for a place: "is there a launderette nearby". */
+export const PROXIMITY_PHRASES =
+  parsePhrases(`nearby, near by, near me, near here,
+  near us, around here, round here, close by, close to me, close to here, to here,
+  in the area, on the way, on my way, on our way, along the way, on the route,
+  en route`);
+
+/** With one of these, or a category's phrase, a name looks like a place. */
+export const PLACE_WORDS = parsePhrases(`bank, atm, cash machine, cashpoint,
+  post office, post box, postbox, library, museum, gallery, church, mosque,
+  synagogue, temple, cathedral, school, college, university, nursery, hospital,
+  clinic, doctor, surgery, dentist, vet, police, hotel, inn, cinema, theatre,
+  theater, pool, gym, centre, center, hall, market, mall, newsagent, butcher,
+  garden, zoo, beach, river, lake, pond, castle, cemetery, taxi rank, bin,
+  aldi, asda, boots, co op, costa, cvs, greggs, lidl, mcdonalds, morrisons,
+  pret, sainsburys, starbucks, tesco, waitrose, walgreens, walmart`);
 
 /** These can come before the target, in any number and order. */
 export const LEADING_PHRASES = parsePhrases(`hey, hi, ok, okay, dapple, so,
   well, right, oh, actually, now, just, maybe, please, quick, quickly, really,
   very, a bit, urgently, can you, could you, would you, will you, can we,
   could we, can i, could i, do i, do you know, lets, let me, let us, i, we, im,
-  i am, we are, ive, i think, need, want, wanna,
+  i am, we are, ive, weve, i think, wanna,
   would like, id like, id love, wed like, fancy, could use, could do with, have to, got to,
-  gotta, must, should, getting, feeling, dying for, desperate for, time for,
-  time to, is there, are there, where, where are, how, how about, what about,
+  gotta, must, should, getting, feeling, dying for, gasping for, stop and, do you know if theres, desperate for, time for,
+  time to, where, how, how about, what about,
   show me, tell me, help me, give me, get me, take me, take us, route me,
   guide me, lead me, bring me, navigate, go, head, get, grab, buy, have, take,
   use, catch, add, make, stop, to, for, at, somewhere, someplace, anywhere,
-  something, place, spot, a, an, the, some, any, another,
-  nearby, next, local, public, good, nice, cold, cup of, glass of, bottle of,
+  something, place, spot, a, an, the, some, another,
+  nearby, next, public, good, nice, cold, cup of, glass of, bottle of,
   drink of, sip of, number, yeah, yes, excuse me, would love, kill for,
   id kill for, feel like, any chance of, bursting for, which way is, run, ran,
   needs, wants, he needs, she needs, my son, my daughter, baby, my baby, kids,
-  my kids, dog, dog is, my dog, my dog is, my legs are, my feet are, shady, shaded`);
+  my kids, dog, dog is, my dog, my dog is, my legs are, my feet are, shady, shaded,
+  sorry, alright, also, think, reckon, i guess, id better, wed better, shall we,
+  may i, might, going to, gonna, about to, ready to, ready for, if there is,
+  if theres, do you know if, little, proper, decent, quite, rather,
+  absolutely, desperately, badly, pick up, pop, nip, visit, my husband, my wife,
+  my mum, my mom, my dad, my friend, the little one, toddler, children,
+  where i can, where we can, i can, we can, that sells, spot of, bit of, slice of, piece of,
+  wouldnt mind, quickest, shortest, fastest, best, way, whats, kids are, children are`);
 
 /** These can follow the target. */
 export const TRAILING_PHRASES = parsePhrases(`please, thanks, thank you, now,
-  right now, soon, quick, quickly, urgently, asap, first, instead, nearby,
-  near by, near me, near here, near us, around here, round here, close by,
-  close to me, on the way, on my way, along the way, on the route, en route,
-  as a stop, for me, for us, for a bit, for a while, for a minute,
+  right now, soon, quick, quickly, urgently, asap, first, instead, as a stop, stop, are,
+  from here, around, about, near, again, too, next, at all, open,
+  for a sec, for a second, for five minutes, for the baby, for my son,
+  for my daughter, i can use, we can use, as soon as possible, right away,
+  for me, for us, for a bit, for a while, for a minute,
   for a moment, for the dog, for my dog, for the kids, if possible,
   if you can, somewhere, anywhere, is, dapple, and, please love, mate, cheers,
   very much, badly, really badly, in the shade, thats open, would be nice,
@@ -92,6 +125,21 @@ export const REMARK_PATTERN =
   /^((i|we) have (?!to |got to |run )|(nice|good) \w+$)/;
 
 export const ARTICLES = parsePhrases('a, an, the, to');
+
+/** With one of these, the words of the leading phrases can come in any order: "I could really do with". */
+export const REQUEST_WORDS =
+  parsePhrases(`need, needs, want, wants, id, wed, could,
+  can, where, which, find, if`);
+
+/** These ask a companion, not the app: "do you want a coffee". */
+export const OFFER_PATTERN = /\b(do|would) you (want|need|like|fancy)\b/;
+
+export const CONJUNCTIONS = parsePhrases('and, or, plus');
+
+/** After a conjunction, these start a second wish and not the rest of a name: "a tea and a biscuit". */
+export const INDEFINITE_WORDS = parsePhrases(
+  'a, an, some, something, somewhere',
+);
 
 export const HESITATIONS = parsePhrases('um, umm, uh, uhh, er, erm, hmm, ah');
 
@@ -112,10 +160,21 @@ export const CONDITION_WORDS = parsePhrases('feel, feeling, well');
 export const CONVERSATION_WORDS = parsePhrases(`i, im, me, my, you, your, he,
   him, his, she, her, we, us, they, them, it, its, is, are, was, were, this,
   that, what, out, today, tomorrow, yesterday, sleep, bed, lovely, nice,
-  which, busy, minute, minutes`);
+  which, busy, minute, minutes, hour, hours, miles, anyone, anybody, someone,
+  somebody, everyone, nobody, nothing, theres, lives, live, lived, gone, mum, mummy, mom,
+  mommy, dad, daddy, grandma, grandpa, granny, grandad`);
+
+/** Before a street type, one of these makes a remark: "steep hill". */
+export const DESCRIPTIVE_WORDS = parsePhrases(`steep, quiet, noisy, big, wrong,
+  beautiful, pretty, dangerous, narrow, muddy, slippery, icy, bumpy, crowded,
+  empty, dark, horrible, same, other, different`);
 
 /** A name that ends in one of these is an address even without "take me to". */
 export const STREET_TYPES = parsePhrases(`street, st, road, rd, avenue, ave,
-  lane, ln, drive, boulevard, blvd, place, square, terrace, crescent, court,
-  row, way, walk, grove, close, gardens, quay, hill, park, bridge, station,
-  str, strasse, platz, weg, allee, gasse`);
+  lane, ln, boulevard, blvd, square, terrace, crescent, court, grove, gardens,
+  quay, hill, park, bridge, station, str, strasse, platz, weg, allee, gasse`);
+
+/** Street types that are also everyday words, as in "long walk". They make an address only with a house number. */
+export const AMBIGUOUS_STREET_TYPES = parsePhrases(
+  'close, drive, place, row, walk, way',
+);
