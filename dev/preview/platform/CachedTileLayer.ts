@@ -17,6 +17,13 @@ export class CachedTileLayer extends L.GridLayer {
     super({ zIndex, maxZoom: 19 });
   }
 
+  /** Leaflet discards every tile at `viewprereset`, before each change of zoom. A phone's map keeps them until new ones load. */
+  getEvents() {
+    const events = { ...super.getEvents?.() };
+    delete events.viewprereset;
+    return events;
+  }
+
   protected createTile(tile: L.Coords, done: L.DoneCallback): HTMLElement {
     const canvas = document.createElement('canvas');
     canvas.width = TILE_SIZE_PX;
