@@ -9,13 +9,16 @@ import { useIsOnline, useServices } from '../services';
 import { mapColors, spacing, useTheme } from '../theme';
 import { Text } from './ui';
 
+/** The height above a sheet that the credit takes, with its margins. */
+export const MAP_CREDIT_CLEARANCE = 28;
+
 export interface BaseMapProps extends Omit<
   MapViewProps,
-  'baseTiles' | 'shadowTiles' | 'isOffline'
+  'baseTiles' | 'shadowTiles' | 'isOffline' | 'logoInset'
 > {
   /** Draws the shadows for this time. */
   shadowTimeMs?: number;
-  /** Height that a sheet covers. The credit sits above it. */
+  /** Height that a sheet covers. The credit sits above it, and the provider's logo above the credit. */
   coveredHeight?: number;
 }
 
@@ -59,9 +62,10 @@ export function BaseMap({
         baseTiles={baseTiles}
         shadowTiles={shadowTiles}
         isOffline={!isOnline}
+        logoInset={coveredHeight + MAP_CREDIT_CLEARANCE}
         style={styles.map}
       />
-      <MapCredit style={{ bottom: coveredHeight + spacing.sm }} />
+      <MapCredit style={{ bottom: coveredHeight + spacing.xs }} />
     </View>
   );
 }

@@ -55,6 +55,8 @@ export interface MapViewProps {
   camera: MapCamera;
   /** Edges covered by other UI, in dp. The camera fits and centres within the remaining area. */
   padding?: MapPadding;
+  /** Height above the bottom edge, in dp, at which the map provider's logo and legal link are drawn. */
+  logoInset?: number;
   /** Later entries are drawn on top. */
   polylines?: readonly MapPolyline[];
   /** Later entries are drawn on top. */

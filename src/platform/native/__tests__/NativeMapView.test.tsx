@@ -1,5 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import type { MapCamera, MapViewProps } from '../../mapView';
 import { NativeMapView } from '../map/NativeMapView';
 
@@ -99,4 +99,37 @@ test('rotates the content of a marker for Apple Maps', () => {
     markers: [{ id: 'arrow', position: CENTER, rotationDeg: 90, content }],
   });
   expect(JSON.stringify(screen.toJSON())).toContain('"rotate":"90deg"');
+});
+
+describe('under a sheet', () => {
+  const SHEET_PROPS = {
+    padding: { top: 0, right: 0, bottom: 300, left: 0 },
+    logoInset: 300,
+  };
+  const INSETS = { top: 0, right: 0, bottom: 300, left: 0 };
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test("lifts Apple's logo and legal link", () => {
+    renderMap(SHEET_PROPS);
+    expect(screen.getByTestId('native-map').props).toMatchObject({
+      appleLogoInsets: INSETS,
+      legalLabelInsets: INSETS,
+    });
+  });
+
+  test("lifts Google's logo", () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    renderMap(SHEET_PROPS);
+    expect(screen.getByTestId('native-map').props.mapPadding).toEqual(INSETS);
+  });
+
+  test('does not offset the camera for an area that Google Maps already pads', () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    renderMap(SHEET_PROPS);
+    expect(mockAnimateCamera.mock.lastCall[0].center.latitude).toBeCloseTo(
+      0,
+      6,
+    );
+  });
 });

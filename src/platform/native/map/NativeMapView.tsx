@@ -23,6 +23,7 @@ export function NativeMapView(props: MapViewProps) {
     polylines = [],
     markers = [],
     isOffline = false,
+    logoInset = 0,
   } = props;
   const { padding = NO_PADDING, onPress, onUserPan, onCenterChange } = props;
   const mapRef = useRef<MapView>(null);
@@ -31,7 +32,17 @@ export function NativeMapView(props: MapViewProps) {
   const [isReady, setIsReady] = useState(false);
   const [headingDeg, setHeadingDeg] = useState(0);
 
-  const position = size && resolveCamera(props.camera, size, padding);
+  const logoInsets = { ...NO_PADDING, bottom: logoInset };
+  // Only `mapPadding` moves Google's logo, and it also centres the camera in the area above it.
+  const mapPadding = Platform.OS === 'android' ? logoInsets : undefined;
+  const cameraInset = mapPadding?.bottom ?? 0;
+  const position =
+    size &&
+    resolveCamera(
+      props.camera,
+      { width: size.width, height: size.height - cameraInset },
+      { ...padding, bottom: padding.bottom - cameraInset },
+    );
   const camera = position && toNativeCamera(position, size.height);
   const moveCamera = useEffectEvent(() => {
     if (camera) {
@@ -46,7 +57,8 @@ export function NativeMapView(props: MapViewProps) {
     if (isReady) {
       moveCamera();
     }
-  }, [isReady, cameraKey]);
+    // A change of `mapPadding` cancels a running camera animation.
+  }, [isReady, cameraKey, cameraInset]);
 
   async function reportCenter() {
     if (onCenterChange && size && mapRef.current) {
@@ -72,12 +84,9 @@ export function NativeMapView(props: MapViewProps) {
           // On iOS, the base layer's `shouldReplaceMapContent` hides Apple's map instead.
           mapType={Platform.OS === 'android' ? 'none' : 'standard'}
           userInterfaceStyle="light"
-          legalLabelInsets={{
-            top: 0,
-            right: 0,
-            bottom: padding.bottom,
-            left: 0,
-          }}
+          mapPadding={mapPadding}
+          legalLabelInsets={logoInsets}
+          appleLogoInsets={logoInsets}
           rotateEnabled={false}
           pitchEnabled={false}
           showsCompass={false}
