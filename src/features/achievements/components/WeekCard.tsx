@@ -2,10 +2,10 @@ import { format } from 'date-fns/format';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Card, Divider, Pill, Text, Touchable } from '../../../components/ui';
+import { Card, Pill, Text, Touchable } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import { formatDay, type Units } from '../../../lib/format';
-import { createStyles, radius, spacing } from '../../../theme';
+import { createStyles, radius, spacing, useIsNarrow } from '../../../theme';
 import { areRingsClosed, type DayActivity } from '../activity';
 import { describeActivity } from '../activityText';
 import { ActivityRings } from './ActivityRings';
@@ -21,31 +21,21 @@ interface WeekCardProps {
   units: Units;
 }
 
-/** One day's rings in full, above a week of small rings that select the day. */
+/** A week of small rings that select a day, above that day's rings in full. */
 export function WeekCard({ week, nowMs, units }: WeekCardProps) {
   const { t } = useTranslation('achievements');
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const [selectedIndex, setSelectedIndex] = useState(week.length - 1);
   const selectedDay = week[selectedIndex];
   return (
-    <Card isPadded={false}>
+    <>
       <View
-        accessible
-        aria-label={describeActivity(selectedDay, nowMs, units)}
-        style={styles.day}
+        testID="week-strip"
+        role="radiogroup"
+        aria-label={t('rings.week')}
+        style={[styles.week, isNarrow && styles.narrowWeek]}
       >
-        <View style={styles.titleRow}>
-          <Text variant="heading">
-            {formatDay(selectedDay.dayStartMs, nowMs)}
-          </Text>
-          {areRingsClosed(selectedDay) && (
-            <Pill label={t('rings.closed')} icon={Check} tone="success" />
-          )}
-        </View>
-        <ActivitySummary activity={selectedDay} units={units} isProminent />
-      </View>
-      <Divider />
-      <View role="radiogroup" aria-label={t('rings.week')} style={styles.week}>
         {week.map((activity, index) => {
           const isSelected = index === selectedIndex;
           return (
@@ -69,12 +59,29 @@ export function WeekCard({ week, nowMs, units }: WeekCardProps) {
           );
         })}
       </View>
-    </Card>
+      <Card>
+        <View
+          accessible
+          aria-label={describeActivity(selectedDay, nowMs, units)}
+          style={styles.day}
+        >
+          <View style={styles.titleRow}>
+            <Text variant="heading">
+              {formatDay(selectedDay.dayStartMs, nowMs)}
+            </Text>
+            {areRingsClosed(selectedDay) && (
+              <Pill label={t('rings.closed')} icon={Check} tone="success" />
+            )}
+          </View>
+          <ActivitySummary activity={selectedDay} units={units} isProminent />
+        </View>
+      </Card>
+    </>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  day: { gap: spacing.md, padding: spacing.lg },
+  day: { gap: spacing.md },
   titleRow: {
     minHeight: 32,
     flexDirection: 'row',
@@ -83,7 +90,9 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  week: { flexDirection: 'row', padding: spacing.sm },
+  week: { flexDirection: 'row' },
+  // Seven targets of 44 dp need the screen's margins too.
+  narrowWeek: { marginHorizontal: -spacing.md },
   weekday: {
     flex: 1,
     alignItems: 'center',
