@@ -16,7 +16,7 @@ import {
 } from '../../theme';
 import type { Action } from './Button';
 import { Icon } from './Icon';
-import { Text, type TextProps } from './Text';
+import { Text, useLineHeight, type TextProps } from './Text';
 import { Touchable } from './Touchable';
 
 const DEFAULT_ICONS: Record<Tone, LucideIcon> = {
@@ -50,6 +50,7 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const { background, foreground } = tones[tone];
+  const lineHeight = useLineHeight('label');
   return (
     <View
       testID={testID}
@@ -57,7 +58,9 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
     >
-      <Icon icon={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
+      <View style={[styles.icon, { height: lineHeight }]}>
+        <Icon icon={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
+      </View>
       <View style={styles.body}>
         {title !== undefined && (
           <Text variant="label" color={foreground}>
@@ -113,6 +116,7 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radius.banner,
   },
+  icon: { justifyContent: 'center' },
   body: { flex: 1, gap: spacing.xxs },
   // The negative margins keep the full touch target without making the banner taller.
   action: {

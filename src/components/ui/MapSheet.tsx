@@ -29,8 +29,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const DEFAULT_MAX_COLLAPSED_SHARE = 0.66;
-/** The expanded sheet stops below the buttons that float on the map. */
-const FLOATING_BUTTON_ROW_HEIGHT = TOUCH_TARGET + spacing.xl;
+/** The expanded sheet stops below the buttons that float on the map, and the map's credit. */
+const FLOATING_BUTTON_ROW_HEIGHT = TOUCH_TARGET + spacing.xxl;
 const MORE_ROW_HEIGHT = 32;
 const HANDLE_HIT_SLOP = (TOUCH_TARGET - SHEET_HANDLE_HEIGHT) / 2;
 

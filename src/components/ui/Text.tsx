@@ -2,7 +2,9 @@ import {
   Text as NativeText,
   type TextProps as NativeTextProps,
   StyleSheet,
+  useWindowDimensions,
 } from 'react-native';
+import { insertNoBreakSpaces } from '../../lib/format';
 import { typography, useTheme, type ColorName } from '../../theme';
 
 export type TextVariant = keyof typeof typography;
@@ -17,12 +19,19 @@ export interface TextProps extends NativeTextProps {
 
 const MAX_FONT_SCALE = 2;
 
+/** The height of one line of `variant` at the system's text size, in dp. */
+export function useLineHeight(variant: TextVariant): number {
+  const { fontScale } = useWindowDimensions();
+  return typography[variant].lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+}
+
 export function Text({
   variant = 'body',
   color = 'text',
   align,
   isTabular,
   style,
+  children,
   ...props
 }: TextProps) {
   const { colors } = useTheme();
@@ -36,7 +45,9 @@ export function Text({
         isTabular && styles.tabular,
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? insertNoBreakSpaces(children) : children}
+    </NativeText>
   );
 }
 

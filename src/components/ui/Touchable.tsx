@@ -18,9 +18,9 @@ export function Touchable({ style, disabled, ...props }: TouchableProps) {
       disabled={disabled}
       {...props}
       style={({ pressed }) => [
+        disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
       ]}
     />
   );

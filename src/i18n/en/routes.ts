@@ -35,7 +35,7 @@ export const routes = {
     placeholders: { start: 'Choose a start', end: 'Where to?' },
     swap: 'Swap start and destination',
     generate: 'Generate',
-    generating: 'Finding routes…',
+    generating: 'Planning…',
     loopMeasure: 'Measure the loop by',
     loopMeasures: { distance: 'Distance', duration: 'Time' },
     loopLength: 'Loop length',

@@ -1,5 +1,6 @@
 export * from './distance';
 export * from './duration';
+export * from './lineBreaks';
 export {
   joinMeasurement,
   METRES_PER_MILE,

@@ -64,7 +64,7 @@ export function FavouriteCard({
             {t('favourite.title')}
           </Text>
         </View>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={isLargeText ? undefined : 2}>
           {name}
         </Text>
         <Text variant="detail" color="textSecondary">

@@ -34,6 +34,8 @@ import {
 
 const PARTLY_CLOUDY_PCT = 30;
 const OVERCAST_PCT = 75;
+/** Two digits fit the rank's disc up to this scale. */
+const MAX_RANK_FONT_SCALE = 1.6;
 
 function getSkyIcon(hour: RankedHour): { icon: LucideIcon; color: ColorName } {
   const cloudPct = hour.weather?.cloudPct ?? 0;
@@ -70,6 +72,7 @@ export function HourRow({ hour, nowMs, units, onPress }: HourRowProps) {
     rank === null
       ? t('needsLights')
       : describeWeather(hour, units, 'short') || t('noForecast');
+  const titleColor = rank === null ? 'textSecondary' : 'text';
   const share = getLightShare(hour);
   const summary = joinPhrases([temperature, rain, detail, describeLight(hour)]);
 
@@ -87,19 +90,30 @@ export function HourRow({ hour, nowMs, units, onPress }: HourRowProps) {
       onPress={onPress}
       style={styles.row}
     >
-      <View style={[styles.rank, rank === 1 && styles.firstRank]}>
+      <View
+        style={[
+          styles.rank,
+          isLargeText && styles.largeRank,
+          rank === 1 && styles.firstRank,
+        ]}
+      >
         <Text
           variant="label"
           color={rank === 1 ? 'onFill' : 'textSecondary'}
           isTabular
+          maxFontSizeMultiplier={MAX_RANK_FONT_SCALE}
         >
           {rank ?? '–'}
         </Text>
       </View>
       {isLargeText ? (
         <View style={styles.weather}>
-          <Text variant="bodyStrong">{time}</Text>
-          <Text variant="detail">{day}</Text>
+          <Text variant="bodyStrong" color={titleColor}>
+            {time}
+          </Text>
+          <Text variant="detail" color={titleColor}>
+            {day}
+          </Text>
           <Text variant="detail" color="textSecondary">
             {summary}
           </Text>
@@ -107,14 +121,20 @@ export function HourRow({ hour, nowMs, units, onPress }: HourRowProps) {
       ) : (
         <>
           <View style={styles.time}>
-            <Text variant="bodyStrong">{time}</Text>
+            <Text variant="bodyStrong" color={titleColor}>
+              {time}
+            </Text>
             <Text variant="caption" color="textSecondary">
               {day}
             </Text>
           </View>
           {weather && !isNarrow && <Icon {...getSkyIcon(hour)} size={22} />}
           <View style={styles.weather}>
-            {temperature && <Text variant="bodyStrong">{temperature}</Text>}
+            {temperature && (
+              <Text variant="bodyStrong" color={titleColor}>
+                {temperature}
+              </Text>
+            )}
             {rain && (
               <Text variant="captionStrong" color="warning">
                 {rain}
@@ -151,6 +171,8 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 10,
     paddingVertical: spacing.sm,
+    // A disabled row says why it is disabled, so its text keeps full contrast.
+    opacity: 1,
   },
   rank: {
     minWidth: 30,
@@ -161,6 +183,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.fill,
   },
+  largeRank: { minWidth: 40, minHeight: 40, alignSelf: 'flex-start' },
   firstRank: { backgroundColor: colors.primaryFill },
   time: { minWidth: 62 },
   weather: { flex: 1 },

@@ -10,7 +10,7 @@ import {
   Touchable,
 } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
-import { createStyles, radius, spacing } from '../../../theme';
+import { createStyles, radius, spacing, useIsLargeText } from '../../../theme';
 import type { Endpoint, EndpointField } from '../builderStore';
 
 const ICON_SIZE = 20;
@@ -30,6 +30,7 @@ export function EndpointRow({
 }: EndpointRowProps) {
   const { t } = useTranslation('routes');
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const name =
     endpoint?.kind === 'currentLocation'
       ? t('builder.myLocation')
@@ -53,7 +54,7 @@ export function EndpointRow({
         <Text
           variant={name ? 'bodyStrong' : 'body'}
           color={name ? 'text' : 'textSecondary'}
-          numberOfLines={2}
+          numberOfLines={isLargeText ? undefined : 2}
         >
           {value}
         </Text>

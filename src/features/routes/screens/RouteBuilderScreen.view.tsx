@@ -1,7 +1,11 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BaseMap, StatusBarScrim } from '../../../components/BaseMap';
+import {
+  BaseMap,
+  MAP_CREDIT_CLEARANCE,
+  StatusBarScrim,
+} from '../../../components/BaseMap';
 import { Button, MapSheet, SegmentedControl } from '../../../components/ui';
 import { useTranslation } from '../../../i18n';
 import type { Units } from '../../../lib/format';
@@ -156,12 +160,12 @@ export function RouteBuilderView(props: RouteBuilderViewProps) {
   const { top } = useSafeAreaInsets();
   const isSpaceLimited = useIsSpaceLimited();
   const [sheetHeight, setSheetHeight] = useState(0);
-  const margin = isSpaceLimited ? spacing.md : MAP_MARGIN;
+  const topMargin = isSpaceLimited ? 0 : MAP_MARGIN;
   const isBannerFloating = status !== null && !pick && !isSpaceLimited;
   const padding = {
-    top: top + margin + (isBannerFloating ? BANNER_CLEARANCE : 0),
+    top: top + topMargin + (isBannerFloating ? BANNER_CLEARANCE : 0),
     right: MAP_MARGIN,
-    bottom: sheetHeight + margin,
+    bottom: sheetHeight + MAP_CREDIT_CLEARANCE + spacing.md,
     left: MAP_MARGIN,
   };
   const pickedField = pick?.field;
