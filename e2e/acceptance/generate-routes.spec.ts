@@ -116,5 +116,5 @@ test('with location denied, a route between two addresses still works', async ({
   await chooseEndpoint(app, 'To', 'Linden Park');
   await pressGenerate(app);
 
-  await expect(page.getByText(/^\d+ min · /)).toBeVisible();
+  await expect(page.getByText(/^\d+\smin\s· /)).toBeVisible();
 });

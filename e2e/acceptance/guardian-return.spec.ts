@@ -35,7 +35,7 @@ test('at strain 72 the prompt appears once, and Accept leads back to the start o
   const start = await walkUntilStrainIs72(app);
   const prompt = page.getByTestId('return-prompt');
   await expect(prompt.getByLabel('Strain 72 of 100')).toBeVisible();
-  await expect(prompt).toContainText(/\d+ min back to the start/);
+  await expect(prompt).toContainText(/\d+\smin back to the start/);
   await expect(prompt).toContainText('Wellness guidance, not medical advice.');
 
   await context.setOffline(true);
