@@ -1,6 +1,11 @@
 import { generateRoute } from '../support/planning';
 import { server } from '../support/processes';
-import { confirmShare, test } from '../support/sharing';
+import {
+  confirmShare,
+  createEmail,
+  signInWithCode,
+  test,
+} from '../support/sharing';
 import { expect } from '../support/test';
 import { endWalk, followRoute, startWalk } from '../support/walking';
 
@@ -67,6 +72,39 @@ test('a walk ended offline ends its share on reconnection', async ({
   ).toBeVisible();
 
   await app.configureSimulator({ isOnline: true });
+
+  await expect(viewer.getByText('This walk has ended.')).toBeVisible();
+});
+
+test('a walk ended with an expired session ends its share after a sign-in', async ({
+  app,
+  page,
+  viewer,
+}) => {
+  const email = createEmail();
+  await app.launch({ weather: 'mild' });
+  await generateRoute(app, { to: 'Linden Park' });
+  await startWalk(app);
+  await app.pressButton('Share walk');
+  await viewer.goto(await confirmShare(app, '', email));
+  await page.route(
+    '**/end',
+    route =>
+      route.continue({
+        headers: {
+          ...route.request().headers(),
+          authorization: 'Bearer expired',
+        },
+      }),
+    { times: 1 },
+  );
+  await endWalk(app);
+  await expect(
+    viewer.getByRole('heading', { name: 'Live walk' }),
+  ).toBeVisible();
+
+  await app.pressButton('Sign in to close it');
+  await signInWithCode(app, email);
 
   await expect(viewer.getByText('This walk has ended.')).toBeVisible();
 });

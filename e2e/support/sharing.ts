@@ -47,11 +47,12 @@ export async function signInWithCode(app: AppDriver, email = createEmail()) {
 export async function confirmShare(
   app: AppDriver,
   displayName = '',
+  email = createEmail(),
 ): Promise<string> {
   await app.page.getByRole('textbox', { name: /^Who is it for/ }).fill('Anna');
   await app.page.getByRole('textbox', { name: /^Your name/ }).fill(displayName);
   await app.pressButton('Sign in to share');
-  await signInWithCode(app);
+  await signInWithCode(app, email);
   await app.pressButton('Start sharing');
   await app.pressButton('Done');
   const { sharedTexts } = await app.getDeviceOutput();

@@ -32,7 +32,7 @@ export function Stat({
       <Text variant="title" color={color} isTabular>
         {value}
         {unit !== undefined && (
-          <Text variant="label" color="textSecondary">{`\u00A0${unit}`}</Text>
+          <Text variant="label" color="textSecondary">{` ${unit}`}</Text>
         )}
       </Text>
       <Text variant="caption" color="textSecondary">
