@@ -8,5 +8,6 @@ const UNIT_SPACE_PATTERN =
 export function insertNoBreakSpaces(text: string): string {
   return text
     .replace(UNIT_SPACE_PATTERN, `$1${NO_BREAK_SPACE}`)
+    .replace(/\bUV (?=\d)/g, `UV${NO_BREAK_SPACE}`)
     .replace(/ · /g, `${NO_BREAK_SPACE}· `);
 }

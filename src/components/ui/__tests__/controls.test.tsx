@@ -88,7 +88,7 @@ test.each([
   ['Turn in 50 m', 'Turn in 50\u00A0m'],
   ['1 h 20 min ago', '1\u00A0h 20\u00A0min ago'],
   ['Leave at 10:30 AM', 'Leave at 10:30\u00A0AM'],
-  ['UV 2 · 61% shade', 'UV 2\u00A0· 61%\u00A0shade'],
+  ['UV 2 · 61% shade', 'UV\u00A02\u00A0· 61%\u00A0shade'],
   ['12 main street', '12 main street'],
 ])('"%s" cannot wrap between a number and its unit', (text, expected) => {
   renderWithServices(<Text testID="text">{text}</Text>);
