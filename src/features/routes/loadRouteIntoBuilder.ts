@@ -7,9 +7,16 @@ import { MAX_LOOP_DISTANCE_M, MIN_LOOP_DISTANCE_M } from './loopSteps';
 import type { PlannedRoute } from './plannedRoute';
 import { getPreviewStore } from './previewStore';
 
-/** A route keeps no names for its ends, so each takes the name of its street. */
-function createEndpoint(position: LatLng, streetName: string): Endpoint {
-  return { kind: 'place', name: streetName || t('routes:pick.pin'), position };
+function createEndpoint(position: LatLng, name: string): Endpoint {
+  return { kind: 'place', name: name || t('routes:pick.pin'), position };
+}
+
+/** A route keeps its destination only in a name such as "To Linden Park". Otherwise its last street is used. */
+function getDestinationName({ name, route }: PlannedRoute): string {
+  const prefix = t('routes:names.toPlace', { place: '' });
+  return name.startsWith(prefix)
+    ? name.slice(prefix.length)
+    : route.segments[route.segments.length - 1].streetName;
 }
 
 /** Gives the builder the mode, persona, ends and length of `planned`, unless its draft generated that route. */
@@ -24,14 +31,15 @@ export function loadRouteIntoBuilder(
     return;
   }
   const { mode, persona, route } = planned;
-  const { segments } = route;
   const points = decodePolyline(route.polyline);
-  const start = createEndpoint(points[0], segments[0].streetName);
+  const start = createEndpoint(points[0], route.segments[0].streetName);
   store.setState({ mode, persona, start, lastPlanned: planned });
   if (mode === 'ab') {
-    const { streetName } = segments[segments.length - 1];
     store.setState({
-      end: createEndpoint(points[points.length - 1], streetName),
+      end: createEndpoint(
+        points[points.length - 1],
+        getDestinationName(planned),
+      ),
     });
   } else {
     const distanceM = clamp(

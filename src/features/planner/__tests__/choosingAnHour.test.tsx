@@ -73,6 +73,17 @@ test('an hour for the favourite opens the builder with its ends and persona', as
   expect(screen.getByRole('radio', { name: 'Senior' })).toBeChecked();
 });
 
+test('a favourite that is named after its destination fills in that name', async () => {
+  const services = await renderWithFavourite({
+    ...FAVOURITE,
+    name: 'To Linden Park',
+  });
+
+  await chooseBestHour(services, 'Planner');
+
+  expect(getButton('To: Linden Park')).toBeOnTheScreen();
+});
+
 test('an hour for a favourite loop opens the builder with its length', async () => {
   const services = await renderWithFavourite({ ...FAVOURITE, mode: 'loop' });
 
