@@ -8,6 +8,13 @@ import (
 
 const (
 	loopDirectionCount = 6
+	// maxRadiusShare bounds the network distance to a waypoint, as a share of the loop's length.
+	maxRadiusShare = 0.48
+	// From this length, the outbound search is most of the work, so a smaller radius is tried first.
+	// Its result stands if it is a full set of loops with at most maxInnerLoopDefect.
+	minLongLoopDistanceM = 12_000
+	innerRadiusShare     = 0.38
+	maxInnerLoopDefect   = 0.05
 	// maxWaypointCount bounds the work of choosing a waypoint, whatever the loop's length.
 	maxWaypointCount = 4000
 	// A waypoint is chosen by its relative distance error, plus these weights for its bearing error and its cost per metre.
@@ -15,17 +22,9 @@ const (
 	waypointCostWeight       = 0.15
 )
 
-// triangle is the shape of a loop through the origin and two waypoints.
-type triangle struct {
-	// separationDeg is the angle between the waypoints, as seen from the origin.
-	separationDeg float32
-	// maxRadiusShare bounds the network distance to a waypoint, as a share of the loop's length.
-	maxRadiusShare float32
-}
-
+// A loop is a triangle of the origin and two waypoints, which are one of these angles apart as seen from the origin.
 // Narrow and wide triangles suit valleys and shores, and are tried only when the regular one gives no good loop.
-// The regular one has its waypoints at about a third of the length, so its outbound search covers a smaller area.
-var triangles = [...]triangle{{60, 0.38}, {20, 0.48}, {130, 0.48}}
+var waypointSeparationsDeg = [...]float32{60, 20, 130}
 
 // loopBuilder holds the state of one loop request.
 type loopBuilder struct {
@@ -37,6 +36,8 @@ type loopBuilder struct {
 	// outboundTree holds the comfortable ways from the origin to all waypoints.
 	outboundTree *tree
 	waypoints    []waypoint
+	// radiusShare is the network distance that outboundTree covers, as a share of the aim.
+	radiusShare float32
 }
 
 // waypoint is a node that a loop can turn at.
@@ -52,16 +53,34 @@ type waypoint struct {
 // buildLoops returns the loops of every attempt, whether or not they meet the target.
 func (b *loopBuilder) buildLoops(ctx context.Context, maxTier tier, aim LoopTarget) ([]*loop, error) {
 	b.aim, b.objective = aim, objective{maxTier: maxTier, penaltyScale: 1}
-	var loops []*loop
-	var searchedRadiusShare float32
-	for _, shape := range triangles {
-		if shape.maxRadiusShare > searchedRadiusShare {
-			if err := b.searchWaypoints(ctx, shape.maxRadiusShare*float32(aim.DistanceM)); err != nil {
-				return nil, err
-			}
-			searchedRadiusShare = shape.maxRadiusShare
+	if aim.DistanceM >= minLongLoopDistanceM {
+		loops, err := b.buildLoopsWithin(ctx, innerRadiusShare, waypointSeparationsDeg[:1])
+		loops = slices.DeleteFunc(loops, func(l *loop) bool { return l.getDefect() > maxInnerLoopDefect })
+		if err != nil || len(b.selectLoops(loops)) == maxCandidateCount {
+			return loops, err
 		}
-		found, err := b.buildLoopsInAllDirections(ctx, shape)
+	}
+	return b.buildLoopsWithin(ctx, maxRadiusShare, waypointSeparationsDeg[:])
+}
+
+// buildLoopsWithin tries each of separationsDeg in turn, until one gives a good loop.
+func (b *loopBuilder) buildLoopsWithin(ctx context.Context, radiusShare float32, separationsDeg []float32) ([]*loop, error) {
+	b.radiusShare = radiusShare
+	outbound := search{
+		costModel: b.costModel, objective: b.objective, sources: b.origin.listExits(b.region),
+		maxLengthM: radiusShare * float32(b.aim.DistanceM),
+	}
+	if _, _, err := outbound.run(ctx, b.outboundTree); err != nil {
+		return nil, err
+	}
+	b.collectWaypoints()
+	if len(b.waypoints) == 0 {
+		return nil, nil
+	}
+
+	var loops []*loop
+	for _, separationDeg := range separationsDeg {
+		found, err := b.buildLoopsInAllDirections(ctx, separationDeg)
 		if err != nil {
 			return nil, err
 		}
@@ -73,28 +92,15 @@ func (b *loopBuilder) buildLoops(ctx context.Context, maxTier tier, aim LoopTarg
 	return loops, nil
 }
 
-func (b *loopBuilder) buildLoopsInAllDirections(ctx context.Context, shape triangle) ([]*loop, error) {
-	if len(b.waypoints) == 0 {
-		return nil, nil
-	}
+func (b *loopBuilder) buildLoopsInAllDirections(ctx context.Context, separationDeg float32) ([]*loop, error) {
 	var loops [loopDirectionCount][]*loop
 	err := runTasks(loopDirectionCount, func(index int) (err error) {
 		direction := loopDirection{builder: b, costModel: b.clone(), legTree: b.acquireTree(), triedNodePairs: map[[2]uint32]bool{}}
 		defer b.releaseTree(direction.legTree)
-		loops[index], err = direction.buildLoops(ctx, float32(index)*360/loopDirectionCount, shape)
+		loops[index], err = direction.buildLoops(ctx, float32(index)*360/loopDirectionCount, separationDeg)
 		return err
 	})
 	return slices.Concat(loops[:]...), err
-}
-
-// searchWaypoints fills outboundTree and waypoints up to the network distance radiusM.
-func (b *loopBuilder) searchWaypoints(ctx context.Context, radiusM float32) error {
-	outbound := search{costModel: b.costModel, objective: b.objective, sources: b.origin.listExits(b.region), maxLengthM: radiusM}
-	if _, _, err := outbound.run(ctx, b.outboundTree); err != nil {
-		return err
-	}
-	b.collectWaypoints()
-	return nil
 }
 
 // collectWaypoints takes an even sample of the settled nodes, leaving out dead ends.

@@ -29,13 +29,13 @@ type loopDirection struct {
 }
 
 // buildLoops builds a loop in one direction, measures it, and rescales it until it meets the target.
-func (d *loopDirection) buildLoops(ctx context.Context, bearingDeg float32, shape triangle) ([]*loop, error) {
+func (d *loopDirection) buildLoops(ctx context.Context, bearingDeg, separationDeg float32) ([]*loop, error) {
 	var loops []*loop
 	radiusShare := float32(initialRadiusShare)
 	for range maxLoopAttemptCount {
 		radiusM := radiusShare * float32(d.builder.aim.DistanceM)
 		first := d.builder.selectWaypoint(bearingDeg, radiusM)
-		l, err := d.buildLoop(ctx, first, d.builder.selectWaypoint(first.bearingDeg+shape.separationDeg, radiusM))
+		l, err := d.buildLoop(ctx, first, d.builder.selectWaypoint(first.bearingDeg+separationDeg, radiusM))
 		if err != nil {
 			return nil, err
 		}
@@ -48,7 +48,7 @@ func (d *loopDirection) buildLoops(ctx context.Context, bearingDeg float32, shap
 		if abs(ratio-1) <= goodLoopError {
 			break
 		}
-		radiusShare = clamp(radiusShare/ratio, minRadiusShare, shape.maxRadiusShare)
+		radiusShare = clamp(radiusShare/ratio, minRadiusShare, d.builder.radiusShare)
 	}
 	return loops, nil
 }

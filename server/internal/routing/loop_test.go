@@ -41,6 +41,22 @@ func TestGridHasThreeLoops(t *testing.T) {
 	assert.Len(t, planLoop(t, newGrid(2000), xy{1000, 1000}, 3000, region.Walker).Routes, 3)
 }
 
+func TestLongLoopOnAGridHasThreeCandidatesNearTheTarget(t *testing.T) {
+	routes := planLoop(t, newGrid(8000), xy{4000, 4000}, 12_000, region.Walker).Routes
+
+	require.Len(t, routes, 3)
+	for _, route := range routes {
+		assert.InEpsilon(t, 12_000, route.DistanceM, 0.06)
+	}
+}
+
+func TestLongLoopReachesBeyondTheInnerRadius(t *testing.T) {
+	b := regiontest.NewBuilder()
+	b.AddWay(newFootway("Valley"), xy{0, 0}, xy{6000, 0}, xy{6000, 100}, xy{0, 100}, xy{0, 0})
+
+	assert.InEpsilon(t, 12_200, planLoop(t, b, xy{0, 0}, 12_200, region.Walker).Routes[0].DistanceM, 0.01)
+}
+
 func TestLoopByDurationFollowsPersonaSpeed(t *testing.T) {
 	plan, err := tryLoop(t, newGrid(2000), xy{1000, 1000}, routing.LoopTarget{DurationS: 1800}, region.Runner)
 

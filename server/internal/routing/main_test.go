@@ -1,15 +1,9 @@
 package routing
 
 import (
-	"flag"
-	"log"
 	"testing"
+
+	"dapple.app/server/internal/rapidtest"
 )
 
-// TestMain fixes the seed of the property tests. Pass -rapid.seed to try others.
-func TestMain(m *testing.M) {
-	if err := flag.Set("rapid.seed", "1"); err != nil {
-		log.Fatal(err)
-	}
-	m.Run()
-}
+func TestMain(m *testing.M) { rapidtest.RunSeeded(m) }
