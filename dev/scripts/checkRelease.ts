@@ -1,7 +1,7 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
 import { join, relative } from 'node:path';
+import { promisify } from 'node:util';
 
 // Checks the phone builds as far as is possible without the Android and iOS SDKs.
 
@@ -14,22 +14,31 @@ const HERMES_DIRECTORIES: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin',
 };
 
-const BUNDLES = [
-  { name: 'android', platform: 'android', entryFile: 'index.js' },
-  { name: 'ios', platform: 'ios', entryFile: 'index.js' },
-  { name: 'wear', platform: 'android', entryFile: 'index.wear.js' },
+interface Bundle {
+  name: string;
+  platform: 'android' | 'ios';
+  entryFile: string;
+}
+
+// The bundles of one platform share Metro's transform cache, so they are built in turn.
+const BUNDLES_BY_PLATFORM: Bundle[][] = [
+  [
+    { name: 'android', platform: 'android', entryFile: 'index.js' },
+    { name: 'wear', platform: 'android', entryFile: 'index.wear.js' },
+  ],
+  [{ name: 'ios', platform: 'ios', entryFile: 'index.js' }],
 ];
 
 interface AutolinkingConfig {
   dependencies: Record<string, { platforms: Record<string, unknown> }>;
 }
 
-function runCommand(command: string, args: string[]): string {
-  return execFileSync(command, args, {
-    encoding: 'utf8',
-    stdio: ['ignore', 'pipe', 'inherit'],
+async function runCommand(command: string, args: string[]): Promise<string> {
+  const { stdout, stderr } = await promisify(execFile)(command, args, {
     maxBuffer: Infinity,
   });
+  process.stderr.write(stderr);
+  return stdout;
 }
 
 function readJson<Value>(path: string): Value {
@@ -47,15 +56,13 @@ function assertNoDevelopmentSources(sourceMapPath: string) {
   }
 }
 
-function checkBundle({ name, platform, entryFile }: (typeof BUNDLES)[number]) {
+async function checkBundle({ name, platform, entryFile }: Bundle) {
   const bundlePath = join(OUTPUT_DIRECTORY, `${name}.bundle`);
-  runCommand('react-native', [
+  await runCommand('react-native', [
     'bundle',
     '--dev=false',
     // As in the native builds: Hermes compiles the bundle, so it is not minified.
     '--minify=false',
-    // Metro's default is one worker on a 2-core machine.
-    `--max-workers=${availableParallelism()}`,
     `--platform=${platform}`,
     `--entry-file=${entryFile}`,
     `--bundle-output=${bundlePath}`,
@@ -64,7 +71,7 @@ function checkBundle({ name, platform, entryFile }: (typeof BUNDLES)[number]) {
   ]);
   assertNoDevelopmentSources(`${bundlePath}.map`);
   const compilerPath = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORIES[process.platform]}/hermesc`;
-  runCommand(compilerPath, [
+  await runCommand(compilerPath, [
     '-emit-binary',
     '-O',
     '-w',
@@ -77,9 +84,9 @@ function checkBundle({ name, platform, entryFile }: (typeof BUNDLES)[number]) {
   );
 }
 
-function checkAutolinking() {
+async function checkAutolinking() {
   const config: AutolinkingConfig = JSON.parse(
-    runCommand('react-native', ['config']),
+    await runCommand('react-native', ['config']),
   );
   for (const platform of ['android', 'ios']) {
     const linkedCount = Object.values(config.dependencies).filter(
@@ -92,8 +99,8 @@ function checkAutolinking() {
   }
 }
 
-function checkCodegen() {
-  runCommand('node', [
+async function checkCodegen() {
+  await runCommand('node', [
     'node_modules/react-native/scripts/generate-codegen-artifacts.js',
     '--path=.',
     '--targetPlatform=all',
@@ -102,7 +109,20 @@ function checkCodegen() {
   console.log('codegen: the native interfaces were generated');
 }
 
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-checkAutolinking();
-checkCodegen();
-BUNDLES.forEach(checkBundle);
+async function checkBundles(bundles: Bundle[]) {
+  for (const bundle of bundles) {
+    await checkBundle(bundle);
+  }
+}
+
+async function checkRelease() {
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  await checkAutolinking();
+  await checkCodegen();
+  await Promise.all(BUNDLES_BY_PLATFORM.map(checkBundles));
+}
+
+checkRelease().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});
