@@ -32,6 +32,7 @@ async function pressButton(name: string | RegExp) {
     fireEvent.press(button);
     await services.clock.advance(0);
   });
+  await waitForQueries(services);
 }
 
 /** Opens the app, starts a walk and walks its first 100 m. */
@@ -50,7 +51,6 @@ async function openSummary() {
   await pressButton('End');
   await pressButton('End walk');
   await screen.findByText('Walk complete');
-  await waitForQueries(services);
 }
 
 describe('Start', () => {
