@@ -23,6 +23,8 @@ import {
 
 // The direction of a way at a junction is measured over this distance.
 const CHORD_M = 20;
+// A chord this short shows a sidestep or a corner that the longer one smooths over.
+const SHORT_CHORD_M = 6;
 // The branches are compared again at this distance.
 const BRANCH_LENGTH_M = 50;
 // A way that turns by more than this does not look like straight on.
@@ -184,19 +186,26 @@ function findForkSide(
   const approachDeg = getChordBearingDeg(line, alongM - CHORD_M, alongM);
   const approachBendDeg = getTurnAngleDeg(
     approachDeg,
-    getChordBearingDeg(line, alongM - CHORD_M / 3, alongM),
+    getChordBearingDeg(line, alongM - SHORT_CHORD_M, alongM),
   );
   const getAngleDeg = (point: LatLng) =>
     getTurnAngleDeg(approachDeg, getBearingDeg(junction, point));
   const near = getPointAt(line, alongM + CHORD_M);
   const far = getPointAt(line, alongM + BRANCH_LENGTH_M);
-  const routeDeg = getAngleDeg(near);
-  const onwardDeg = getTurnAngleDeg(approachDeg, getBearingDeg(near, far));
+  const headingsDeg = [
+    getChordBearingDeg(line, alongM, alongM + SHORT_CHORD_M),
+    getBearingDeg(junction, near),
+    getBearingDeg(near, far),
+  ];
+  const goesStraightOn = headingsDeg.every(
+    headingDeg =>
+      Math.abs(getTurnAngleDeg(approachDeg, headingDeg)) <=
+      MAX_STRAIGHT_ANGLE_DEG,
+  );
   if (
     alongM + BRANCH_LENGTH_M > line.lengthM ||
     Math.abs(approachBendDeg) > MAX_APPROACH_BEND_DEG ||
-    Math.abs(routeDeg) > MAX_STRAIGHT_ANGLE_DEG ||
-    Math.abs(onwardDeg) > MAX_STRAIGHT_ANGLE_DEG
+    !goesStraightOn
   ) {
     return null;
   }
@@ -209,7 +218,7 @@ function findForkSide(
         MIN_DIVERGENCE_M,
     )
     .map(branch => getAngleDeg(branch.near));
-  return selectSide(routeDeg, anglesDeg);
+  return selectSide(getAngleDeg(near), anglesDeg);
 }
 
 /** Finds the junctions where another way looks as much like straight on as `route` does, and leads elsewhere. */

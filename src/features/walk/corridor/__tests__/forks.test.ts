@@ -56,6 +56,20 @@ describe('findForks', () => {
     ).toEqual([]);
   });
 
+  it('takes a sidestep for no fork', () => {
+    const corridor = buildJunctionCorridor(getGridPoint(0, 200), [
+      { lengthM: 200, bearingDeg: 180 },
+      { lengthM: 200, bearingDeg: -10 },
+    ]);
+    const graph = completeTask(buildCorridorGraph(corridor));
+    const route = buildRoute([
+      { lengthM: 200 },
+      { lengthM: 6, bearingDeg: 90 },
+      { lengthM: 200, bearingDeg: 10 },
+    ]);
+    expect(completeTask(findForks(graph, measureRoute(route)))).toEqual([]);
+  });
+
   it('names no side for the middle one of three branches', () => {
     expect(
       listForkSides({ bearingDeg: 8 }, { bearingDeg: -10 }, { bearingDeg: 30 }),
