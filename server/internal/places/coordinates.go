@@ -21,14 +21,19 @@ const (
 )
 
 var (
-	// coordinatePatterns each capture two angles from normalised text. In a link, a pin comes before the centre of the map.
+	// coordinatePatterns each capture two angles from normalised text. In a link, a pin or a destination
+	// takes precedence over the first pair, which can be the centre of the map or the start of a route.
 	coordinatePatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(` + angleExpression + ` ?[nsewo]?)` + separatorExpression + `(` + angleExpression + ` ?[nsewo]?)$`),
 		regexp.MustCompile(`^([nsewo] ?` + angleExpression + `)` + separatorExpression + `([nsewo] ?` + angleExpression + `)$`),
 		regexp.MustCompile(`^https?:.*!3d(` + decimalExpression + `)!4d(` + decimalExpression + `)`),
 		regexp.MustCompile(`^https?:.*mlat=(` + decimalExpression + `)&mlon=(` + decimalExpression + `)`),
+		regexp.MustCompile(`^https?:.*(?:daddr|destination)=(` + decimalExpression + `)[,+]+(` + decimalExpression + `)`),
+		regexp.MustCompile(`^https?:.*/(` + decimalExpression + `)[,+]+(` + decimalExpression + `)/@`),
 		regexp.MustCompile(`^(?:https?|geo):.*?(` + decimalExpression + `)[,/+]+(` + decimalExpression + `)`),
 	}
+	// The limit on the length of a search text can cut a link inside its pin. Under four decimals, that is up to kilometres off.
+	truncatedPinPattern = regexp.MustCompile(`!4d-?\d+\.\d{1,3}$`)
 	numberPattern       = regexp.MustCompile(numberExpression)
 	decimalCommaPattern = regexp.MustCompile(`(\d+),(\d+)`)
 	symbolReplacer      = strings.NewReplacer("−", "-", "º", "°", "′", "'", "’", "'", "″", `"`, "”", `"`, "''", `"`, "%2c", ",", "%20", "+")
@@ -58,6 +63,7 @@ func parseCoordinates(text string) []geo.LatLng {
 	if !strings.Contains(text, ".") {
 		text = decimalCommaPattern.ReplaceAllString(text, "$1.$2")
 	}
+	text = truncatedPinPattern.ReplaceAllString(text, "")
 	for _, pattern := range coordinatePatterns {
 		if angles := pattern.FindStringSubmatch(text); angles != nil {
 			return slices.DeleteFunc(listPositions(angles[1], angles[2]), func(position geo.LatLng) bool { return !position.IsValid() })

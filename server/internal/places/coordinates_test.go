@@ -35,6 +35,21 @@ func TestParseCoordinatesReadsPastedForms(t *testing.T) {
 	}
 }
 
+func TestParseCoordinatesReadsTheDestinationOfADirectionsLink(t *testing.T) {
+	for _, link := range []string{
+		"https://maps.apple.com/?saddr=49.40,8.68&daddr=49.4106,8.7153",
+		"https://www.google.com/maps/dir/?api=1&origin=49.40%2C8.68&destination=49.4106%2C8.7153",
+		"https://www.google.com/maps/dir/49.40,8.68/49.4106,8.7153/@49.405,8.70,14z",
+	} {
+		assert.Contains(t, parseCoordinates(link), geo.LatLng{Lat: 49.4106, Lng: 8.7153}, link)
+	}
+}
+
+func TestParseCoordinatesUsesTheMapCenterWhenThePinIsTruncated(t *testing.T) {
+	link := "https://www.google.com/maps/place/Schloss/@49.4106,8.7127,17z/data=!3m1!8m2!3d49.4106!4d8.7"
+	assert.Contains(t, parseCoordinates(link), geo.LatLng{Lat: 49.4106, Lng: 8.7127})
+}
+
 func TestParseCoordinatesIgnoresOtherText(t *testing.T) {
 	for _, text := range []string{"12 14", "12, 14", "49.4106", "12 N 50 E", "Gate 1.2 3.4", "95.5, 190.5", "https://example.com/12/14"} {
 		assert.Empty(t, parseCoordinates(text), text)
