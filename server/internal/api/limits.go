@@ -63,9 +63,9 @@ func newLimits(planningRatePerMinute int, regions RegionCatalog) *limits {
 	}
 }
 
-// classify returns nil for probes, which must answer under overload, and for the WebSocket, which the relay limits.
-func (l *limits) classify(path string) *requestClass {
-	switch {
+// classifyRequest returns nil for probes, which must answer under overload, and for the WebSocket, which the relay limits.
+func (l *limits) classifyRequest(c *gin.Context) *requestClass {
+	switch path := c.FullPath(); {
 	case path == "/healthz", path == "/readyz", path == "/shares/:id/live":
 		return nil
 	case path == "/forecast":
@@ -74,6 +74,9 @@ func (l *limits) classify(path string) *requestClass {
 		return l.search
 	case strings.HasPrefix(path, "/tiles/"):
 		return l.tiles
+	// A dead replica's viewers all read their shares at once, which must not shed the walkers' writes.
+	case path == "/shares/:id" && c.Request.Method == http.MethodGet:
+		return l.viewers
 	case strings.HasPrefix(path, "/shares"):
 		return l.shares
 	case path == "/account", strings.HasPrefix(path, "/auth/"):
@@ -85,11 +88,7 @@ func (l *limits) classify(path string) *requestClass {
 
 // admitRequest applies the limits that can be checked before the body is read.
 func (l *limits) admitRequest(c *gin.Context) {
-	class := l.classify(c.FullPath())
-	// A dead replica's viewers all read their shares at once, which must not shed the walkers' writes.
-	if getRouteKey(c) == "GET /shares/:id" {
-		class = l.viewers
-	}
+	class := l.classifyRequest(c)
 	if class == nil {
 		return
 	}

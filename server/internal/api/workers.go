@@ -38,7 +38,7 @@ func (l *workerLease) releaseWorker() {
 // It wraps the handler alone, so that a client on a slow link holds no worker while it downloads the response.
 func (l *limits) runOnWorker(next StrictHandlerFunc, _ string) StrictHandlerFunc {
 	return func(c *gin.Context, request any) (any, error) {
-		class := l.classify(c.FullPath())
+		class := l.classifyRequest(c)
 		if class == nil || class.workers == nil {
 			return next(c, request)
 		}
