@@ -716,7 +716,7 @@ components:
         isDaylight: { type: boolean }
         weighting: { $ref: '#/components/schemas/Weighting' }
         weather: { $ref: '#/components/schemas/WeatherHour' }
-    SearchText: { type: string, minLength: 1, maxLength: 200 }
+    SearchText: { type: string, minLength: 1, maxLength: 2000 }
     PlaceCategory: { type: string, enum: [coffee, water, toilets, bench, food, pharmacy, grocery, park, playground, transit] }
     AutocompleteRequest:
       type: object

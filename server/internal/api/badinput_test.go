@@ -25,7 +25,7 @@ import (
 var badValues = []any{
 	nil, true, object{}, object{"lat": 90, "lng": 180}, []any{}, []any{nil}, []any{"\x00"}, slices.Repeat([]any{"x"}, 1000),
 	0, -1, 0.5, 90, -180, 1e9, 1e308, -1e308, 5e-324, json.RawMessage("1e999"),
-	"", " ", "x", "\x00", "a\x00b@example.com", "\u202e\U0001F333", json.RawMessage(`"\ud800"`), `%_\'"; --`, strings.Repeat("x", 199), strings.Repeat("x", 100_001),
+	"", " ", "x", "\x00", "a\x00b@example.com", "\u202e\U0001F333", json.RawMessage(`"\ud800"`), `%_\'"; --`, strings.Repeat("x", 199), strings.Repeat("x y", 666), strings.Repeat("x", 100_001),
 	"0000-01-01T00:00:00Z", "9999-12-31T23:59:59Z", "1970-01-01T00:00:00+14:00", "2099-12-31T23:59:59-12:00", "2026-02-30T00:00:00Z", "2026-07-15T13:00:00+24:00",
 	"????", "~~~~", strings.Repeat("?", 100_000), geo.EncodePolyline([]geo.LatLng{regiontest.Origin}),
 	geo.EncodePolyline([]geo.LatLng{regiontest.Origin, regiontest.Origin}),

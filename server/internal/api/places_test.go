@@ -3,6 +3,7 @@ package api
 import (
 	"fmt"
 	"net/http"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -42,6 +43,13 @@ func TestPlaceEndpoints(t *testing.T) {
 		require.NotEmpty(t, found)
 		assert.Equal(t, "12 South Quay", found[0].Name)
 		assert.Equal(t, PlaceKindAddress, found[0].Kind)
+	})
+
+	t.Run("autocomplete reads the pin at the end of a long map link", func(t *testing.T) {
+		link := fmt.Sprintf("https://www.google.com/maps/place/%s/@1.5,2.5,17z/data=!3d%.5f!4d%.5f", strings.Repeat("Quay+", 80), origin.Lat, origin.Lng)
+		found := listPlaces("/places/autocomplete", object{"text": link})
+		require.Len(t, found, 1)
+		assert.Less(t, regiontest.Origin.DistanceM(decodeLatLng(LatLng{Lat: found[0].Lat, Lng: found[0].Lng})), 1.0)
 	})
 	t.Run("autocomplete finds a postcode", func(t *testing.T) {
 		found := listPlaces("/places/autocomplete", object{"text": "69117"})

@@ -18,6 +18,8 @@ const (
 	// An angle needs a fraction or a degree sign, so that house and street numbers are not read as one.
 	angleExpression     = `(?:` + decimalExpression + ` ?°?|-?\d{1,3} ?° ?` + numberExpression + ` ?'?(?: ?` + numberExpression + ` ?"?)?)`
 	separatorExpression = `[ ,;/]+`
+	// A link copied from an address bar can lack its scheme.
+	linkExpression = `^(?:https?:|geo:|[a-z.]+\.[a-z]+/)`
 )
 
 var (
@@ -26,14 +28,12 @@ var (
 	coordinatePatterns = []*regexp.Regexp{
 		regexp.MustCompile(`^(` + angleExpression + ` ?[nsewo]?)` + separatorExpression + `(` + angleExpression + ` ?[nsewo]?)$`),
 		regexp.MustCompile(`^([nsewo] ?` + angleExpression + `)` + separatorExpression + `([nsewo] ?` + angleExpression + `)$`),
-		regexp.MustCompile(`^https?:.*!3d(` + decimalExpression + `)!4d(` + decimalExpression + `)`),
-		regexp.MustCompile(`^https?:.*mlat=(` + decimalExpression + `)&mlon=(` + decimalExpression + `)`),
-		regexp.MustCompile(`^https?:.*(?:daddr|destination)=(` + decimalExpression + `)[,+]+(` + decimalExpression + `)`),
-		regexp.MustCompile(`^https?:.*/(` + decimalExpression + `)[,+]+(` + decimalExpression + `)/@`),
-		regexp.MustCompile(`^(?:https?|geo):.*?(` + decimalExpression + `)[,/+]+(` + decimalExpression + `)`),
+		regexp.MustCompile(linkExpression + `.*!3d(` + decimalExpression + `)!4d(` + decimalExpression + `)`),
+		regexp.MustCompile(linkExpression + `.*mlat=(` + decimalExpression + `)&mlon=(` + decimalExpression + `)`),
+		regexp.MustCompile(linkExpression + `.*(?:daddr|destination)=(` + decimalExpression + `)[,+]+(` + decimalExpression + `)`),
+		regexp.MustCompile(linkExpression + `.*/(` + decimalExpression + `)[,+]+(` + decimalExpression + `)/@`),
+		regexp.MustCompile(linkExpression + `.*?(` + decimalExpression + `)[,/+]+(` + decimalExpression + `)`),
 	}
-	// The limit on the length of a search text can cut a link inside its pin. Under four decimals, that is up to kilometres off.
-	truncatedPinPattern = regexp.MustCompile(`!4d-?\d+\.\d{1,3}$`)
 	numberPattern       = regexp.MustCompile(numberExpression)
 	decimalCommaPattern = regexp.MustCompile(`(\d+),(\d+)`)
 	symbolReplacer      = strings.NewReplacer("−", "-", "º", "°", "′", "'", "’", "'", "″", `"`, "”", `"`, "''", `"`, "%2c", ",", "%20", "+")
@@ -63,7 +63,6 @@ func parseCoordinates(text string) []geo.LatLng {
 	if !strings.Contains(text, ".") {
 		text = decimalCommaPattern.ReplaceAllString(text, "$1.$2")
 	}
-	text = truncatedPinPattern.ReplaceAllString(text, "")
 	for _, pattern := range coordinatePatterns {
 		if angles := pattern.FindStringSubmatch(text); angles != nil {
 			return slices.DeleteFunc(listPositions(angles[1], angles[2]), func(position geo.LatLng) bool { return !position.IsValid() })

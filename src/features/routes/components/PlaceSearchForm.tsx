@@ -22,7 +22,7 @@ import type { Endpoint } from '../builderStore';
 import type { PlaceSuggestions } from '../hooks/usePlaceQueries';
 
 /** The server's limit for a search text. */
-const MAX_SEARCH_LENGTH = 200;
+const MAX_SEARCH_LENGTH = 2000;
 const SKELETON_WIDTHS = ['70%', '55%', '62%'] as const;
 const PLACE_ICONS: Record<Place['kind'], LucideIcon> = {
   address: House,
