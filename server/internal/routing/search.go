@@ -32,6 +32,8 @@ type search struct {
 	estimate func(node uint32) float32
 	// maxLengthM stops the expansion of longer ways. 0 is no limit.
 	maxLengthM float32
+	// lengthToTarget, unless nil, discards a way as soon as it cannot reach the destination within maxLengthM.
+	lengthToTarget *bound
 	// originS is the time after the departure at which the traveller is at the search's origin.
 	originS float32
 	// isBackward makes the search run against the direction of travel, and back in time from originS.
@@ -112,6 +114,9 @@ func (s *search) expandNode(t *tree, node uint32, approachNodes []uint32) {
 
 func (s *search) offerLabel(t *tree, node uint32, next label) {
 	if known := &t.labels[node]; known.generation == t.generation && known.cost <= next.cost {
+		return
+	}
+	if s.lengthToTarget != nil && next.lengthM+s.lengthToTarget.getCost(node) > s.maxLengthM {
 		return
 	}
 	next.generation = t.generation

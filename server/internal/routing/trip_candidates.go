@@ -3,6 +3,7 @@ package routing
 import (
 	"cmp"
 	"context"
+	"errors"
 	"slices"
 )
 
@@ -25,7 +26,7 @@ var (
 	// When the most comfortable route is too long, the search repeats with its penalties scaled down.
 	penaltyScales = [...]float32{1, 0.3, 0.1, 0.035}
 	// An alternative that is too similar is searched again with the next penalty.
-	avoidancePenalties = [...]float32{0.7, 2, 5}
+	avoidancePenalties = [...]float32{0.7, 2}
 )
 
 func (t *tripPlanner) findCandidates(ctx context.Context) ([]*candidate, error) {
@@ -85,14 +86,17 @@ func (t *tripPlanner) addAlternatives(
 ) ([]*candidate, error) {
 	candidates := []*candidate{best}
 	s := search{
-		objective: objective{maxTier: t.tier, penaltyScale: alternativePenaltyScale},
-		estimate:  estimator.newEstimate(alternativePenaltyScale, alternativeEstimateFactor),
-		avoided:   footprints{t.newAvoidedFootprint(best)},
+		objective:  objective{maxTier: t.tier, penaltyScale: alternativePenaltyScale},
+		estimate:   estimator.newEstimate(alternativePenaltyScale, alternativeEstimateFactor),
+		avoided:    footprints{t.newAvoidedFootprint(best)},
+		maxLengthM: maxLengthM, lengthToTarget: estimator.lengthToEnd,
 	}
 	for penaltyIndex := 0; len(candidates) < maxCandidateCount && penaltyIndex < len(avoidancePenalties); {
 		s.avoidancePenalty = avoidancePenalties[penaltyIndex]
 		next, err := t.findCandidate(ctx, &s)
 		switch {
+		case errors.Is(err, ErrNoRoute):
+			return candidates, nil
 		case err != nil:
 			return nil, err
 		case next.lengthM > maxLengthM || !next.hasSimilarExcess(best):

@@ -47,6 +47,17 @@ func TestShadedRouteOver30PercentLongerIsNoCandidate(t *testing.T) {
 	assert.Equal(t, []string{"Direct"}, listNames(routes[0]))
 }
 
+func TestAlternativeIsFoundWhenACheaperOneIsTooLong(t *testing.T) {
+	b := newFork(newFootway("Direct"), newFootway("Long"), 160)
+	addWall(b, 5, 995, 155)
+	b.AddWay(newFootway("Sunny"), forkStart, xy{0, -100}, xy{1000, -100}, forkEnd)
+
+	routes := planTrip(t, b, forkStart, forkEnd, newOuting(region.Walker)).Routes
+
+	require.Len(t, routes, 2)
+	assert.Equal(t, []string{"Sunny"}, listNames(routes[1]))
+}
+
 func TestModerateDetourIsFoundWhenTheBestIsTooLong(t *testing.T) {
 	b := newFork(newFootway("Direct"), newFootway("Long"), 170)
 	addWall(b, 5, 995, 165)
