@@ -20,6 +20,8 @@ const (
 	avoidedShare = 0.88
 	// An alternative that would rank first by its score may cost this much more than the best route.
 	maxOutrankingCostFactor = 1.06
+	// Scores within this factor differ only by floating-point rounding.
+	equalScoreFactor = 1.0001
 )
 
 var (
@@ -124,5 +126,5 @@ func (t *tripPlanner) newAvoidedFootprint(c *candidate) *footprint {
 
 // isNeedlessDetour reports whether c would rank above best for a gain in score that is not worth its extra length.
 func isNeedlessDetour(c, best *candidate) bool {
-	return c.lengthM/c.comfortCost > best.lengthM/best.comfortCost && c.comfortCost > maxOutrankingCostFactor*best.comfortCost
+	return c.lengthM/c.comfortCost > equalScoreFactor*best.lengthM/best.comfortCost && c.comfortCost > maxOutrankingCostFactor*best.comfortCost
 }
