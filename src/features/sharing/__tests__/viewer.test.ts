@@ -14,7 +14,7 @@ import { ApiError, type ShareEvent } from '../../../api';
 import { describeLiveWalk, describeOutcome } from '../viewer/describeViewer';
 import { followShare, type ViewerState } from '../viewer/followShare';
 
-function openViewer() {
+function openViewer({ randomValue = 0 } = {}) {
   const shares = createFakeShares();
   const clock = createFakeClock();
   const appVisibility = createFakeAppVisibility();
@@ -23,6 +23,7 @@ function openViewer() {
     { shares, clock, appVisibility },
     'share-1',
     state => states.push(state),
+    () => randomValue,
   );
   return {
     shares,
@@ -84,6 +85,34 @@ test('a lost connection keeps the map and reconnects', async () => {
   viewer.emitEvent({ type: 'snapshot', share: buildLiveShare() });
 
   expect(viewer.getState()).toMatchObject({ phase: 'live', isConnected: true });
+});
+
+test.each([
+  [0.2, 1_000],
+  [0.9, 4_500],
+])(
+  'with the random value %d, the first request after a lost connection waits %d ms',
+  async (randomValue, expectedDelayMs) => {
+    const viewer = openViewer({ randomValue });
+    const getShare = jest.spyOn(viewer.shares, 'getShare');
+    viewer.emitEvent({ type: 'snapshot', share: buildLiveShare() });
+    await viewer.dropConnection();
+
+    await viewer.clock.advance(expectedDelayMs - 1);
+    expect(getShare).not.toHaveBeenCalled();
+
+    await viewer.clock.advance(1);
+    expect(getShare).toHaveBeenCalledTimes(1);
+  },
+);
+
+test('a first handshake that fails is explained without a random delay', async () => {
+  const viewer = openViewer({ randomValue: 0.9 });
+  viewer.shares.error = createApiError('not_found');
+
+  await viewer.dropConnection();
+
+  expect(viewer.getState()).toEqual({ phase: 'unknown' });
 });
 
 test('a dead connection is detected before "No signal" is due', async () => {

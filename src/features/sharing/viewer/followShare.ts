@@ -12,6 +12,8 @@ import type { AppVisibility, Clock, Unsubscribe } from '../../../platform';
 
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 15_000;
+/** All viewers of a server lose their sockets in the same instant, so each waits a random part of this. */
+const MAX_RECONNECT_JITTER_MS = 5_000;
 const HANDSHAKE_TIMEOUT_MS = 8_000;
 /** A dead connection looks like an idle one, so it is replaced after a missed ping and before "No signal" is due. */
 const MOVING_IDLE_TIMEOUT_MS = 40_000;
@@ -103,11 +105,13 @@ function getIdleTimeoutMs(state: ViewerState): number {
 /**
  * Reports each state of a share until it ends. When the WebSocket fails, a plain request gives the cause or
  * the current state before the next attempt, so a network that blocks WebSockets still gets updates.
+ * `getRandom` returns a number from 0 to 1.
  */
 export function followShare(
   { shares, clock, appVisibility }: ViewerServices,
   shareId: string,
   onChange: (state: ViewerState) => void,
+  getRandom: () => number = Math.random,
 ): Unsubscribe {
   let state = INITIAL_VIEWER_STATE;
   let isStopped = false;
@@ -166,6 +170,13 @@ export function followShare(
     }
   }
 
+  function handleClose() {
+    // A viewer with nothing on screen yet must not wait.
+    const jitterMs =
+      state.phase === 'live' ? getRandom() * MAX_RECONNECT_JITTER_MS : 0;
+    startTimer(recoverConnection, jitterMs);
+  }
+
   function openStream() {
     disconnect();
     startTimer(recoverConnection, HANDSHAKE_TIMEOUT_MS);
@@ -177,7 +188,7 @@ export function followShare(
         startTimer(recoverConnection, getIdleTimeoutMs(nextState));
         publishState(nextState);
       },
-      onClose: recoverConnection,
+      onClose: handleClose,
     });
   }
 
