@@ -6,10 +6,12 @@ import {
   ARTICLES,
   CLAUSE_CLOSERS,
   CLAUSE_OPENERS,
+  COMPOUND_STREET_PATTERN,
   CONDITION_WORDS,
   CONJUNCTIONS,
   CONVERSATION_WORDS,
   DESCRIPTIVE_WORDS,
+  DISTANCE_QUESTION_PATTERN,
   HESITATIONS,
   INDEFINITE_WORDS,
   LEADING_PHRASES,
@@ -200,7 +202,7 @@ function toRequest(target: Target): StopRequest {
 }
 
 const isStreetType = (word: string, streetTypes = STREET_TYPES) =>
-  streetTypes.includes(word) || /(strasse|platz|allee|gasse)$/.test(word);
+  streetTypes.includes(word) || COMPOUND_STREET_PATTERN.test(word);
 
 /** A house number at either end, or a name that ends in a street type and is not a phrase like "across the road". */
 function isAddress(words: string[]): boolean {
@@ -222,10 +224,12 @@ function isAddress(words: string[]): boolean {
 }
 
 function hasPlaceWord(words: string[]): boolean {
-  return words.some((word, index) =>
-    [word, `${word} ${words[index + 1]}`].some(phrase =>
-      PLACE_PHRASES.has(removePlural(phrase)),
-    ),
+  return words.some(
+    (word, index) =>
+      COMPOUND_STREET_PATTERN.test(word) ||
+      [word, `${word} ${words[index + 1]}`].some(phrase =>
+        PLACE_PHRASES.has(removePlural(phrase)),
+      ),
   );
 }
 
@@ -302,6 +306,9 @@ export function parseSpokenRequest(transcript: string): StopRequest | null {
     return null;
   }
   const target = findTargetInAnyClause(words) ?? findFirstListedTarget(words);
+  if (target === 'home' && DISTANCE_QUESTION_PATTERN.test(text)) {
+    return null;
+  }
   if (target !== undefined) {
     return toRequest(target);
   }

@@ -19,12 +19,10 @@ export const TARGET_PHRASES: Record<Target, string[]> = {
     dehydrated, out of water, top up my water bottle`),
   toilets: parsePhrases(`toilet, restroom, rest room, bathroom, washroom, loo,
     wc, lavatory, ladies, gents, ladies room, mens room, pee, wee,
-    convenience, baby changing, change a nappy, change a diaper, changing, change the baby,
-   
-    spend a penny, disabled toilet, accessible toilet`),
-  bench:
-    parsePhrases(`bench, benches, park bench, seat, sit, sit down, rest, rest stop,
-    break, breather, picnic table, tired, my feet hurt, my legs hurt,
+    convenience, baby changing, change a nappy, change a diaper, changing,
+    change the baby, spend a penny, disabled toilet, accessible toilet`),
+  bench: parsePhrases(`bench, benches, park bench, seat, sit, sit down, rest,
+    rest stop, break, breather, picnic table, tired, my feet hurt, my legs hurt,
     catch my breath, exhausted, worn out, rest my legs, rest my feet`),
   food: parsePhrases(`food, eat, hungry, starving, snack, lunch, dinner,
     breakfast, bite, bite to eat, restaurant, bakery, bakeries, sandwich, pub,
@@ -115,14 +113,18 @@ export const TRAILING_PHRASES = parsePhrases(`please, thanks, thank you, now,
   very much, badly, really badly, in the shade, thats open, would be nice,
   would be good, would be great`);
 
-/** These say where the speaker is. "I'm home" must not turn the walk around. */
-export const LOCATION_STATEMENTS = ['im', 'i am', 'we are'].flatMap(subject =>
+/** These say where someone is. "I'm home" must not turn the walk around. */
+export const LOCATION_STATEMENTS = parsePhrases(`im, i am, we are, kids are,
+  children are, dog is, my dog is`).flatMap(subject =>
   ['at', 'home', 'back'].map(word => `${subject} ${word}`),
 );
 
 /** These mention a target without asking for it: "we have water", "nice park". "I have to pee" asks. */
 export const REMARK_PATTERN =
   /^((i|we) have (?!to |got to |run )|(nice|good) \w+$)/;
+
+/** This asks for a figure, and the answer must not be to turn the walk around. */
+export const DISTANCE_QUESTION_PATTERN = /\bhow far\b/;
 
 export const ARTICLES = parsePhrases('a, an, the, to');
 
@@ -173,6 +175,9 @@ export const DESCRIPTIVE_WORDS = parsePhrases(`steep, quiet, noisy, big, wrong,
 export const STREET_TYPES = parsePhrases(`street, st, road, rd, avenue, ave,
   lane, ln, boulevard, blvd, square, terrace, crescent, court, grove, gardens,
   quay, hill, park, bridge, station, str, strasse, platz, weg, allee, gasse`);
+
+/** A street's name in one word: "Bismarckplatz". */
+export const COMPOUND_STREET_PATTERN = /(strasse|platz|allee|gasse)$/;
 
 /** Street types that are also everyday words, as in "long walk". They make an address only with a house number. */
 export const AMBIGUOUS_STREET_TYPES = parsePhrases(
