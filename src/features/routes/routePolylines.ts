@@ -1,5 +1,6 @@
 import type { Route } from '../../api';
 import { decodePolyline } from '../../lib/geo';
+import { groupConsecutive } from '../../lib/groupConsecutive';
 import type { MapPolyline } from '../../platform';
 import { mapColors } from '../../theme';
 
@@ -22,15 +23,9 @@ export function buildRoutePolylines(
   idPrefix = 'route',
 ): MapPolyline[] {
   const points = decodePolyline(route.polyline);
-  const runs: ColoredSegment[] = [];
-  for (const { startIndex, endIndex, exposure } of route.segments) {
-    const previous = runs[runs.length - 1];
-    if (previous?.exposure === exposure) {
-      previous.endIndex = endIndex;
-    } else {
-      runs.push({ startIndex, endIndex, exposure });
-    }
-  }
+  const runs = groupConsecutive(route.segments, ({ exposure }) => exposure).map(
+    run => ({ ...run[0], endIndex: run[run.length - 1].endIndex }),
+  );
   return [
     {
       id: `${idPrefix}-casing`,

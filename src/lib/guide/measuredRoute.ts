@@ -1,6 +1,7 @@
 import type { Route, Segment } from '../../api/types';
 import { findFirstIndex } from '../findFirstIndex';
 import { decodePolyline, measureLine, type MeasuredLine } from '../geo';
+import { groupConsecutive } from '../groupConsecutive';
 
 /** A range of distances along a line. */
 export interface Span {
@@ -62,16 +63,10 @@ export function joinSpans<Item extends Span>(
   spans: readonly Item[],
   getKey: (span: Item) => string,
 ): Item[] {
-  const runs: Item[] = [];
-  for (const span of spans) {
-    const run = runs[runs.length - 1];
-    if (run && getKey(run) === getKey(span)) {
-      run.endM = span.endM;
-    } else {
-      runs.push({ ...span });
-    }
-  }
-  return runs;
+  return groupConsecutive(spans, getKey).map(run => ({
+    ...run[0],
+    endM: run[run.length - 1].endM,
+  }));
 }
 
 /** Returns a span whose key covers the greatest total length, with that length. */
