@@ -17,7 +17,7 @@ export interface TextProps extends NativeTextProps {
   isTabular?: boolean;
 }
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 /** The height of one line of `variant` at the system's text size, in dp. */
 export function useLineHeight(variant: TextVariant): number {

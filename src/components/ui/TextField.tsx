@@ -8,11 +8,12 @@ import {
   radius,
   spacing,
   typography,
+  useIsLargeText,
   useTheme,
 } from '../../theme';
 import { Icon } from './Icon';
 import { SheetStateContext } from './sheetParts';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -27,6 +28,7 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField({
   label,
   isLabelHidden,
+  placeholder,
   hint,
   error,
   icon,
@@ -39,6 +41,9 @@ export function TextField({
 }: TextFieldProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  // A placeholder cannot wrap, so under large text it stays only where it is the visible label.
+  const hasPlaceholder = !isLargeText || isLabelHidden;
   const [isFocused, setIsFocused] = useState(false);
   const sheetState = useContext(SheetStateContext);
   // Focusing while the sheet slides in would scroll to an input that is still off screen.
@@ -67,11 +72,13 @@ export function TextField({
           !!error && styles.invalid,
         ]}
       >
-        {icon && <Icon icon={icon} color="textSecondary" />}
+        {icon && !isLargeText && <Icon icon={icon} color="textSecondary" />}
         <Input
           ref={focusInput}
           aria-label={label}
           accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholder={hasPlaceholder ? placeholder : undefined}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.primary}
           {...props}

@@ -1,5 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Dimensions } from 'react-native';
 import {
   Advisory,
   Button,
@@ -42,6 +42,29 @@ test('a field announces its error in place of its hint', () => {
   );
   expect(screen.getByRole('alert')).toHaveTextContent('Enter an address');
   expect(screen.queryByText('For the link')).toBeNull();
+});
+
+describe('a field under 200% text', () => {
+  beforeEach(() => {
+    jest
+      .spyOn(Dimensions, 'get')
+      .mockReturnValue({ width: 320, height: 640, scale: 2, fontScale: 2 });
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  test('omits a placeholder that would be cut off', () => {
+    renderWithServices(
+      <TextField label="Email" placeholder="name@example.com" />,
+    );
+    expect(screen.queryByPlaceholderText('name@example.com')).toBeNull();
+  });
+
+  test('keeps a placeholder that stands for its hidden label', () => {
+    renderWithServices(
+      <TextField label="Search" isLabelHidden placeholder="Search" />,
+    );
+    expect(screen.getByPlaceholderText('Search')).toBeOnTheScreen();
+  });
 });
 
 test('a slider cannot step past its maximum', () => {
