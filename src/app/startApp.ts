@@ -24,6 +24,7 @@ type StartupStep = (services: Services) => void | Promise<void>;
 
 function startQueryRefetching({ appVisibility, connectivity }: Services): void {
   appVisibility.subscribe(isVisible => focusManager.setFocused(isVisible));
+  onlineManager.setOnline(connectivity.isOnline());
   connectivity.subscribe(isOnline => onlineManager.setOnline(isOnline));
 }
 

@@ -75,6 +75,8 @@ export function useHourPlan(
     queryFn: request
       ? () => loadHourPlan(services, request, consumer)
       : skipToken,
+    // A stored plan counts as a fresh result, and says that the phone is offline.
+    refetchOnReconnect: ({ state }) => (state.data?.isStored ? 'always' : true),
   });
 
   if (target) {

@@ -101,3 +101,43 @@ test('the rings are empty when the app returns after midnight', async () => {
   await waitForQueries(services);
   expect(screen.getByLabelText(/^Today\D*0 minutes/)).toBeOnTheScreen();
 });
+
+describe('when the connection returns', () => {
+  function setOnline(services: TestServices, isOnline: boolean) {
+    jest
+      .mocked(services.weatherSource.rankHours)
+      .mockImplementation(() =>
+        isOnline
+          ? Promise.resolve(buildHourPlan())
+          : Promise.reject(new ApiError()),
+      );
+    act(() => services.connectivity.setOnline(isOnline));
+  }
+
+  test('loads the hours in an app that started offline', async () => {
+    const services = createServices();
+    setOnline(services, false);
+    await renderApp(services);
+    await waitForQueries(services);
+
+    setOnline(services, true);
+    await waitForQueries(services);
+
+    expect(screen.getByText('8 – 9 PM')).toBeOnTheScreen();
+  });
+
+  test('replaces the stored hours', async () => {
+    const services = createServices();
+    await renderApp(services);
+    await waitForQueries(services);
+    setOnline(services, false);
+    await act(() => services.clock.advance(3_600_000));
+    await waitForQueries(services);
+    expect(screen.getByText(/^You’re offline/)).toBeOnTheScreen();
+
+    setOnline(services, true);
+    await waitForQueries(services);
+
+    expect(screen.queryByText(/^You’re offline/)).toBeNull();
+  });
+});
