@@ -18,3 +18,40 @@ test('each day of the week strip is a large enough target at 320 dp', async ({
 
   expect(Math.min(...widths)).toBeGreaterThanOrEqual(MIN_TARGET_SIZE);
 });
+
+test('the builder shows the hour chosen in the planner on a small phone', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.launch();
+  await app.pressButton('Planner');
+
+  await page
+    .getByTestId('hour-row')
+    .filter({ hasText: 'Tomorrow' })
+    .first()
+    .click();
+
+  await expect(page.getByTestId('departure-time')).toBeInViewport({
+    ratio: 0.8,
+  });
+});
+
+test('focusing the place search leaves its sheet’s title in view on a small phone', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.launch();
+  await app.openTab('Plan');
+
+  await app.pressButton(/^To: /);
+
+  await expect(
+    page.getByRole('textbox', { name: 'Address or place' }),
+  ).toBeFocused();
+  await expect(page.getByRole('heading', { name: 'Go to' })).toBeInViewport({
+    ratio: 1,
+  });
+});

@@ -52,6 +52,14 @@ function emulateBackButton(): void {
   });
 }
 
+/** A browser scrolls even a clipped container to a focused input, which would cut off the top of a sheet. */
+function preventScrollOnFocus(): void {
+  const { focus } = HTMLElement.prototype;
+  HTMLInputElement.prototype.focus = function focusInput(options) {
+    focus.call(this, { ...options, preventScroll: true });
+  };
+}
+
 const fontScale = Number(
   new URLSearchParams(location.search).get('fontScale') ?? 1,
 );
@@ -59,6 +67,7 @@ if (fontScale !== 1) {
   emulateFontScale(fontScale);
 }
 emulateBackButton();
+preventScrollOnFocus();
 // The bottom sheet's text input calls this method, which react-native-web has under its former name.
 Object.assign(TextInput.State, {
   currentlyFocusedInput: TextInput.State.currentlyFocusedField,

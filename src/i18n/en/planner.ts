@@ -1,7 +1,7 @@
 export const planner = {
   title: 'Best hours',
   target: {
-    route: 'For {{name}}',
+    route: 'For “{{name}}”',
     area: 'For the streets around {{name}}',
     nearby: 'For the streets around you',
   },

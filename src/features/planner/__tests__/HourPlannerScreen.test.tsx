@@ -60,7 +60,7 @@ test('prefers the current route to the favourite', async () => {
     lastPlanned: buildPlannedRoute({ name: 'Current route' }),
   });
   await renderPlanner(services);
-  expect(screen.getByText('For Current route')).toBeOnTheScreen();
+  expect(screen.getByText('For “Current route”')).toBeOnTheScreen();
 });
 
 test('"By time" puts the current hour first', async () => {

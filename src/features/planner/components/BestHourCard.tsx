@@ -101,9 +101,9 @@ function CardBackground({
       </Svg>
       {hasSun && (
         <Svg width={130} height={120} style={styles.sun}>
-          <Circle cx={96} cy={30} r={42} fill={heroColors.glow} />
-          <Circle cx={96} cy={30} r={29} fill={heroColors.glow} />
-          <Circle cx={96} cy={30} r={17} fill={heroColors.sun} />
+          <Circle cx={100} cy={24} r={42} fill={heroColors.glow} />
+          <Circle cx={100} cy={24} r={29} fill={heroColors.glow} />
+          <Circle cx={100} cy={24} r={17} fill={heroColors.sun} />
           <Circle cx={30} cy={10} r={14} fill={heroColors.glow} />
           <Circle cx={126} cy={96} r={15} fill={heroColors.glow} />
         </Svg>

@@ -86,7 +86,10 @@ function getCamera({
 function BuilderForm(props: RouteBuilderViewProps) {
   const { draft, onDraftChange, onEditEndpoint } = props;
   const { t } = useTranslation('routes');
+  const isSpaceLimited = useIsSpaceLimited();
   const isLoop = draft.mode === 'loop';
+  // Beside a chosen time the hint wraps, which pushes that time out of a short sheet.
+  const hasHint = !isSpaceLimited || draft.departureAtMs === null;
   return (
     <>
       <SegmentedControl
@@ -125,7 +128,7 @@ function BuilderForm(props: RouteBuilderViewProps) {
       <DepartureRow
         departureAtMs={draft.departureAtMs}
         nowMs={props.nowMs}
-        hint={props.departureHint}
+        hint={hasHint && props.departureHint}
         onPress={props.onEditDeparture}
       />
     </>

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getBaseTiles } from '../../../api';
-import { MapCredit } from '../../../components/BaseMap';
+import { MAP_CREDIT_CLEARANCE, MapCredit } from '../../../components/BaseMap';
 import { StaticMap } from '../../../components/StaticMap';
 import { useTranslation } from '../../../i18n';
 import { decodePolyline } from '../../../lib/geo';
@@ -13,6 +13,7 @@ import type { TrackRun } from '../history/track';
 
 const HEIGHT = 224;
 const LINE_WIDTH = 5;
+const MARKER_SIZE = 20;
 
 interface TrackMapProps {
   runs: TrackRun[];
@@ -58,10 +59,11 @@ export function TrackMap({ runs, plannedPolyline }: TrackMapProps) {
         markers={buildEndpointMarkers(
           points[0] ?? null,
           points[points.length - 1] ?? null,
-          20,
+          MARKER_SIZE,
         )}
         width={width}
         height={HEIGHT}
+        inset={MAP_CREDIT_CLEARANCE + MARKER_SIZE / 2}
       />
       <MapCredit />
     </View>
