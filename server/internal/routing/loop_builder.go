@@ -53,7 +53,8 @@ type waypoint struct {
 // buildLoops returns the loops of every attempt, whether or not they meet the target.
 func (b *loopBuilder) buildLoops(ctx context.Context, maxTier tier, aim LoopTarget) ([]*loop, error) {
 	b.aim, b.objective = aim, objective{maxTier: maxTier, penaltyScale: 1}
-	if aim.DistanceM >= minLongLoopDistanceM {
+	// Above the compliant tier, a loop with less excess matters more than an accurate one, so none is discarded.
+	if maxTier == tierCompliant && aim.DistanceM >= minLongLoopDistanceM {
 		loops, err := b.buildLoopsWithin(ctx, innerRadiusShare, waypointSeparationsDeg[:1])
 		loops = slices.DeleteFunc(loops, func(l *loop) bool { return l.getDefect() > maxInnerLoopDefect })
 		if err != nil || len(b.selectLoops(loops)) == maxCandidateCount {
