@@ -1,19 +1,12 @@
+import { expectTilesLoaded, getBaseLayer } from './support/map';
 import { chooseOption, generateLoop } from './support/planning';
 import { expect, test } from './support/test';
 
 test('a change of time never blanks the preview map', async ({ app, page }) => {
   await app.launch();
   await generateLoop(app);
-  const baseLayer = page
-    .getByTestId('route-map')
-    .locator('.leaflet-layer')
-    .first();
-  await expect(
-    baseLayer.locator('.leaflet-tile-loaded').first(),
-  ).toBeAttached();
-  await expect(
-    baseLayer.locator('.leaflet-tile:not(.leaflet-tile-loaded)'),
-  ).toHaveCount(0);
+  const baseLayer = getBaseLayer(page, 'route-map');
+  await expectTilesLoaded(baseLayer);
   const tileCounts = await baseLayer.evaluateHandle(layer => {
     const counts: number[] = [];
     const recordCount = () =>

@@ -1,3 +1,4 @@
+import { expectTilesLoaded, getBaseLayer } from '../support/map';
 import { generateRoute } from '../support/planning';
 import { expect, test } from '../support/test';
 import {
@@ -35,16 +36,8 @@ test('in airplane mode, walking 60 m off the route recalculates it and the voice
   );
 
   // The walker is now beyond every tile that was on screen while online.
-  const baseLayer = page
-    .getByTestId('navigation-map')
-    .locator('.leaflet-tile-pane > .leaflet-layer')
-    .first();
-  await expect(
-    baseLayer.locator('.leaflet-tile-loaded').first(),
-  ).toBeAttached();
-  await expect(
-    baseLayer.locator('.leaflet-tile:not(.leaflet-tile-loaded)'),
-  ).toHaveCount(0);
+  const baseLayer = getBaseLayer(page, 'navigation-map');
+  await expectTilesLoaded(baseLayer);
 
   await walkToEnd(app);
 });
